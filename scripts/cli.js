@@ -1,0 +1,3 @@
+import { runServer } from './lib/server.js';
+
+await runServer(process.argv.slice(2));

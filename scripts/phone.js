@@ -1,0 +1,24 @@
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { runServer } from './lib/server.js';
+import { announce, fail, ROOT } from './lib/shell.js';
+
+const host =
+  process.env.LAN_HOST ??
+  Object.values(networkInterfaces())
+    .flat()
+    .find((address) => address?.family === 'IPv4' && !address.internal)?.address ??
+  fail('This computer is on no network. Join the one that the phone is on, or set LAN_HOST.');
+const apiUrl = `http://${host}:${(process.env.PORT ??= '3000')}`;
+
+await runServer(['demo', '--lan']);
+
+announce(`The phone will call ${apiUrl}. If it cannot reach that address, set LAN_HOST.`);
+const expo = spawn(path.join(ROOT, 'node_modules/.bin/expo'), ['start', ...process.argv.slice(2)], {
+  cwd: path.join(ROOT, 'apps/mobile'),
+  env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  stdio: 'inherit',
+});
+expo.on('exit', () => process.kill(process.pid, 'SIGTERM'));
+process.on('exit', () => expo.kill());
