@@ -1,0 +1,111 @@
+import { disassemble } from 'es-hangul';
+import { districts, type District } from './districts';
+import { provinces } from './provinces';
+import { romanizeUnit } from './romanize';
+
+/** One way to write a place, and every district that it can mean, likeliest first. */
+export interface Name {
+  districts: District[];
+  /** Ends in its kind (강남구, 경기도). A bare stem (강남) also starts many road and building names. */
+  formal: boolean;
+  /** Means a whole province and nothing smaller. */
+  provincial: boolean;
+  /** A 구 newer than the boundary data, which the label would otherwise lose. */
+  staysInLabel: boolean;
+}
+
+/** Newer and former names, with the codes (or starts of codes) of the polygons that they cover. */
+const OTHER_UNITS: Record<string, string[]> = {
+  제물포구: ['28140', '28110'],
+  영종구: ['28110'],
+  서해구: ['28260'],
+  검단구: ['28260'],
+  남구: ['28177'],
+  일산구: ['41285', '41287'],
+  청원군: ['4311'],
+  연기군: ['36110'],
+  마산시: ['48125', '48127'],
+  진해시: ['48129'],
+  북제주군: ['50110'],
+  남제주군: ['50130'],
+};
+const HWASEONG = { code: '41590', units: ['만세구', '효행구', '병점구', '동탄구'] };
+
+/** Districts that moved, with the province that they left. */
+const FORMER_PROVINCE: Record<string, string> = {
+  '26710': '48',
+  '27710': '47',
+  '27720': '47',
+  '28710': '41',
+  '28720': '41',
+  '36110': '44',
+};
+
+const KIND_IN_ENGLISH: Record<string, string> = { 시: 'City', 군: 'County', 구: 'District' };
+const FORMAL_ENDING = /^.{2,}[시도]$|[ -](do|si|city|province|state)$/i;
+
+const names = new Map<string, Name>();
+
+function add(spelling: string, meant: District[], traits: Partial<Name>): void {
+  const key = spelling.toLowerCase().replace(/[ -]/g, '');
+  const name = names.get(key) ?? {
+    districts: [],
+    formal: false,
+    provincial: false,
+    staysInLabel: false,
+    ...traits,
+  };
+  names.set(key, { ...name, districts: [...new Set([...name.districts, ...meant])] });
+}
+
+function addUnit(unit: string, meant: District[], traits: Partial<Name> = {}): void {
+  const stem = unit.slice(0, -1);
+  const unitEn = romanizeUnit(unit);
+  const stemEn = unitEn.replace(/-.*/, '');
+  const formal = [unit, unitEn, `${stemEn} ${KIND_IN_ENGLISH[unit.slice(-1)]}`];
+  // Most cities were once counties.
+  if (unit.endsWith('시')) formal.push(`${stem}군`);
+  for (const spelling of formal) add(spelling, meant, { ...traits, formal: true });
+  // The 중 of 중구 is no name by itself.
+  if (stem.length > 1) for (const spelling of [stem, stemEn]) add(spelling, meant, traits);
+}
+
+function withCodes(starts: string[]): District[] {
+  return starts.flatMap((start) => districts.filter(({ region }) => region.code.startsWith(start)));
+}
+
+for (const district of districts) for (const unit of district.units) addUnit(unit, [district]);
+for (const [unit, codes] of Object.entries(OTHER_UNITS)) addUnit(unit, withCodes(codes));
+for (const unit of HWASEONG.units)
+  addUnit(unit, withCodes([HWASEONG.code]), { staysInLabel: true });
+for (const { code, name, nameEn, shortName, aliases } of provinces) {
+  const departed = districts.filter(({ region }) => FORMER_PROVINCE[region.code] === code);
+  for (const spelling of [name, nameEn, shortName, ...aliases]) {
+    add(spelling, [...withCodes([code]), ...departed], {
+      formal: FORMAL_ENDING.test(spelling),
+      provincial: true,
+    });
+  }
+}
+
+const keystrokes = [...names].map(([key, name]) => ({ strokes: disassemble(key), name }));
+
+export const LONGEST_NAME = Math.max(...[...names.keys()].map((key) => key.length));
+
+/** Takes lower-case letters, without spaces or hyphens. */
+export function findName(letters: string): Name | undefined {
+  return names.get(letters);
+}
+
+/** Compares keystrokes, since 강남구 passes through 강ㄴ, 강나 and 강남ㄱ while it is typed. */
+export function completeName(letters: string): Name | undefined {
+  const typed = disassemble(letters);
+  const matches = keystrokes.filter(({ strokes }) => strokes.startsWith(typed));
+  if (matches.length === 0) return undefined;
+  return {
+    districts: [...new Set(matches.flatMap(({ name }) => name.districts))],
+    formal: false,
+    provincial: matches.every(({ name }) => name.provincial),
+    staysInLabel: false,
+  };
+}

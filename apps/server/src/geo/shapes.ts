@@ -1,0 +1,31 @@
+import { decode } from '@googlemaps/polyline-codec';
+import type { Point } from '@moving-quotes/core';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { districts, type Box, type District } from './districts';
+
+export type Ring = [lon: number, lat: number][];
+
+const decoded = new Map<District, Ring[][]>();
+
+/** Decoded on first use, which keeps the start fast. */
+export function polygonsOf(district: District): Ring[][] {
+  const polygons =
+    decoded.get(district) ?? district.polygons.map((rings) => rings.map((ring) => decode(ring)));
+  decoded.set(district, polygons);
+  return polygons;
+}
+
+export function boxHolds(box: Box, { lat, lon }: Point): boolean {
+  return lon >= box.west && lon <= box.east && lat >= box.south && lat <= box.north;
+}
+
+export function locate(point: Point): District | undefined {
+  return districts.find(
+    (district) =>
+      boxHolds(district.box, point) &&
+      booleanPointInPolygon([point.lon, point.lat], {
+        type: 'MultiPolygon',
+        coordinates: polygonsOf(district),
+      }),
+  );
+}
