@@ -1,4 +1,4 @@
-import { decode } from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import type { Point } from '@moving-quotes/core';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { districts, type Box, type District } from './districts';
@@ -10,7 +10,8 @@ const decoded = new Map<District, Ring[][]>();
 /** Decoded on first use, which keeps the start fast. */
 export function polygonsOf(district: District): Ring[][] {
   const polygons =
-    decoded.get(district) ?? district.polygons.map((rings) => rings.map((ring) => decode(ring)));
+    decoded.get(district) ??
+    district.polygons.map((rings) => rings.map((ring) => polyline.decode(ring)));
   decoded.set(district, polygons);
   return polygons;
 }
