@@ -1,0 +1,39 @@
+import type { QuoteSort, Service } from '../vocabulary';
+
+interface Comparable {
+  priceKrw: number;
+  createdAt: string;
+  partner: { ratingAvg: number; ratingCount: number };
+}
+
+type Order = (a: Comparable, b: Comparable) => number;
+
+const cheaper: Order = (a, b) => a.priceKrw - b.priceKrw;
+// A partner without reviews has an average of 0, and so comes last.
+const betterRated: Order = (a, b) => b.partner.ratingAvg - a.partner.ratingAvg;
+const moreReviewed: Order = (a, b) => b.partner.ratingCount - a.partner.ratingCount;
+const earlier: Order = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt);
+
+const orders: Record<QuoteSort, Order> = {
+  price: (a, b) => cheaper(a, b) || betterRated(a, b) || earlier(a, b),
+  rating: (a, b) => betterRated(a, b) || moreReviewed(a, b) || cheaper(a, b) || earlier(a, b),
+};
+
+export function sortQuotes<Quote extends Comparable>(
+  quotes: readonly Quote[],
+  sort: QuoteSort,
+): Quote[] {
+  return [...quotes].sort(orders[sort]);
+}
+
+/** The services that the customer asked for and a quote leaves out. */
+export function missingServices(
+  wants: readonly Service[],
+  includes: readonly Service[],
+): Service[] {
+  return wants.filter((service) => !includes.includes(service));
+}
+
+export function gapToLowest(priceKrw: number, quotes: readonly { priceKrw: number }[]): number {
+  return priceKrw - Math.min(priceKrw, ...quotes.map((quote) => quote.priceKrw));
+}

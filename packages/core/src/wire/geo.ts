@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { problem } from '../problems';
+
+/** Two digits for a province, five for a district. */
+export const regionCodeSchema = z.string().regex(/^\d{2}(\d{3})?$/, problem('unknown_region'));
+
+export const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Point = z.infer<typeof pointSchema>;
+
+const degrees = z.string().trim().min(1).transform(Number);
+
+export const pointQuerySchema = z.object({ lat: degrees, lon: degrees }).pipe(pointSchema);
+
+/** `LAT,LON` */
+export const pointTextSchema = z
+  .string()
+  .regex(/^[^,]+,[^,]+$/)
+  .transform((text) => {
+    const [lat = '', lon = ''] = text.split(',');
+    return { lat, lon };
+  })
+  .pipe(pointQuerySchema);
+
+export const regionSchema = z.object({ code: z.string(), name: z.string(), nameEn: z.string() });
+export type Region = z.infer<typeof regionSchema>;
+
+export const namedRegionShape = {
+  region: z.string(),
+  regionName: z.string(),
+  regionNameEn: z.string(),
+};
+
+export const placeSchema = pointSchema.extend({ label: z.string(), ...namedRegionShape });
+export type Place = z.infer<typeof placeSchema>;
+
+export const distanceSchema = z.object({ distanceKm: z.number(), approx: z.boolean() });
+export type Distance = z.infer<typeof distanceSchema>;
+
+export const outlineSchema = regionSchema.extend({
+  center: pointSchema,
+  /** Closed rings of `[lon, lat]`. */
+  rings: z.array(z.array(z.tuple([z.number(), z.number()]))),
+});
+export type Outline = z.infer<typeof outlineSchema>;

@@ -1,0 +1,28 @@
+import type {
+  QuoteStatus,
+  RequestStatus,
+  SubmissionStatus,
+  VerificationStatus,
+} from '../vocabulary';
+
+interface QuoteNews {
+  requestId: string;
+  quoteId: string;
+  status: QuoteStatus;
+}
+
+/** What the server emits. Events hold ids and a status and nothing personal; the app refetches. */
+export interface SocketEvents {
+  /** To the customer. */
+  'quote:new': (news: QuoteNews) => void;
+  /** To the customer and the quote's partner, when it is edited or withdrawn. */
+  'quote:updated': (news: QuoteNews) => void;
+  /** To the customer and every partner with a quote on it. */
+  'request:status': (news: { requestId: string; status: RequestStatus }) => void;
+  /** To the partner and the operators. */
+  'verification:status': (news: {
+    partnerId: string;
+    status: VerificationStatus;
+    submissionStatus?: SubmissionStatus;
+  }) => void;
+}
