@@ -13,6 +13,7 @@ export interface Address {
 const LETTERS_READ = 200;
 /** With a street but no district, a province's districts are offered only when they are this few. */
 const FEW_DISTRICTS = 6;
+const STREET_NAMED_LIKE_DISTRICT = /^종로 ?\d/;
 
 function findChains(letters: Letters): Mention[][] {
   const chains: Mention[][] = [];
@@ -25,12 +26,18 @@ function findChains(letters: Letters): Mention[][] {
   return chains;
 }
 
+function isProvincial(chain: Mention[]): boolean {
+  return chain.every(({ name }) => name.provincial);
+}
+
 /** How surely a chain names the address's district, and not a building; 0 when it does not. */
 function certainty(chain: Mention[], { value, breaks }: Letters): number {
   const [first] = chain;
   if (!first) return 0;
-  const provincial = chain.every(({ name }) => name.provincial);
-  if (!provincial && (chain.length > 1 || (first.name.formal && breaks.includes(first.end))))
+  if (
+    !isProvincial(chain) &&
+    (chain.length > 1 || (first.name.formal && breaks.includes(first.end)))
+  )
     return 2;
   return first.name.formal || first.start === 0 || chain.at(-1)?.end === value.length ? 1 : 0;
 }
@@ -39,7 +46,7 @@ function streetAround(mentions: Mention[], text: string, { offsets }: Letters): 
   const pieces = [];
   let from = 0;
   for (const { name, start, end } of mentions.toSorted((a, b) => a.start - b.start)) {
-    if (name.staysInLabel) continue;
+    if (name.staysInLabel || STREET_NAMED_LIKE_DISTRICT.test(text.slice(offsets[start]))) continue;
     pieces.push(text.slice(from, offsets[start]));
     from = (offsets[end - 1] ?? 0) + 1;
   }
@@ -59,13 +66,16 @@ export function parseAddress(query: string): Address {
   let districts = mentions.at(-1)?.candidates ?? [];
   for (const chain of others) {
     const shared = districts.filter((each) => chain.at(-1)?.candidates.includes(each));
-    if (shared.length === 0 || shared.length === districts.length) continue;
-    districts = shared;
-    mentions.push(...chain);
+    if (shared.length > 0 && shared.length < districts.length) {
+      districts = shared;
+      mentions.push(...chain);
+    } else if (isProvincial(chain) && chain.at(-1)?.end === mentions[0]?.start) {
+      // A mistaken province (부산 강남구) gives way to the district's own.
+      mentions.push(...chain);
+    }
   }
 
   const street = streetAround(mentions, text, letters);
-  const onlyProvince = mentions.every(({ name }) => name.provincial);
-  const tooVague = onlyProvince && street !== '' && districts.length > FEW_DISTRICTS;
+  const tooVague = isProvincial(mentions) && street !== '' && districts.length > FEW_DISTRICTS;
   return { districts: tooVague ? [] : districts, street };
 }

@@ -8,9 +8,9 @@ export interface Name {
   districts: District[];
   /** Ends in its kind (강남구, 경기도). A bare stem (강남) also starts many road and building names. */
   formal: boolean;
-  /** Means a whole province and nothing smaller. */
+  /** Means a whole province of several districts, and nothing smaller. */
   provincial: boolean;
-  /** A 구 newer than the boundary data, which the label would otherwise lose. */
+  /** Says more than the district's name does, so the label keeps it. */
   staysInLabel: boolean;
 }
 
@@ -30,6 +30,15 @@ const OTHER_UNITS: Record<string, string[]> = {
   남제주군: ['50130'],
 };
 const HWASEONG = { code: '41590', units: ['만세구', '효행구', '병점구', '동탄구'] };
+
+/** Islands that people name in place of their district. */
+const ISLANDS: Record<string, string> = {
+  강화도: '28710',
+  영종도: '28110',
+  거제도: '48310',
+  울릉도: '47940',
+  독도: '47940',
+};
 
 /** Districts that moved, with the province that they left. */
 const FORMER_PROVINCE: Record<string, string> = {
@@ -66,6 +75,8 @@ function addUnit(unit: string, meant: District[], traits: Partial<Name> = {}): v
   // Most cities were once counties.
   if (unit.endsWith('시')) formal.push(`${stem}군`);
   for (const spelling of formal) add(spelling, meant, { ...traits, formal: true });
+  // The district office and its station are common landmarks.
+  for (const office of [`${unit}청`, `${unit}청역`]) add(office, meant, { staysInLabel: true });
   // The 중 of 중구 is no name by itself.
   if (stem.length > 1) for (const spelling of [stem, stemEn]) add(spelling, meant, traits);
 }
@@ -78,12 +89,16 @@ for (const district of districts) for (const unit of district.units) addUnit(uni
 for (const [unit, codes] of Object.entries(OTHER_UNITS)) addUnit(unit, withCodes(codes));
 for (const unit of HWASEONG.units)
   addUnit(unit, withCodes([HWASEONG.code]), { staysInLabel: true });
+for (const [island, code] of Object.entries(ISLANDS)) {
+  add(island, withCodes([code]), { staysInLabel: true });
+}
 for (const { code, name, nameEn, shortName, aliases } of provinces) {
+  const members = withCodes([code]);
   const departed = districts.filter(({ region }) => FORMER_PROVINCE[region.code] === code);
   for (const spelling of [name, nameEn, shortName, ...aliases]) {
-    add(spelling, [...withCodes([code]), ...departed], {
+    add(spelling, [...members, ...departed], {
       formal: FORMAL_ENDING.test(spelling),
-      provincial: true,
+      provincial: members.length > 1,
     });
   }
 }
@@ -97,10 +112,15 @@ export function findName(letters: string): Name | undefined {
   return names.get(letters);
 }
 
-/** Compares keystrokes, since 강남구 passes through 강ㄴ, 강나 and 강남ㄱ while it is typed. */
-export function completeName(letters: string): Name | undefined {
+/**
+ * All the names that start with these letters, as one. It compares keystrokes, since 강남구 passes
+ * through 강ㄴ and 강나 as it is typed. A name that holds every known district tells nothing new.
+ */
+export function completeName(letters: string, known: District[] | undefined): Name | undefined {
   const typed = disassemble(letters);
-  const matches = keystrokes.filter(({ strokes }) => strokes.startsWith(typed));
+  const matches = keystrokes
+    .filter(({ strokes }) => strokes.startsWith(typed))
+    .filter(({ name }) => !known?.every((each) => name.districts.includes(each)));
   if (matches.length === 0) return undefined;
   return {
     districts: [...new Set(matches.flatMap(({ name }) => name.districts))],

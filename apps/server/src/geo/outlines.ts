@@ -27,9 +27,10 @@ function overlap(a: Box, b: Box): boolean {
 /** An island smaller than the tolerance is simplified more gently, so that it never vanishes. */
 function simplifyRing(ring: Ring, tolerance: number): Ring {
   const points = ring.map(([x, y]) => ({ x, y }));
-  const kept = simplify(points, tolerance, true);
-  return kept.length >= Math.min(SMALLEST_RING, ring.length)
-    ? kept.map(({ x, y }) => [x, y])
+  const kept = new Set<unknown>(simplify(points, tolerance, true));
+  // Filtering shares the ring's own positions, which keeps the cache small.
+  return kept.size >= Math.min(SMALLEST_RING, ring.length)
+    ? ring.filter((_position, index) => kept.has(points[index]))
     : simplifyRing(ring, tolerance / 2);
 }
 
