@@ -1,0 +1,86 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { builders, type Builders } from '../../apps/server/test/support/builders';
+import { startServer, type ServerProcess } from '../../apps/server/test/support/server-process';
+
+/** Where the web app keeps its session token. */
+const TOKEN_KEY = 'session.token';
+
+interface WorkerFixtures {
+  /** Settings for the server. A file that sets its own gets a server of its own. */
+  serverEnv: Record<string, string>;
+  /** A real in-memory demo server, shared by the tests of one worker. */
+  server: ServerProcess;
+  /** Arranges data through the API. */
+  make: Builders;
+}
+
+interface TestFixtures {
+  /** Opens `path` on a device of its own, signed in as `user`, or signed out for null. */
+  openAs(
+    user: { token: string } | null,
+    path?: string,
+    device?: BrowserContextOptions,
+  ): Promise<Page>;
+  /** Uncaught errors from every page. Any left at the end fail the test. */
+  pageErrors: string[];
+}
+
+function collectErrors(context: BrowserContext, errors: string[]) {
+  context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverEnv: [{}, { scope: 'worker', option: true }],
+
+  server: [
+    async ({ serverEnv }, use) => {
+      const server = await startServer({ env: { RATE_LIMIT: '1000000', ...serverEnv } });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  make: [
+    async ({ server, serverEnv: { DEMO_NOW } }, use) => {
+      await use(
+        builders(server.url, { now: () => (DEMO_NOW ? Date.parse(DEMO_NOW) : Date.now()) }),
+      );
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  pageErrors: async ({}, use) => {
+    const errors: string[] = [];
+    await use(errors);
+    expect(errors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  context: async ({ context, pageErrors }, use) => {
+    collectErrors(context, pageErrors);
+    await use(context);
+  },
+
+  openAs: async ({ browser, server, pageErrors }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (user, path = '/', device) => {
+      const localStorage = user ? [{ name: TOKEN_KEY, value: user.token }] : [];
+      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      const context = await browser.newContext({ storageState, ...device });
+      contexts.push(context);
+      collectErrors(context, pageErrors);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export type { Actor, Builders, Partner } from '../../apps/server/test/support/builders';
+export * from '../../apps/server/test/support/samples';
+export * from './accessibility';
+export * from './fixtures';
+export * from './photos';
