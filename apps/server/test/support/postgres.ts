@@ -1,6 +1,7 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chown, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { chown, mkdtemp, readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -66,9 +67,18 @@ export async function startPostgres(options: PostgresOptions = {}): Promise<Post
   if (owner) await chown(folder, owner.uid, owner.gid);
   const log = path.join(folder, 'server.log');
   const env = { ...process.env, PGDATA: path.join(folder, 'data') };
+  const asOwner = { ...owner, cwd: folder, env };
   const command = async (program: string, ...args: string[]) => {
-    await run(path.join(binDir, program), args, { ...owner, cwd: folder, env });
+    await run(path.join(binDir, program), args, asOwner);
   };
+
+  // pg_ctl detaches the server, which would otherwise outlive an interrupted run.
+  const discard = () => {
+    spawnSync(path.join(binDir, 'pg_ctl'), ['stop', '--mode=immediate'], asOwner);
+    rmSync(folder, { recursive: true, force: true });
+    process.off('exit', discard);
+  };
+  process.on('exit', discard);
 
   await command(
     'initdb',
@@ -96,30 +106,17 @@ export async function startPostgres(options: PostgresOptions = {}): Promise<Post
     command('pg_ctl', 'start', '--log', log, ...flags).catch(async (cause: unknown) => {
       throw new Error(`PostgreSQL did not start:\n${await readFile(log, 'utf8')}`, { cause });
     });
-  let running = true;
+  const crash = () => command('pg_ctl', 'stop', '--mode=immediate');
   await resume();
 
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  const postgres: Postgres = {
+  return {
     url,
     binDir,
     createDatabase: () => createDatabase(url),
-    async crash() {
-      await command('pg_ctl', 'stop', '--mode=immediate');
-      running = false;
-    },
-    async resume() {
-      await resume();
-      running = true;
-    },
-    async restart() {
-      await postgres.crash();
-      await postgres.resume();
-    },
-    async stop() {
-      if (running) await postgres.crash();
-      await rm(folder, { recursive: true, force: true });
-    },
+    crash,
+    resume,
+    restart: () => crash().then(resume),
+    stop: async () => discard(),
   };
-  return postgres;
 }
