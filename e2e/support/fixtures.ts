@@ -1,3 +1,4 @@
+import type { Session } from '@moving-quotes/core';
 import {
   test as base,
   expect,
@@ -8,8 +9,8 @@ import {
 import { builders, type Builders } from '../../apps/server/test/support/builders';
 import { startServer, type ServerProcess } from '../../apps/server/test/support/server-process';
 
-/** Where the web app keeps its session token. */
-const TOKEN_KEY = 'session.token';
+/** Where the web app keeps its session. */
+const SESSION_KEY = 'session';
 
 interface WorkerFixtures {
   /** Settings for the server. A file that sets its own gets a server of its own. */
@@ -21,12 +22,8 @@ interface WorkerFixtures {
 }
 
 interface TestFixtures {
-  /** Opens `path` on a device of its own, signed in as `user`, or signed out for null. */
-  openAs(
-    user: { token: string } | null,
-    path?: string,
-    device?: BrowserContextOptions,
-  ): Promise<Page>;
+  /** Opens `path` on a device of its own, signed in as `actor`, or signed out for null. */
+  openAs(actor: Session | null, path?: string, device?: BrowserContextOptions): Promise<Page>;
   /** Uncaught errors from every page. Any left at the end fail the test. */
   pageErrors: string[];
 }
@@ -71,8 +68,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   openAs: async ({ browser, server, pageErrors }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (user, path = '/', device) => {
-      const localStorage = user ? [{ name: TOKEN_KEY, value: user.token }] : [];
+    await use(async (actor, path = '/', device) => {
+      const session = actor && JSON.stringify({ token: actor.token, user: actor.user });
+      const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
       const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
       const context = await browser.newContext({ storageState, ...device });
       contexts.push(context);
