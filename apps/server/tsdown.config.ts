@@ -7,8 +7,8 @@ export default defineConfig({
   copy: { from: 'migrations', to: '../../dist' },
   target: 'node20.19',
   fixedExtension: false,
+  shims: true,
   clean: false,
-  logLevel: 'warn',
   // The package's own dependencies carry native code or WebAssembly; all else is bundled.
   deps: {
     neverBundle: Object.keys(manifest.dependencies),

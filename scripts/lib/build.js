@@ -23,7 +23,8 @@ const TARGETS = {
     title: 'the server',
     inputs: ['apps/server'],
     outputs: ['server', 'migrations'],
-    make: () => runStep(['npx', 'tsdown', '--config', 'apps/server/tsdown.config.ts']),
+    make: () =>
+      runStep(['npx', 'tsdown', '--config', 'apps/server/tsdown.config.ts', '--log-level', 'warn']),
   },
   web: {
     title: 'the web app (a minute or two)',
