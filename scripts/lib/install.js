@@ -17,7 +17,7 @@ function lockedPackages(lockfile) {
 }
 
 /**
- * Runs `npm ci` unless npm's record of what it installed already matches the lockfile.
+ * Installs packages, unless npm's record of what it installed already matches the lockfile.
  * @param {string} [folder]
  * @returns {void}
  */
@@ -30,7 +30,9 @@ export function installPackages(folder = ROOT) {
   );
   if (isCurrent) return;
   announce('Installing npm packages');
-  runStep(['npm', 'ci', '--include=dev'], { cwd: folder });
+  // `npm ci` starts from nothing, which is too slow for the few packages that a pull changes.
+  const isFirstInstall = Object.keys(installed).length === 0;
+  runStep(['npm', isFirstInstall ? 'ci' : 'install', '--include=dev'], { cwd: folder });
 }
 
 /**
