@@ -17,8 +17,12 @@ export interface SocketEvents {
   'quote:new': (news: QuoteNews) => void;
   /** To the customer and the quote's partner, when it is edited or withdrawn. */
   'quote:updated': (news: QuoteNews) => void;
-  /** To the customer and every partner with a quote on it. */
-  'request:status': (news: { requestId: string; status: RequestStatus }) => void;
+  /** To the customer and the partners whose quotes it concerns. */
+  'request:status': (news: {
+    requestId: string;
+    status: RequestStatus;
+    partnerSuspended?: true;
+  }) => void;
   /** To the partner and the operators. */
   'verification:status': (news: {
     partnerId: string;

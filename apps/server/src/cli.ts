@@ -1,0 +1,68 @@
+#!/usr/bin/env node
+import { mobileNumberField, problems } from '@moving-quotes/core';
+import closeWithGrace from 'close-with-grace';
+import { claimDatabase, openDatabase } from './db/open';
+import { demoGreeting } from './demo/sample-people';
+import { SetupError } from './errors';
+import { createLogger } from './logger';
+import { startServer } from './server';
+import { addOperator } from './services/accounts/users';
+import {
+  demoSettings,
+  IN_MEMORY,
+  liveSettings,
+  readSettings,
+  storageSettings,
+  type Settings,
+} from './settings';
+
+const SHUTDOWN_MS = 20_000;
+
+const USAGE = `Usage: moving-quotes COMMAND
+
+  demo                 Try the product on sample data, on this computer only
+  demo --lan           The same for a phone on this network, on throwaway data
+  serve                Run the live service; needs DATABASE_URL and SMS_WEBHOOK_URL
+  operator add PHONE   Make an operator`;
+
+async function run(settings: Settings): Promise<void> {
+  const { url, context, close } = await startServer(settings);
+  closeWithGrace({ delay: SHUTDOWN_MS, logger: context.log }, async ({ err }) => {
+    if (err) context.log.fatal({ err }, 'stopping after an unexpected error');
+    await close();
+  });
+  if (settings.mode === 'demo') console.log(demoGreeting(url));
+}
+
+async function makeOperator(typedPhone: string): Promise<void> {
+  const phone = mobileNumberField.safeParse(typedPhone).data;
+  if (!phone) throw new SetupError(problems.mobile_number[1]);
+  const settings = readSettings(storageSettings, process.env);
+  const database = await openDatabase(settings, createLogger('warn'));
+  try {
+    const { mode } = await claimDatabase(database.db, settings.DATABASE_URL ? 'live' : 'demo');
+    await database.transaction((db) => addOperator(db, phone));
+    console.log(`${phone} is an operator of this ${mode} database.`);
+  } finally {
+    await database.close();
+  }
+}
+
+async function main(args: string[]): Promise<void> {
+  const command = args.join(' ');
+  if (command === 'demo') return run(readSettings(demoSettings, process.env));
+  if (command === 'demo --lan') {
+    // Anyone on the network can sign in as anyone, so nothing stored is exposed.
+    const throwaway = { ...process.env, DATA_DIR: IN_MEMORY, DATABASE_URL: undefined };
+    return run({ ...readSettings(demoSettings, throwaway), HOST: '0.0.0.0' });
+  }
+  if (command === 'serve') return run(readSettings(liveSettings, process.env));
+  if (command.startsWith('operator add ')) return makeOperator(args.slice(2).join(' '));
+  if (['help', '--help', '-h'].includes(command)) return console.log(USAGE);
+  throw new SetupError(USAGE);
+}
+
+await main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,42 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
+
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** PostgreSQL or the embedded database, migrated and ready. */
+export interface Database {
+  db: Db;
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs start-up work that two servers must not do at once. */
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Present when other servers may share the database. */
+  pool?: Pool;
+  close(): Promise<void>;
+}
+
+/**
+ * Builds a hot statement once for each handle. One prepared on the pool would run outside any
+ * transaction, so each connection gets its own.
+ */
+export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** A prepared statement's argument, encoded as its column encodes values. */
+export function arg(name: string, column: Column): SQL {
+  return sql`${sql.param(sql.placeholder(name), column)}`;
+}
+
+/** Makes transactions that name the same thing take turns. */
+export async function takeTurn(db: Db, name: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${name}))`);
+}

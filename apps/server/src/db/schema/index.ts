@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './partners';
+export * from './requests';
+export * from './reviews';
+export * from './system';

@@ -1,0 +1,117 @@
+import type {
+  Application,
+  ApprovalCheck,
+  Issue,
+  MoveType,
+  QueueEntry,
+  SubmissionStatus,
+  VehicleType,
+  VerificationEvent,
+  VerificationStatus,
+} from '@moving-quotes/core';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { idColumn, instant, seqColumn } from './columns';
+
+/** The profile in force: the approved one, or until a first approval the newest application. */
+export const partners = pgTable(
+  'partners',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    ...seqColumn,
+    businessName: text().notNull(),
+    bizRegNo: text().notNull(),
+    representativeName: text().notNull(),
+    openedOn: date().notNull(),
+    businessPhone: text().notNull(),
+    vehicleType: text().$type<VehicleType>().notNull(),
+    moveTypes: jsonb().$type<MoveType[]>().notNull(),
+    regions: jsonb().$type<string[]>().notNull(),
+
+    verification: text().$type<VerificationStatus>().notNull(),
+    suspension: jsonb().$type<{ reason: string; earlier: VerificationStatus }>(),
+    verifiedAt: instant(),
+    checks: jsonb().$type<ApprovalCheck[]>().notNull().default([]),
+    insuredUntil: date(),
+
+    jobsCompleted: integer().notNull().default(0),
+    ratingAvg: doublePrecision().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    deletedAt: instant(),
+  },
+  (table) => [
+    // Anyone may apply with a number, but only one partner holds it.
+    uniqueIndex('partners_number_holder')
+      .on(table.bizRegNo)
+      .where(sql`verified_at is not null and deleted_at is null`),
+    index('partners_number').on(table.bizRegNo),
+    index('partners_newest').on(table.seq),
+    index('partners_by_status').on(table.verification, table.seq),
+    index('partners_regions').using('gin', table.regions),
+  ],
+);
+
+export const submissions = pgTable(
+  'submissions',
+  {
+    ...idColumn,
+    ...seqColumn,
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.userId),
+    application: jsonb().$type<Application>().notNull(),
+    kind: text().$type<QueueEntry['kind']>().notNull(),
+    status: text().$type<SubmissionStatus>().notNull().default('pending'),
+    submittedAt: instant().notNull(),
+  },
+  (table) => [
+    index('submissions_partner').on(table.partnerId, table.seq),
+    uniqueIndex('submissions_one_pending')
+      .on(table.partnerId)
+      .where(sql`status = 'pending'`),
+    index('submissions_queue')
+      .on(table.seq)
+      .where(sql`status = 'pending'`),
+    index('submissions_number').on(sql`(application ->> 'bizRegNo')`),
+  ],
+);
+
+/** The partner's timeline and the operators' decision log. */
+export const verificationLog = pgTable(
+  'verification_log',
+  {
+    ...idColumn,
+    ...seqColumn,
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.userId),
+    /** No foreign key: the log outlives the erased submissions of a deleted account. */
+    submissionId: uuid(),
+    event: text().$type<VerificationEvent>().notNull(),
+    operatorId: uuid().references(() => users.id),
+    reason: text(),
+    issues: jsonb().$type<Issue[]>().notNull().default([]),
+    checks: jsonb().$type<ApprovalCheck[]>().notNull().default([]),
+    at: instant().notNull(),
+  },
+  (table) => [
+    index('verification_log_partner').on(table.partnerId, table.seq),
+    index('verification_log_newest').on(table.seq),
+  ],
+);
+
+/** Keyed hashes of the registration numbers of partners who left while suspended. */
+export const flaggedNumbers = pgTable('flagged_numbers', { hash: text().primaryKey() });

@@ -1,0 +1,20 @@
+import { reportReview } from '../services/reviews/moderation';
+import { createReview, listReviews } from '../services/reviews/reviews';
+import { submitApplication, updateOffering } from '../services/verification/applications';
+import { getOwnProfile, getPublicProfile } from '../services/verification/profiles';
+import type { Handlers } from './handler';
+
+export const partnerHandlers = {
+  submitVerification: ({ context, caller, body }) =>
+    context.transaction((tx) => submitApplication(tx, caller.id, body)),
+  getVerification: ({ context, caller }) => getOwnProfile(context, caller.id),
+  updateOffering: ({ context, caller, body }) =>
+    context.transaction((tx) => updateOffering(tx, caller.id, body)),
+  getPartner: ({ context, id }) => getPublicProfile(context, id),
+
+  listPartnerReviews: ({ context, id, query }) => listReviews(context, id, query.cursor),
+  createReview: ({ context, caller, body }) =>
+    context.transaction((tx) => createReview(tx, caller.id, body)),
+  reportReview: ({ context, caller, id, body }) =>
+    context.transaction((tx) => reportReview(tx, { ...body, reviewId: id, reporterId: caller.id })),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,83 @@
+import { DAY, limits, type DeletionRequest, type Page } from '@moving-quotes/core';
+import { and, eq } from 'drizzle-orm';
+import { pageBySeq } from '../../db/paging';
+import {
+  deletions,
+  flaggedNumbers,
+  identities,
+  partners,
+  requests,
+  sessions,
+  users,
+} from '../../db/schema';
+import { found } from '../../errors';
+import type { Scope, Transaction } from '../context';
+import { withdrawFromMarket } from '../quotes/commitments';
+import { advanceRequest, lockLiveRequests } from '../requests/lifecycle';
+import { replacePendingSubmission } from '../verification/applications';
+import { findPartnerForUpdate } from '../verification/standing';
+import { iso } from '../wire-time';
+import { endSessions } from './sessions';
+import { lockUser } from './users';
+
+export function deletionView(row: typeof deletions.$inferSelect): DeletionRequest {
+  const { id, userId, role, status } = row;
+  return { id, userId, role, status, requestedAt: iso(row.requestedAt), dueAt: iso(row.dueAt) };
+}
+
+async function closeCustomer(tx: Transaction, customerId: string): Promise<void> {
+  for (const request of await lockLiveRequests(tx, eq(requests.customerId, customerId))) {
+    await advanceRequest(tx, request, { event: 'cancel', actorId: customerId });
+  }
+}
+
+async function closePartner(tx: Transaction, partnerId: string): Promise<void> {
+  const partner = await findPartnerForUpdate(tx, partnerId);
+  if (!partner) return;
+
+  for (const job of await withdrawFromMarket(tx, partnerId))
+    await advanceRequest(tx, job, { event: 'cancel', actorId: partnerId });
+
+  await tx.db.update(partners).set({ deletedAt: tx.now() }).where(eq(partners.userId, partnerId));
+  await replacePendingSubmission(tx, partnerId);
+  if (partner.verification === 'suspended') {
+    await tx.db
+      .insert(flaggedNumbers)
+      .values({ hash: tx.hash(partner.bizRegNo) })
+      .onConflictDoNothing();
+  }
+}
+
+/** Closes an account at once, and queues the erasure of its personal data. */
+export async function deleteAccount(tx: Transaction, userId: string): Promise<DeletionRequest> {
+  const { role } = await lockUser(tx, userId);
+  await (role === 'partner' ? closePartner : closeCustomer)(tx, userId);
+
+  const requestedAt = tx.now();
+  await tx.db
+    .update(users)
+    .set({ phone: null, deletedAt: requestedAt })
+    .where(eq(users.id, userId));
+  await tx.db.delete(identities).where(eq(identities.userId, userId));
+  await endSessions(tx, eq(sessions.userId, userId));
+
+  const dueAt = requestedAt + limits.erasureDays * DAY;
+  return deletionView(
+    found(await tx.db.insert(deletions).values({ userId, role, requestedAt, dueAt }).returning()),
+  );
+}
+
+export function listDeletions(
+  { db }: Scope,
+  { status, cursor }: { status: DeletionRequest['status']; cursor?: string },
+): Promise<Page<DeletionRequest>> {
+  return pageBySeq(
+    { seq: deletions.seq, first: 'oldest', cursor },
+    (afterCursor) =>
+      db
+        .select()
+        .from(deletions)
+        .where(and(eq(deletions.status, status), afterCursor)),
+    deletionView,
+  );
+}

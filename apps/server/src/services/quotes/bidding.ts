@@ -1,0 +1,128 @@
+import {
+  limits,
+  nextState,
+  quoteLifecycle,
+  type Quote,
+  type QuoteChanges,
+  type QuoteTerms,
+} from '@moving-quotes/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { arg, prepared } from '../../db/database';
+import { quotes, requests } from '../../db/schema';
+import { found, refuse } from '../../errors';
+import type { Transaction } from '../context';
+import { lockRequest, type RequestState } from '../requests/lifecycle';
+import { holdStanding, requireApproved, serves } from '../verification/standing';
+import { findQuote, quoteView, type QuoteRecord } from './view';
+
+const nextRevision = sql`${quotes.revision} + 1`;
+
+/** Quoting again after a withdrawal reuses the quote. Beside a live one, no row comes back. */
+const insertQuote = prepared((db) => {
+  const terms = {
+    priceKrw: arg('priceKrw', quotes.priceKrw),
+    includes: arg('includes', quotes.includes),
+    note: arg('note', quotes.note),
+    updatedAt: arg('now', quotes.updatedAt),
+  };
+  return db
+    .insert(quotes)
+    .values({
+      ...terms,
+      requestId: arg('requestId', quotes.requestId),
+      partnerId: arg('partnerId', quotes.partnerId),
+      createdAt: terms.updatedAt,
+    })
+    .onConflictDoUpdate({
+      target: [quotes.requestId, quotes.partnerId],
+      set: { ...terms, status: 'submitted', revision: nextRevision },
+      setWhere: eq(quotes.status, 'withdrawn'),
+    })
+    .returning()
+    .prepare('insert_quote');
+});
+
+const countQuote = prepared((db) =>
+  db
+    .update(requests)
+    .set({ quoteCount: sql`${requests.quoteCount} + ${sql.placeholder('change')}` })
+    .where(eq(requests.id, arg('id', requests.id)))
+    .prepare('count_quote'),
+);
+
+function announce(
+  tx: Transaction,
+  type: 'quoteSubmitted' | 'quoteChanged',
+  quote: QuoteRecord,
+  request: RequestState,
+): Quote {
+  const { id: quoteId, requestId, partnerId, status } = quote;
+  tx.raise({ type, quoteId, requestId, partnerId, status, customerId: request.customerId });
+  return quoteView(quote, request.status);
+}
+
+export async function submitQuote(
+  tx: Transaction,
+  partnerId: string,
+  requestId: string,
+  terms: QuoteTerms,
+): Promise<Quote> {
+  const partner = requireApproved(await holdStanding(tx, partnerId));
+  const request = await lockRequest(tx, requestId);
+  if (!serves(partner, request)) refuse('not_found');
+  if (request.status !== 'open') refuse(`request_${request.status}`);
+  if (request.quoteCount >= limits.quotesPerRequest) refuse('request_full');
+
+  const [quote] = await insertQuote(tx.db).execute({
+    ...terms,
+    requestId,
+    partnerId,
+    now: tx.now(),
+  });
+  if (!quote) refuse('already_quoted');
+  await countQuote(tx.db).execute({ id: requestId, change: 1 });
+  return announce(tx, 'quoteSubmitted', quote, request);
+}
+
+/** Withdraws a partner's live quote from a locked, open request, which frees its place. */
+export async function withdrawQuote(
+  tx: Transaction,
+  partnerId: string,
+  request: RequestState,
+): Promise<Quote> {
+  const quote = found(
+    await tx.db
+      .update(quotes)
+      .set({ status: 'withdrawn', updatedAt: tx.now() })
+      .where(and(eq(quotes.requestId, request.id), eq(quotes.partnerId, partnerId)))
+      .returning(),
+  );
+  await countQuote(tx.db).execute({ id: request.id, change: -1 });
+  return announce(tx, 'quoteChanged', quote, request);
+}
+
+export async function updateQuote(
+  tx: Transaction,
+  partnerId: string,
+  id: string,
+  { status, ...terms }: QuoteChanges,
+): Promise<Quote> {
+  requireApproved(await holdStanding(tx, partnerId));
+  const { requestId, partnerId: ownerId } = await findQuote(tx, id);
+  if (ownerId !== partnerId) refuse('not_found');
+  const request = await lockRequest(tx, requestId);
+  if (request.status !== 'open') refuse(`request_${request.status}`);
+
+  const event = status ? 'withdraw' : 'edit';
+  if (!nextState(quoteLifecycle, (await findQuote(tx, id)).status, event))
+    refuse('quote_withdrawn');
+  if (event === 'withdraw') return withdrawQuote(tx, partnerId, request);
+
+  const edit = tx.db.update(quotes).set({ ...terms, revision: nextRevision, updatedAt: tx.now() });
+  return announce(
+    tx,
+    'quoteChanged',
+    found(await edit.where(eq(quotes.id, id)).returning()),
+    request,
+  );
+}

@@ -1,0 +1,26 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { quotes, requests } from '../../db/schema';
+import type { Transaction } from '../context';
+import { lockLiveRequests, type RequestState } from '../requests/lifecycle';
+import { withdrawQuote } from './bidding';
+
+/**
+ * For a locked partner who is leaving the market: withdraws their live quotes, and returns their
+ * matched jobs, locked.
+ */
+export async function withdrawFromMarket(
+  tx: Transaction,
+  partnerId: string,
+): Promise<RequestState[]> {
+  const committed = tx.db
+    .select({ id: quotes.requestId })
+    .from(quotes)
+    .where(and(eq(quotes.partnerId, partnerId), inArray(quotes.status, ['submitted', 'won'])));
+  const live = await lockLiveRequests(tx, inArray(requests.id, committed));
+
+  for (const request of live) {
+    if (request.status === 'open') await withdrawQuote(tx, partnerId, request);
+  }
+  // One that was matched while this waited for its lock went to another partner.
+  return live.filter((request) => request.chosenPartnerId === partnerId);
+}

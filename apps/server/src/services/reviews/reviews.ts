@@ -1,0 +1,74 @@
+import { FORMER_USER, statusAt, type NewReview, type Page, type Review } from '@moving-quotes/core';
+import { and, eq } from 'drizzle-orm';
+import { pageBySeq } from '../../db/paging';
+import { requests, reviews, users } from '../../db/schema';
+import { found, refuse } from '../../errors';
+import { lockUser, type UserRow } from '../accounts/users';
+import type { Scope, Transaction } from '../context';
+import { iso } from '../wire-time';
+import { refreshRating, visibleReviewsOf } from './ratings';
+
+export const authorColumns = { displayName: users.displayName, deletedAt: users.deletedAt };
+export const byAuthor = eq(users.id, reviews.customerId);
+
+export function reviewView(
+  review: typeof reviews.$inferSelect,
+  author: Pick<UserRow, keyof typeof authorColumns>,
+): Review {
+  const { id, requestId, partnerId, customerId, stars, text } = review;
+  const authorDeleted = author.deletedAt !== null;
+  return {
+    id,
+    requestId,
+    partnerId,
+    customerId,
+    stars,
+    text,
+    authorName: authorDeleted ? FORMER_USER : author.displayName,
+    authorDeleted,
+    hidden: review.hiding !== null,
+    createdAt: iso(review.createdAt),
+  };
+}
+
+export async function createReview(
+  tx: Transaction,
+  customerId: string,
+  review: NewReview,
+): Promise<Review> {
+  const author = await lockUser(tx, customerId);
+  const request = found(
+    await tx.db
+      .select()
+      .from(requests)
+      .where(and(eq(requests.id, review.requestId), eq(requests.customerId, customerId))),
+  );
+  const partnerId = request.chosenPartnerId;
+  if (!partnerId || statusAt(request, tx.now()) !== 'completed') refuse('move_not_completed');
+
+  const [created] = await tx.db
+    .insert(reviews)
+    .values({ ...review, partnerId, customerId, createdAt: tx.now() })
+    .onConflictDoNothing()
+    .returning();
+  if (!created) refuse('already_reviewed');
+  await refreshRating(tx, partnerId);
+  return reviewView(created, author);
+}
+
+export function listReviews(
+  { db }: Scope,
+  partnerId: string,
+  cursor?: string,
+): Promise<Page<Review>> {
+  return pageBySeq(
+    { seq: reviews.seq, first: 'newest', cursor },
+    (afterCursor) =>
+      db
+        .select({ seq: reviews.seq, review: reviews, author: authorColumns })
+        .from(reviews)
+        .innerJoin(users, byAuthor)
+        .where(and(visibleReviewsOf(partnerId), afterCursor)),
+    ({ review, author }) => reviewView(review, author),
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  plainTyping,
+  ungrouped,
+  type Page,
+  type PartnerRow,
+  type VerificationStatus,
+} from '@moving-quotes/core';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { pageBySeq } from '../../db/paging';
+import { partners } from '../../db/schema';
+import type { Scope } from '../context';
+
+export const partnerRowColumns = {
+  userId: partners.userId,
+  businessName: partners.businessName,
+  bizRegNo: partners.bizRegNo,
+  verification: partners.verification,
+  jobsCompleted: partners.jobsCompleted,
+  ratingAvg: partners.ratingAvg,
+  ratingCount: partners.ratingCount,
+};
+
+function matching(typed: string): SQL | undefined {
+  return or(
+    sql`strpos(lower(normalize(${partners.businessName}, nfkc)), lower(${plainTyping(typed)})) > 0`,
+    eq(partners.bizRegNo, ungrouped(typed)),
+  );
+}
+
+export function listPartners(
+  { db }: Scope,
+  { q, verification, cursor }: { q?: string; verification?: VerificationStatus; cursor?: string },
+): Promise<Page<PartnerRow>> {
+  return pageBySeq(
+    { seq: partners.seq, first: 'newest', cursor },
+    (afterCursor) =>
+      db
+        .select({ ...partnerRowColumns, seq: partners.seq })
+        .from(partners)
+        .where(
+          and(
+            isNull(partners.deletedAt),
+            verification && eq(partners.verification, verification),
+            q ? matching(q) : undefined,
+            afterCursor,
+          ),
+        ),
+    ({ seq, ...row }) => row,
+  );
+}
