@@ -43,7 +43,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
       values?.length
         ? client.query(text, values)
         : ((await client.exec(text)).at(-1) ?? { rows: [] }),
-    close: async () => {
+    close: async (): Promise<void> => {
       await client.close();
       await unlock?.();
     },

@@ -49,7 +49,7 @@ export async function serveApi(app: FastifyInstance, context: Context): Promise<
 
   const guardFor = await createGuard(app, context);
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
-    // `Handlers` has already matched each handler to its endpoint's schemas.
+    // `HandlersOf` has already matched each handler to its endpoint's schemas.
     const handle = handlers[name as EndpointName] as (call: object) => unknown;
     app.route<{ Params: { id?: string } }>({
       method: endpoint.method,

@@ -6,7 +6,7 @@ import type { Settings } from '../settings';
 export function trustedProxies(settings: Settings): FastifyServerOptions['trustProxy'] {
   const trusted = settings.mode === 'live' && settings.TRUST_PROXY;
   if (!trusted) return false;
-  return typeof trusted === 'number' ? (_address, hop) => hop < trusted : trusted;
+  return typeof trusted === 'number' ? (_address, hop): boolean => hop < trusted : trusted;
 }
 
 /** The address that limits count by. An IPv6 client owns a whole subnet, which counts as one. */

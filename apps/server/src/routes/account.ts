@@ -1,3 +1,4 @@
+import type { accountEndpoints } from '@moving-quotes/core';
 import { found } from '../errors';
 import { installation } from '../db/schema';
 import { wholePage } from '../db/paging';
@@ -9,9 +10,9 @@ import { signOut } from '../services/accounts/sessions';
 import { issueTicket, signInWithIdToken } from '../services/accounts/social-sign-in';
 import { getUser, updateUser } from '../services/accounts/users';
 import { createInquiry, listInquiries } from '../services/inquiries';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
-export const accountHandlers = {
+export const accountHandlers: HandlersOf<typeof accountEndpoints> = {
   health: async ({ context }) =>
     found(await context.db.select({ mode: installation.mode }).from(installation)),
 
@@ -34,4 +35,4 @@ export const accountHandlers = {
   createInquiry: ({ context, caller, body }) =>
     context.transaction((tx) => createInquiry(tx, caller.id, body.body)),
   listInquiries: ({ context, caller, query }) => listInquiries(context, caller.id, query.cursor),
-} satisfies Partial<Handlers>;
+};

@@ -1,3 +1,4 @@
+import type { adminEndpoints } from '@moving-quotes/core';
 import { listDeletions } from '../services/accounts/deletion';
 import { finishDeletion } from '../services/accounts/erasure';
 import { answerInquiry, listOpenInquiries } from '../services/inquiries';
@@ -8,9 +9,9 @@ import { listDecisions } from '../services/verification/history';
 import { getProfile } from '../services/verification/profiles';
 import { getSubmissionReview, listQueue } from '../services/verification/queue';
 import { reinstatePartner, suspendPartner } from '../services/verification/suspension';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
-export const adminHandlers = {
+export const adminHandlers: HandlersOf<typeof adminEndpoints> = {
   listVerificationQueue: ({ context, query }) => listQueue(context, query.cursor),
   getSubmissionReview: ({ context, id }) => getSubmissionReview(context, id),
   approveSubmission: ({ context, caller, id, body }) =>
@@ -45,4 +46,4 @@ export const adminHandlers = {
   listOpenInquiries: ({ context, query }) => listOpenInquiries(context, query.cursor),
   answerInquiry: ({ context, id, body }) =>
     context.transaction((tx) => answerInquiry(tx, id, body.reply)),
-} satisfies Partial<Handlers>;
+};

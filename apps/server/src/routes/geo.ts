@@ -1,13 +1,14 @@
+import type { geoEndpoints } from '@moving-quotes/core';
 import { wholePage } from '../db/paging';
 import { refuse } from '../errors';
 import { measureDistance, outlinesAround, placeAt, regions, searchPlaces } from '../geo';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
-export const geoHandlers = {
+export const geoHandlers: HandlersOf<typeof geoEndpoints> = {
   searchPlaces: ({ query }) => wholePage(searchPlaces(query.q)),
   reverseGeocode: ({ query }) => placeAt(query) ?? refuse('outside_korea'),
   measureRoute: ({ context, query }) =>
     measureDistance(query.from, query.to, context.settings.OSRM_URL),
   listRegions: () => wholePage(regions),
   listOutlines: ({ query }) => wholePage(outlinesAround(query.region)),
-} satisfies Partial<Handlers>;
+};

@@ -1,4 +1,4 @@
-import type { Endpoint, EndpointName, endpoints, ReplyOf } from '@moving-quotes/core';
+import type { Endpoint, Endpoints, ReplyOf } from '@moving-quotes/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Caller } from '../services/accounts/sessions';
@@ -20,4 +20,4 @@ type Answer<E extends Endpoint> = ReplyOf<E> extends Record<string, never> ? voi
 
 export type Handler<E extends Endpoint> = (call: Call<E>) => Answer<E> | Promise<Answer<E>>;
 
-export type Handlers = { [Name in EndpointName]: Handler<(typeof endpoints)[Name]> };
+export type HandlersOf<Group extends Endpoints> = { [Name in keyof Group]: Handler<Group[Name]> };

@@ -1,13 +1,14 @@
+import type { endpoints } from '@moving-quotes/core';
 import { accountHandlers } from './account';
 import { adminHandlers } from './admin';
 import { geoHandlers } from './geo';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 import { partnerHandlers } from './partners';
 import { requestHandlers } from './requests';
 import { uploadHandlers } from './uploads';
 
 /** An endpoint without a handler fails to compile here. */
-export const handlers: Handlers = {
+export const handlers: HandlersOf<typeof endpoints> = {
   ...accountHandlers,
   ...uploadHandlers,
   ...geoHandlers,

@@ -1,10 +1,11 @@
+import type { partnerEndpoints } from '@moving-quotes/core';
 import { reportReview } from '../services/reviews/moderation';
 import { createReview, listReviews } from '../services/reviews/reviews';
 import { submitApplication, updateOffering } from '../services/verification/applications';
 import { getOwnProfile, getPublicProfile } from '../services/verification/profiles';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
-export const partnerHandlers = {
+export const partnerHandlers: HandlersOf<typeof partnerEndpoints> = {
   submitVerification: ({ context, caller, body }) =>
     context.transaction((tx) => submitApplication(tx, caller.id, body)),
   getVerification: ({ context, caller }) => getOwnProfile(context, caller.id),
@@ -17,4 +18,4 @@ export const partnerHandlers = {
     context.transaction((tx) => createReview(tx, caller.id, body)),
   reportReview: ({ context, caller, id, body }) =>
     context.transaction((tx) => reportReview(tx, { ...body, reviewId: id, reporterId: caller.id })),
-} satisfies Partial<Handlers>;
+};

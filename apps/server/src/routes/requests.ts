@@ -1,3 +1,4 @@
+import type { requestEndpoints } from '@moving-quotes/core';
 import { readCursor, wholePage } from '../db/paging';
 import { submitQuote, updateQuote } from '../services/quotes/bidding';
 import { listJobs } from '../services/quotes/jobs';
@@ -7,9 +8,9 @@ import { listFeed } from '../services/requests/feed';
 import { cancelRequest, chooseQuote, completeRequest } from '../services/requests/outcomes';
 import { getPartnerRequest } from '../services/requests/partner-view';
 import { postRequest } from '../services/requests/posting';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
-export const requestHandlers = {
+export const requestHandlers: HandlersOf<typeof requestEndpoints> = {
   createRequest: ({ context, caller, body, request }) =>
     postRequest(context, caller.id, body, request.headers['idempotency-key']?.toString()),
   listRequests: ({ context, caller, query }) =>
@@ -37,4 +38,4 @@ export const requestHandlers = {
   updateQuote: ({ context, caller, id, body }) =>
     context.transaction((tx) => updateQuote(tx, caller.id, id, body)),
   listJobs: ({ context, caller, query }) => listJobs(context, caller, query),
-} satisfies Partial<Handlers>;
+};

@@ -1,9 +1,10 @@
+import type { uploadEndpoints } from '@moving-quotes/core';
 import type { FastifyRequest } from 'fastify';
 import { readPhoto } from '../adapters/images';
 import { refuse } from '../errors';
 import { readUpload } from '../services/upload-access';
 import { checkUploadAllowance, storeUpload } from '../services/uploads';
-import type { Handlers } from './handler';
+import type { HandlersOf } from './handler';
 
 /** Spools the photo to disk, so that many large uploads at once do not fill the memory. */
 async function receiveFile(request: FastifyRequest): Promise<string> {
@@ -19,7 +20,7 @@ async function receiveFile(request: FastifyRequest): Promise<string> {
   );
 }
 
-export const uploadHandlers = {
+export const uploadHandlers: HandlersOf<typeof uploadEndpoints> = {
   createUpload: async ({ context, caller, request }) => {
     await checkUploadAllowance(context, caller.id);
     const image = await readPhoto(await receiveFile(request));
@@ -30,4 +31,4 @@ export const uploadHandlers = {
     reply.type('image/jpeg');
     return image;
   },
-} satisfies Partial<Handlers>;
+};

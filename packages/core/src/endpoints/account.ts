@@ -114,18 +114,4 @@ export const accountEndpoints = {
     query: pageQuerySchema,
     reply: pageOf(inquirySchema),
   },
-  createUpload: {
-    method: 'POST',
-    path: '/uploads',
-    summary: 'Upload a photo as the multipart field `file`',
-    access: 'signedIn',
-    reply: z.object({ url: z.string() }),
-  },
-  getUpload: {
-    method: 'GET',
-    path: '/uploads/:id',
-    summary: 'Read a photo as JPEG',
-    access: 'signedIn',
-    query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
-  },
 } as const satisfies Endpoints;
