@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BareStack } from '@/components/layout';
+import { useUser } from '@/hooks/useUser';
+
+export default function SignInLayout(): ReactElement {
+  const user = useUser();
+  return (
+    <BareStack>
+      <Stack.Protected guard={!user}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="code" />
+      </Stack.Protected>
+      <Stack.Protected guard={Boolean(user)}>
+        <Stack.Screen name="role" />
+      </Stack.Protected>
+    </BareStack>
+  );
+}

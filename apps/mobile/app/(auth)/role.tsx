@@ -1,0 +1,63 @@
+import { userChangesSchema } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout';
+import { Button, ChoiceCard, Column, FormTextField, Lead } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWrite } from '@/hooks/useWrite';
+import { signOut, useStoreDispatch, useUpdateMeMutation } from '@/store';
+
+const signUpSchema = userChangesSchema.pick({ role: true, displayName: true }).required();
+
+const CHOICES = [
+  { role: 'customer', icon: 'home' },
+  { role: 'partner', icon: 'briefcase' },
+] as const;
+
+export default function RolePick(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const form = useSchemaForm(signUpSchema, { defaultValues: { displayName: '' } });
+  const { field: picked } = useController({ control: form.control, name: 'role' });
+  // Once the user has a role, the guards lead on to its home.
+  const save = useWrite(useUpdateMeMutation(), { form });
+
+  return (
+    <Screen
+      title={t('auth.signUp')}
+      back={() => dispatch(signOut())}
+      footer={
+        <Button
+          needsNetwork
+          label={t('auth.start')}
+          busy={save.busy}
+          disabled={!picked.value}
+          onPress={form.handleSubmit((body) => save.run({ body }))}
+        />
+      }
+    >
+      <Lead title={t('auth.roleTitle')} detail={t('auth.roleDetail')} />
+      <Column role="radiogroup" aria-label={t('auth.roleTitle')}>
+        {CHOICES.map(({ role, icon }) => (
+          <ChoiceCard
+            key={role}
+            icon={icon}
+            label={t(`terms.role.${role}`)}
+            detail={t(`auth.${role}Detail`)}
+            selected={picked.value === role}
+            onSelect={() => picked.onChange(role)}
+          />
+        ))}
+      </Column>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.name')}
+        hint={picked.value === 'customer' ? t('auth.nameHint') : undefined}
+        autoComplete="name"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { phoneStartSchema } from '@moving-quotes/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout';
+import { Button, FormTextField, IconTile, Lead, Notice } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWrite } from '@/hooks/useWrite';
+import {
+  attemptAdvanced,
+  useHealthQuery,
+  useStartPhoneSignInMutation,
+  useStoreDispatch,
+  useStoreSelector,
+} from '@/store';
+
+export default function SignIn(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const expired = useStoreSelector((state) => state.session.expired);
+  const isDemo = useHealthQuery().data?.mode === 'demo';
+  const form = useSchemaForm(phoneStartSchema, { mode: 'onSubmit', defaultValues: { phone: '' } });
+  const start = useWrite(useStartPhoneSignInMutation(), {
+    form,
+    onDone(_reply, { body }) {
+      dispatch(attemptAdvanced(body));
+      router.push('/code');
+    },
+  });
+  const submit = form.handleSubmit((body) => start.run({ body }));
+
+  return (
+    <Screen
+      title={t('auth.signIn')}
+      footer={<Button needsNetwork label={t('auth.sendCode')} busy={start.busy} onPress={submit} />}
+    >
+      <IconTile large solid icon="cube" />
+      <Lead title={t('auth.pitch')} detail={t('auth.pitchDetail')} />
+      {expired && <Notice tone="warning" message={t('auth.expired')} />}
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('auth.phone')}
+        placeholder="010-1234-5678"
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={() => submit()}
+      />
+      {isDemo && <Notice title={t('auth.demoTitle')} message={t('auth.demoDetail')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { BareStack as default } from '@/components/layout';

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout';
+
+export default function Verification(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.verification')} />;
+}

@@ -1,0 +1,91 @@
+import type { Page } from '@moving-quotes/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Column, Spinner } from '@/components/ui';
+import { space } from '@/design-system';
+
+import { centredColumn, Frame, type FrameProps } from './Frame';
+import { MissingData, shownData, type QueryState } from './QueryView';
+import { useRefresh } from './useRefresh';
+
+type PagedQuery<Item> = QueryState<{ pages: Page<Item>[] }> & {
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+};
+
+type Props<Item> = FrameProps & {
+  query: PagedQuery<Item>;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactNode;
+  /** Scrolls with the rows, above them. */
+  header?: ReactNode;
+  /** Refetches whatever else the screen shows. */
+  onRefresh?: () => unknown;
+};
+
+/** A screen that is one paged list, which loads more as its end comes near. */
+export function ListScreen<Item>({
+  query,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  onRefresh,
+  ...frame
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const data = shownData(query);
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const row = [centredColumn(frame.wide), styles.row];
+  const hasMore = data !== undefined && query.hasNextPage;
+
+  const loadMore = (): void => {
+    if (hasMore && !query.isFetching) query.fetchNextPage();
+  };
+
+  return (
+    <Frame {...frame} refresh={refresh}>
+      <FlashList
+        {...refresh}
+        tabIndex={0}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={row}>{renderItem(item)}</View>}
+        onEndReached={loadMore}
+        keyboardShouldPersistTaps="handled"
+        // A new first row should come into view, not slip in above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          header ? (
+            <Column gap="lg" style={row}>
+              {header}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={<View style={row}>{data ? empty : <MissingData query={query} />}</View>}
+        ListFooterComponent={
+          hasMore ? (
+            <View style={row}>
+              {query.isFetching ? (
+                <Spinner />
+              ) : (
+                <Button variant="plain" label={t('common.showMore')} onPress={loadMore} />
+              )}
+            </View>
+          ) : null
+        }
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.sm },
+  row: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

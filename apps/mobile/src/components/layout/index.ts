@@ -1,0 +1,7 @@
+export { BareStack } from './BareStack';
+export { ListScreen } from './ListScreen';
+export { MissingData, QueryView, shownData } from './QueryView';
+export { RoleTabs } from './RoleTabs';
+export { Screen } from './Screen';
+export { goBack } from './TitleBar';
+export { ToastOutlet } from './ToastOutlet';

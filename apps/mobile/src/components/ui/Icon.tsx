@@ -1,0 +1,27 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { sizes, usePalette, type Ink } from '@/design-system';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: keyof typeof sizes.icon; ink?: Ink };
+
+/** Decoration only: whatever holds an icon also names it for screen readers. */
+export function Icon({ name, size = 'medium', ink = 'text' }: Props): ReactElement {
+  const palette = usePalette();
+  return <Ionicons aria-hidden name={name} size={sizes.icon[size]} color={palette[ink]} />;
+}
+
+/** Paper's icon provider, so that its components draw Ionicons too. */
+export function paperIcon({
+  name,
+  size,
+  color,
+}: {
+  name: IconName;
+  size: number;
+  color?: string;
+}): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+}

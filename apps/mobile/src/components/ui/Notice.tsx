@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { corners, space, tones, usePalette, type Tone } from '@/design-system';
+
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stacks';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  brand: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+type Props = {
+  tone?: Tone;
+  title?: string;
+  message?: string;
+  icon?: IconName;
+  children?: ReactNode;
+};
+
+export function Notice({ tone = 'neutral', title, message, icon, children }: Props): ReactElement {
+  const palette = usePalette();
+  const { ink, fill } = tones[tone];
+  return (
+    <Column
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: palette[fill] }]}
+    >
+      <Row align="flex-start">
+        <Icon name={icon ?? ICONS[tone]} ink={ink} />
+        <Column grow gap="xs">
+          {title ? (
+            <Text variant="smallStrong" ink={ink}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text variant="small">{message}</Text> : null}
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: corners.control } });

@@ -1,0 +1,26 @@
+import type { FontSource } from 'expo-font';
+
+import bold from '@assets/fonts/Pretendard-Bold.ttf';
+import regular from '@assets/fonts/Pretendard-Regular.ttf';
+import semiBold from '@assets/fonts/Pretendard-SemiBold.ttf';
+
+export type Fonts = {
+  sources: Record<string, FontSource>;
+  families: Record<'regular' | 'semiBold' | 'bold', string>;
+  /** Whether text that is already on screen takes up a font that arrives later. */
+  swapsWhenLoaded: boolean;
+};
+
+export const fonts: Fonts = {
+  sources: {
+    'Pretendard-Regular': regular,
+    'Pretendard-SemiBold': semiBold,
+    'Pretendard-Bold': bold,
+  },
+  families: {
+    regular: 'Pretendard-Regular',
+    semiBold: 'Pretendard-SemiBold',
+    bold: 'Pretendard-Bold',
+  },
+  swapsWhenLoaded: false,
+};

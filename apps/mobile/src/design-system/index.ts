@@ -1,0 +1,10 @@
+export { corners } from './corners';
+export { fonts } from './fonts';
+export { opacity } from './opacity';
+export { palettes, type Ink, type Palette, type Scheme } from './palette';
+export { paperTheme } from './paperTheme';
+export { sizes } from './sizes';
+export { space, type Space } from './space';
+export { tones, type Tone } from './tones';
+export { typeScale, type TypeStyle } from './typeScale';
+export { SchemeContext, usePalette } from './usePalette';

@@ -1,0 +1,16 @@
+export { auth } from './auth';
+export { common } from './common';
+export { format } from './format';
+export { news } from './news';
+export { operator } from './operator';
+export { partners } from './partners';
+export { problems } from './problems';
+export { quotes } from './quotes';
+export { requests } from './requests';
+export { reviews } from './reviews';
+export { settings } from './settings';
+export { support } from './support';
+export { tabs } from './tabs';
+export { terms } from './terms';
+export { verification } from './verification';
+export { wizard } from './wizard';

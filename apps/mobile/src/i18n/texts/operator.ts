@@ -1,0 +1,6 @@
+import { bilingual } from '../bilingual';
+
+export const operator = bilingual({
+  en: {},
+  ko: {},
+});

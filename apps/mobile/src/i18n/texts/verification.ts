@@ -1,0 +1,6 @@
+import { bilingual } from '../bilingual';
+
+export const verification = bilingual({
+  en: {},
+  ko: {},
+});

@@ -1,0 +1,51 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+import { apiOrigin } from '@/config/settings';
+import { ClockOffsetContext } from '@/contexts/clock';
+import { OnlineContext } from '@/contexts/online';
+import { PhotoAccessContext } from '@/contexts/photoAccess';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useUser } from '@/hooks/useUser';
+import { watchConnection } from '@/services/connection';
+import { useGetMeQuery, useStoreDispatch, useStoreSelector } from '@/store';
+import { server } from '@/store/api/server';
+
+/** Keeps the app in step with the server, and tells components what they need to know about it. */
+export function ServerProvider({ children }: { children: ReactNode }): ReactElement {
+  const dispatch = useStoreDispatch();
+  const user = useUser();
+  const token = useStoreSelector((state) => state.session.current?.token);
+  const clockOffset = useStoreSelector((state) => state.device.clockOffset);
+  const [online, setOnline] = useState(true);
+
+  useGetMeQuery(undefined, { skip: !token });
+  useLiveUpdates(user?.role);
+
+  useEffect(() => watchConnection(setOnline), []);
+
+  useEffect(() => {
+    if (online) dispatch(server.internalActions.onOnline());
+  }, [dispatch, online]);
+
+  useEffect(() => {
+    const watching = AppState.addEventListener('change', (state) => {
+      if (state === 'active') dispatch(server.internalActions.onFocus());
+    });
+    return () => watching.remove();
+  }, [dispatch]);
+
+  const accountId = user?.id;
+  const photoAccess = useMemo(
+    () => (accountId && token ? { origin: apiOrigin, accountId, token } : null),
+    [accountId, token],
+  );
+
+  return (
+    <OnlineContext value={online}>
+      <ClockOffsetContext value={clockOffset}>
+        <PhotoAccessContext value={photoAccess}>{children}</PhotoAccessContext>
+      </ClockOffsetContext>
+    </OnlineContext>
+  );
+}

@@ -1,0 +1,43 @@
+import type { SocketEvents } from '@moving-quotes/core';
+import { io, type Socket } from 'socket.io-client';
+
+import { apiOrigin } from '@/config/settings';
+
+const FIRST_RETRY = 1000;
+const SLOWEST_RETRY = 30_000;
+
+export type LiveSocket = { socket: Socket<SocketEvents>; close: () => void };
+
+/**
+ * Socket.IO reconnects by itself except after the server turns it away. Then `onTurnedAway` runs,
+ * since the session may have ended, and this tries again with backoff.
+ */
+export function openLiveSocket(token: string, onTurnedAway: () => void): LiveSocket {
+  const socket: Socket<SocketEvents> = io(apiOrigin || undefined, {
+    transports: ['websocket'],
+    auth: { token },
+    forceNew: true,
+  });
+  let delay = FIRST_RETRY;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const retryIfTurnedAway = (): void => {
+    if (socket.active) return;
+    onTurnedAway();
+    timer = setTimeout(() => socket.connect(), delay);
+    delay = Math.min(delay * 2, SLOWEST_RETRY);
+  };
+
+  socket.on('connect', () => (delay = FIRST_RETRY));
+  socket.on('connect_error', retryIfTurnedAway);
+  socket.on('disconnect', retryIfTurnedAway);
+
+  return {
+    socket,
+    close() {
+      clearTimeout(timer);
+      socket.off();
+      socket.disconnect();
+    },
+  };
+}

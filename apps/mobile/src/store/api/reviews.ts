@@ -1,0 +1,23 @@
+import { endpoints } from '@moving-quotes/core';
+
+import { readPages, write } from './define';
+import { server } from './server';
+import { aroundRequest, one } from './tags';
+
+export const {
+  useListPartnerReviewsInfiniteQuery,
+  useCreateReviewMutation,
+  useReportReviewMutation,
+} = server.injectEndpoints({
+  endpoints: (build) => ({
+    listPartnerReviews: readPages(build, endpoints.listPartnerReviews, ({ id }) => [
+      one('Review', id),
+    ]),
+    createReview: write(build, endpoints.createReview, ({ body }) => [
+      ...aroundRequest(body.requestId),
+      'Review',
+      'Partner',
+    ]),
+    reportReview: write(build, endpoints.reportReview, ['Review']),
+  }),
+});

@@ -1,0 +1,22 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { CallFailure } from '@/utils/failure';
+
+import { callServer } from './callServer';
+import { tagTypes } from './tags';
+
+export type ServerQuery = BaseQueryFn<AxiosRequestConfig, unknown, CallFailure>;
+
+const baseQuery: ServerQuery = callServer;
+
+/** Empty here: each resource's file adds its own endpoints. */
+export const server = createApi({
+  reducerPath: 'server',
+  baseQuery,
+  tagTypes,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,40 @@
+export const tagTypes = [
+  'Me',
+  'Inquiry',
+  'Verification',
+  'Submission',
+  'Partner',
+  'Review',
+  'Report',
+  'Deletion',
+  'Request',
+  'Quotes',
+  'Job',
+] as const;
+
+type TagType = (typeof tagTypes)[number];
+
+/** A bare type stands for all of its lists and records. */
+export type Tag = TagType | { type: TagType; id: string };
+
+export function one(type: TagType, id: string): Tag {
+  return { type, id };
+}
+
+export function listOf(type: TagType): Tag {
+  return { type, id: 'LIST' };
+}
+
+/** Everything that shows a request or its quotes. */
+export function aroundRequest(id: string): Tag[] {
+  return [one('Request', id), one('Quotes', id), listOf('Request'), listOf('Job')];
+}
+
+/** Everything that a partner's standing decides, for the partner and for operators. */
+export const aroundVerification: Tag[] = [
+  'Verification',
+  'Submission',
+  'Partner',
+  'Request',
+  'Job',
+];

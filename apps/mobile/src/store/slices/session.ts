@@ -1,0 +1,28 @@
+import type { Session, User } from '@moving-quotes/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A sign-in under way. It is kept here, not in the address bar, where the number would be logged. */
+type Attempt = { phone?: string; linkToken?: string };
+
+export type SessionState = { current: Session | null; expired: boolean; attempt: Attempt };
+
+const initialState: SessionState = { current: null, expired: false, attempt: {} };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    attemptAdvanced(state, { payload }: PayloadAction<Attempt>) {
+      Object.assign(state.attempt, payload);
+    },
+    signedIn: (_, { payload }: PayloadAction<Session>) => ({ ...initialState, current: payload }),
+    userRefreshed({ current }, { payload }: PayloadAction<User>) {
+      if (current?.user.id === payload.id) current.user = payload;
+    },
+    signedOut: () => initialState,
+    tokenRefused: () => ({ ...initialState, expired: true }),
+  },
+});
+
+export const { attemptAdvanced, signedIn, userRefreshed, signedOut, tokenRefused } =
+  sessionSlice.actions;
