@@ -1,0 +1,118 @@
+import { itemCount, type Address, type MoveRequest, type NewItem } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Column,
+  Divider,
+  FactRow,
+  Icon,
+  PhotoTile,
+  Row,
+  StatusChip,
+  Text,
+  TitledGroup,
+} from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
+
+export type Move = Pick<
+  MoveRequest,
+  'moveType' | 'origin' | 'destination' | 'moveDate' | 'timeSlot' | 'wants' | 'photoUrls'
+> &
+  Partial<Pick<MoveRequest, 'distanceKm' | 'approx'>> & { items: NewItem[] };
+
+function Stop({ end, address }: { end: 'origin' | 'destination'; address: Address }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const street = [address.label, address.detail].filter(Boolean).join(' ');
+  return (
+    <Row gap="md">
+      <Icon name={end === 'origin' ? 'ellipse-outline' : 'location'} ink="brand" />
+      <Column grow gap="none">
+        <Text variant="tiny" ink="secondary">
+          {t(`requests.${end}`)}
+        </Text>
+        <Text selectable variant="bodyStrong">
+          {street || format.region(address)}
+        </Text>
+        <Text variant="small" ink="secondary">
+          {format.access(address)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function Item({ catalogId, qty, note }: NewItem): ReactElement {
+  const format = useFormat();
+  return (
+    <Row gap="md">
+      <Column grow gap="none">
+        <Text>{format.item(catalogId)}</Text>
+        {note ? (
+          <Text variant="small" ink="secondary">
+            {note}
+          </Text>
+        ) : null}
+      </Column>
+      <Text variant="figureSmall">× {qty}</Text>
+    </Row>
+  );
+}
+
+/** Everything about a move that its reader was given. A masked address shows as its district. */
+export function MoveSummary({ move }: { move: Move }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { distanceKm, approx = false, items, wants, photoUrls } = move;
+
+  return (
+    <Column gap="xl">
+      <Card>
+        <Stop end="origin" address={move.origin} />
+        <Stop end="destination" address={move.destination} />
+        <Divider />
+        <FactRow
+          label={t('requests.moveDate')}
+          value={`${format.day(move.moveDate)} · ${t(`terms.timeSlot.${move.timeSlot}`)}`}
+        />
+        <FactRow label={t('requests.moveType')} value={t(`terms.moveType.${move.moveType}`)} />
+        {distanceKm !== undefined && (
+          <FactRow label={t('requests.distance')} value={format.distance({ distanceKm, approx })} />
+        )}
+      </Card>
+
+      <TitledGroup
+        title={t('requests.belongings')}
+        detail={t('requests.items', { count: itemCount(items) })}
+      >
+        <Card>
+          {items.map((item, line) => (
+            <Item key={line} {...item} />
+          ))}
+        </Card>
+      </TitledGroup>
+
+      {wants.length > 0 && (
+        <TitledGroup title={t('requests.wants')}>
+          <Row wrap>
+            {wants.map((service) => (
+              <StatusChip key={service} tone="brand" label={t(`terms.service.${service}`)} />
+            ))}
+          </Row>
+        </TitledGroup>
+      )}
+
+      {photoUrls.length > 0 && (
+        <TitledGroup title={t('requests.photos')}>
+          <Row wrap>
+            {photoUrls.map((url, index) => (
+              <PhotoTile key={url} url={url} label={t('requests.photo', { number: index + 1 })} />
+            ))}
+          </Row>
+        </TitledGroup>
+      )}
+    </Column>
+  );
+}
