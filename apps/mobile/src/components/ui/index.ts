@@ -1,5 +1,6 @@
 export { Divider } from 'react-native-paper';
 
+export { AskFirstButton } from './AskFirstButton';
 export { Button } from './Button';
 export { Caption } from './Caption';
 export { Card } from './Card';
@@ -36,4 +37,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Timeline, type TimelineEntry } from './Timeline';
 export { TitledGroup } from './TitledGroup';
+export { ToggleRow } from './ToggleRow';
 export { ZoomablePhoto } from './ZoomablePhoto';

@@ -16,6 +16,8 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
+import { streetOf } from './streetOf';
+
 export type Move = Pick<
   MoveRequest,
   'moveType' | 'origin' | 'destination' | 'moveDate' | 'timeSlot' | 'wants' | 'photoUrls'
@@ -25,7 +27,6 @@ export type Move = Pick<
 function Stop({ end, address }: { end: 'origin' | 'destination'; address: Address }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const street = [address.label, address.detail].filter(Boolean).join(' ');
   return (
     <Row gap="md">
       <Icon name={end === 'origin' ? 'ellipse-outline' : 'location'} ink="brand" />
@@ -34,7 +35,7 @@ function Stop({ end, address }: { end: 'origin' | 'destination'; address: Addres
           {t(`requests.${end}`)}
         </Text>
         <Text selectable variant="bodyStrong">
-          {street || format.region(address)}
+          {streetOf(address) || format.region(address)}
         </Text>
         <Text variant="small" ink="secondary">
           {format.access(address)}
