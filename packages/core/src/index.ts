@@ -24,6 +24,7 @@ export * from './wire/common';
 export * from './wire/geo';
 export * from './wire/inquiry';
 export * from './wire/partner';
+export * from './wire/push';
 export * from './wire/quote';
 export * from './wire/request';
 export * from './wire/review';

@@ -8,6 +8,7 @@ import { Button, CodeBoxes, Lead } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
 import { useProblemText } from '@/i18n/useProblemText';
 import {
+  attemptAdvanced,
   signedIn,
   useStartPhoneSignInMutation,
   useStoreDispatch,
@@ -57,6 +58,9 @@ function CodeEntry({ phone, linkToken }: { phone: string; linkToken?: string }):
     onDone: (session) => dispatch(signedIn(session)),
     onFailed(failure) {
       if (isPassing(failure)) return false;
+      // A lapsed social sign-in must not keep the number from signing in by itself.
+      if (failure.code === 'social_token_refused')
+        dispatch(attemptAdvanced({ linkToken: undefined }));
       setRefusal(failure.code);
       setCode('');
       return true;

@@ -1,4 +1,4 @@
-import { phoneStartSchema } from '@moving-quotes/core';
+import { phoneStartSchema, type SocialProvider } from '@moving-quotes/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,19 +6,37 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { Button, FormTextField, IconTile, Lead, Notice } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSocialSignIn } from '@/hooks/useSocialSignIn';
 import { useWrite } from '@/hooks/useWrite';
 import {
   attemptAdvanced,
   useHealthQuery,
+  useListSocialProvidersQuery,
   useStartPhoneSignInMutation,
   useStoreDispatch,
   useStoreSelector,
 } from '@/store';
 
+function SocialButton({ provider }: { provider: SocialProvider }): ReactElement {
+  const { t } = useTranslation();
+  const { start, busy } = useSocialSignIn(provider);
+  return (
+    <Button
+      needsNetwork
+      variant="secondary"
+      label={t('auth.continueWith', { name: provider.name })}
+      busy={busy}
+      onPress={start}
+    />
+  );
+}
+
 export default function SignIn(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const expired = useStoreSelector((state) => state.session.expired);
+  const { expired, attempt } = useStoreSelector((state) => state.session);
+  const { linkToken } = attempt;
+  const providers = useListSocialProvidersQuery().data;
   const isDemo = useHealthQuery().data?.mode === 'demo';
   const form = useSchemaForm(phoneStartSchema, { mode: 'onSubmit', defaultValues: { phone: '' } });
   const start = useWrite(useStartPhoneSignInMutation(), {
@@ -38,6 +56,7 @@ export default function SignIn(): ReactElement {
       <IconTile large solid icon="cube" />
       <Lead title={t('auth.pitch')} detail={t('auth.pitchDetail')} />
       {expired && <Notice tone="warning" message={t('auth.expired')} />}
+      {linkToken && <Notice tone="brand" message={t('auth.confirmPhone')} />}
       <FormTextField
         control={form.control}
         name="phone"
@@ -47,6 +66,11 @@ export default function SignIn(): ReactElement {
         autoComplete="tel"
         onSubmitEditing={() => submit()}
       />
+      {linkToken
+        ? null
+        : providers?.items.map((provider) => (
+            <SocialButton key={provider.id} provider={provider} />
+          ))}
       {isDemo && <Notice title={t('auth.demoTitle')} message={t('auth.demoDetail')} />}
     </Screen>
   );

@@ -62,8 +62,10 @@ export function useLiveUpdates(role: Role | null | undefined): void {
       if (role === 'customer') announce('quotes', headline, `/customer/requests/${requestId}`);
     });
 
-    socket.on('request:status', ({ requestId, status }) => {
+    socket.on('request:status', ({ requestId, status, partnerSuspended }) => {
       refresh(aroundRequest(requestId));
+      if (partnerSuspended)
+        announce('status', 'partnerSuspended', `/customer/requests/${requestId}`);
       if (role === 'operator' || status === 'open') return;
       if (status !== 'matched') announce('status', status, `/${role}/requests/${requestId}`);
       else if (role === 'partner') void announceMatch(requestId);

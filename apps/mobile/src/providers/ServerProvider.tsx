@@ -6,6 +6,7 @@ import { ClockOffsetContext } from '@/contexts/clock';
 import { OnlineContext } from '@/contexts/online';
 import { PhotoAccessContext } from '@/contexts/photoAccess';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { usePush } from '@/hooks/usePush';
 import { useUser } from '@/hooks/useUser';
 import { watchConnection } from '@/services/connection';
 import { useGetMeQuery, useStoreDispatch, useStoreSelector } from '@/store';
@@ -21,6 +22,7 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
 
   useGetMeQuery(undefined, { skip: !token });
   useLiveUpdates(user?.role);
+  usePush(user?.role);
 
   useEffect(() => watchConnection(setOnline), []);
 

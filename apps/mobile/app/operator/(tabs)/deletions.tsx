@@ -1,9 +1,66 @@
-import type { ReactElement } from 'react';
+import type { DeletionRequest } from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout';
+import { ListScreen } from '@/components/layout';
+import { AskFirstButton, Card, EmptyView, FactRow, ItemRow, Segments } from '@/components/ui';
+import { useWrite } from '@/hooks/useWrite';
+import { useFormat } from '@/i18n/useFormat';
+import { useFinishDeletionMutation, useListDeletionsInfiniteQuery } from '@/store';
+
+const STATUSES = ['pending', 'done'] as const;
+
+function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const finish = useWrite(useFinishDeletionMutation());
+  const { id, role, userId } = deletion;
+  return (
+    <Card testID={`deletion-${userId}`}>
+      <ItemRow
+        icon="person-remove"
+        tone="neutral"
+        title={t(role ? `terms.role.${role}` : 'terms.formerUser')}
+        detail={userId}
+      />
+      <FactRow label={t('support.deletion.requested')} value={format.date(deletion.requestedAt)} />
+      {deletion.status === 'pending' && (
+        <>
+          <FactRow label={t('support.deletion.due')} value={format.date(deletion.dueAt)} />
+          <AskFirstButton
+            compact
+            destructive
+            variant="secondary"
+            label={t('support.deletion.erase')}
+            question={t('support.deletion.question')}
+            message={t('support.deletion.detail')}
+            write={{ busy: finish.busy, run: () => finish.run({ id }) }}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
 
 export default function Deletions(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.deletions')} />;
+  const [status, setStatus] = useState<DeletionRequest['status']>('pending');
+  return (
+    <ListScreen
+      wide
+      title={t('tabs.deletions')}
+      pinned={
+        <Segments
+          label={t('tabs.deletions')}
+          options={STATUSES.map((value) => ({ value, label: t(`support.deletion.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      query={useListDeletionsInfiniteQuery({ query: { status } })}
+      keyOf={(deletion) => deletion.id}
+      renderItem={(deletion) => <DeletionCard key={deletion.id} deletion={deletion} />}
+      empty={<EmptyView icon="trash-outline" title={t('support.deletion.none')} />}
+    />
+  );
 }

@@ -1,9 +1,63 @@
-import type { ReactElement } from 'react';
+import { inquiryReplySchema, type OpenInquiry } from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout';
+import { InquiryCard } from '@/components/business/support/InquiryCard';
+import { ListScreen } from '@/components/layout';
+import { Button, Confirmation, EmptyView, FormTextField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWrite } from '@/hooks/useWrite';
+import { useAnswerInquiryMutation, useListOpenInquiriesInfiniteQuery } from '@/store';
 
-export default function Inquiries(): ReactElement {
+function ReplyDialog({
+  inquiry,
+  onClose,
+}: {
+  inquiry: OpenInquiry;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.inquiries')} />;
+  const form = useSchemaForm(inquiryReplySchema, { defaultValues: { reply: '' } });
+  const answer = useWrite(useAnswerInquiryMutation(), { form, onDone: onClose });
+  return (
+    <Confirmation
+      visible
+      title={t('support.answer')}
+      message={inquiry.body}
+      confirmLabel={t('support.sendReply')}
+      busy={answer.busy}
+      onCancel={onClose}
+      onConfirm={form.handleSubmit((body) => answer.run({ id: inquiry.id, body }))}
+    >
+      <FormTextField multiline control={form.control} name="reply" label={t('support.reply')} />
+    </Confirmation>
+  );
+}
+
+export default function OpenInquiries(): ReactElement {
+  const { t } = useTranslation();
+  const [answering, setAnswering] = useState<OpenInquiry>();
+  return (
+    <>
+      <ListScreen
+        wide
+        title={t('tabs.inquiries')}
+        query={useListOpenInquiriesInfiniteQuery()}
+        keyOf={(inquiry) => inquiry.id}
+        renderItem={(inquiry) => (
+          <InquiryCard inquiry={inquiry}>
+            <Button
+              compact
+              needsNetwork
+              variant="secondary"
+              label={t('support.answer')}
+              onPress={() => setAnswering(inquiry)}
+            />
+          </InquiryCard>
+        )}
+        empty={<EmptyView icon="chatbubbles-outline" title={t('support.allAnswered')} />}
+      />
+      {answering && <ReplyDialog inquiry={answering} onClose={() => setAnswering(undefined)} />}
+    </>
+  );
 }

@@ -38,7 +38,7 @@ export function TextField({
       <Row>
         <Column grow>
           <TextInput
-            ref={ref}
+            ref={ref as ComponentProps<typeof TextInput>['ref']}
             mode="outlined"
             aria-label={label}
             aria-invalid={Boolean(error)}

@@ -2,6 +2,8 @@ import { bilingual } from '../bilingual';
 
 export const auth = bilingual({
   en: {
+    continueWith: 'Continue with {{name}}',
+    confirmPhone: 'One more step: confirm your mobile number to finish signing in.',
     pitch: 'List your things once.\nVerified movers bid.',
     pitchDetail: 'Sign in or sign up with your mobile number.',
     phone: 'Mobile number',
@@ -28,6 +30,8 @@ export const auth = bilingual({
     start: 'Get started',
   },
   ko: {
+    continueWith: '{{name}} 계정으로 계속하기',
+    confirmPhone: '마지막으로 휴대폰 번호를 인증하면 로그인이 끝나요.',
     pitch: '짐 목록은 한 번만,\n견적은 인증된 업체에서',
     pitchDetail: '휴대폰 번호로 로그인하거나 가입할 수 있어요.',
     phone: '휴대폰 번호',

@@ -3,6 +3,7 @@ import { bilingual } from '../bilingual';
 /** In-app notices for socket events. */
 export const news = bilingual({
   en: {
+    partnerSuspended: 'The partner you chose was suspended. You can cancel the move.',
     newQuote: 'A new quote has arrived.',
     quoteEdited: 'A partner has edited their quote.',
     quoteWithdrawn: 'A partner has withdrawn their quote.',
@@ -16,6 +17,7 @@ export const news = bilingual({
     suspended: 'Your partner account was suspended.',
   },
   ko: {
+    partnerSuspended: '선택한 파트너의 활동이 정지됐어요. 이사를 취소할 수 있어요.',
     newQuote: '새 견적이 도착했어요.',
     quoteEdited: '파트너가 견적을 수정했어요.',
     quoteWithdrawn: '파트너가 견적을 철회했어요.',

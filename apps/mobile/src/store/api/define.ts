@@ -45,7 +45,7 @@ export function read<E extends Endpoint>(
   endpoint: E,
   provides: Tags<Args<E>> = [],
 ): QueryDefinition<Args<E>, ServerQuery, TagType, ReplyOf<E>, 'server'> {
-  return build.query({
+  return build.query<ReplyOf<E>, Args<E>>({
     query: (call) => requestFor(endpoint, call),
     providesTags: tagsFor(provides),
   });
@@ -72,7 +72,7 @@ export function write<E extends Endpoint, Call = Args<E>>(
   endpoint: E,
   invalidates: Tags<NoInfer<Call>> = [],
 ): MutationDefinition<NoInfer<Call>, ServerQuery, TagType, ReplyOf<E>, 'server'> {
-  return build.mutation({
+  return build.mutation<ReplyOf<E>, Call>({
     query: (call) => requestFor(endpoint, call),
     invalidatesTags: tagsFor(invalidates),
   });

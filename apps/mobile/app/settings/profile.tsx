@@ -1,0 +1,37 @@
+import { formatPhone, userChangesSchema } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack, Screen } from '@/components/layout';
+import { Button, FactRow, FormTextField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useUser } from '@/hooks/useUser';
+import { useWrite } from '@/hooks/useWrite';
+import { useUpdateMeMutation } from '@/store';
+
+export default function Profile(): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const form = useSchemaForm(userChangesSchema, {
+    defaultValues: { displayName: user?.displayName },
+  });
+  const update = useWrite(useUpdateMeMutation(), { form, onDone: () => goBack('/settings') });
+  const save = form.handleSubmit((body) => update.run({ body }));
+
+  return (
+    <Screen
+      title={t('settings.profile')}
+      back="/settings"
+      footer={<Button needsNetwork label={t('common.save')} busy={update.busy} onPress={save} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.name')}
+        autoComplete="name"
+        onSubmitEditing={() => save()}
+      />
+      <FactRow label={t('auth.phone')} value={user && formatPhone(user.phone)} />
+    </Screen>
+  );
+}
