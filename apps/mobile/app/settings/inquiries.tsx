@@ -42,12 +42,13 @@ function InquiryForm(): ReactElement {
 
 export default function Inquiries(): ReactElement {
   const { t } = useTranslation();
+  const query = useListInquiriesInfiniteQuery();
   return (
     <ListScreen
       title={t('support.title')}
       back="/settings"
       header={<InquiryForm />}
-      query={useListInquiriesInfiniteQuery()}
+      query={query}
       keyOf={(inquiry) => inquiry.id}
       renderItem={(inquiry) => <InquiryCard inquiry={inquiry} />}
       empty={

@@ -45,6 +45,7 @@ function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement
 export default function Deletions(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<DeletionRequest['status']>('pending');
+  const query = useListDeletionsInfiniteQuery({ query: { status } });
   return (
     <ListScreen
       wide
@@ -57,7 +58,7 @@ export default function Deletions(): ReactElement {
           onChange={setStatus}
         />
       }
-      query={useListDeletionsInfiniteQuery({ query: { status } })}
+      query={query}
       keyOf={(deletion) => deletion.id}
       renderItem={(deletion) => <DeletionCard key={deletion.id} deletion={deletion} />}
       empty={<EmptyView icon="trash-outline" title={t('support.deletion.none')} />}

@@ -37,12 +37,13 @@ function ReplyDialog({
 export default function OpenInquiries(): ReactElement {
   const { t } = useTranslation();
   const [answering, setAnswering] = useState<OpenInquiry>();
+  const query = useListOpenInquiriesInfiniteQuery();
   return (
     <>
       <ListScreen
         wide
         title={t('tabs.inquiries')}
-        query={useListOpenInquiriesInfiniteQuery()}
+        query={query}
         keyOf={(inquiry) => inquiry.id}
         renderItem={(inquiry) => (
           <InquiryCard inquiry={inquiry}>

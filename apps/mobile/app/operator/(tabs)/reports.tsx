@@ -70,11 +70,12 @@ function ReportCard({ report }: { report: ReviewReport }): ReactElement {
 
 export default function Reports(): ReactElement {
   const { t } = useTranslation();
+  const query = useListReviewReportsInfiniteQuery();
   return (
     <ListScreen
       wide
       title={t('tabs.reports')}
-      query={useListReviewReportsInfiniteQuery()}
+      query={query}
       keyOf={(report) => report.id}
       renderItem={(report) => <ReportCard key={report.id} report={report} />}
       empty={<EmptyView icon="flag-outline" title={t('support.report.none')} />}

@@ -1,0 +1,31 @@
+import { startProvider } from '../apps/server/test/support/openid-provider';
+import { button } from './flows/quote';
+import { pickRole, signInByPhone } from './flows/sign-in';
+import { test as base, expect, uniquePhone } from './support';
+
+const test = base.extend({
+  serverEnv: [
+    async ({}, use) => {
+      const { provider, env } = await startProvider();
+      await use(env);
+      await provider.stop();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test('a social sign-in confirms a phone the first time, and goes straight in after', async ({
+  openAs,
+}) => {
+  const first = await openAs(null);
+  await button(first, 'Continue with Mock').click();
+  await expect(first.getByText('confirm your mobile number')).toBeVisible();
+  await signInByPhone(first, uniquePhone());
+  await pickRole(first, 'Customer', '김하늘');
+  await expect(first.getByText('No moves yet')).toBeVisible();
+
+  const second = await openAs(null);
+  await button(second, 'Continue with Mock').click();
+  await second.getByRole('tab', { name: 'Settings' }).click();
+  await expect(second.getByText('김하늘')).toBeVisible();
+});
