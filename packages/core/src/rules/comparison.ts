@@ -37,3 +37,28 @@ export function missingServices(
 export function gapToLowest(priceKrw: number, quotes: readonly { priceKrw: number }[]): number {
   return priceKrw - Math.min(priceKrw, ...quotes.map((quote) => quote.priceKrw));
 }
+
+export interface Appraisal {
+  gap: number;
+  missing: Service[];
+  /** No other quote covers every wanted service for less. A lone quote is the best of nothing. */
+  isBestDeal: boolean;
+}
+
+type Offer = { priceKrw: number; includes: readonly Service[] };
+
+/** How one quote stands among all of a request's quotes. */
+export function appraise(
+  quote: Offer,
+  quotes: readonly Offer[],
+  wants: readonly Service[],
+): Appraisal {
+  const missing = missingServices(wants, quote.includes);
+  const complete = quotes.filter(({ includes }) => missingServices(wants, includes).length === 0);
+  return {
+    gap: gapToLowest(quote.priceKrw, quotes),
+    missing,
+    isBestDeal:
+      quotes.length > 1 && missing.length === 0 && gapToLowest(quote.priceKrw, complete) === 0,
+  };
+}

@@ -1,6 +1,6 @@
 export { BareStack } from './BareStack';
 export { ListScreen } from './ListScreen';
-export { MissingData, QueryView, shownData } from './QueryView';
+export { MissingData, QueryView, shownData, type QueryState } from './QueryView';
 export { RoleTabs } from './RoleTabs';
 export { Screen } from './Screen';
 export { goBack } from './TitleBar';

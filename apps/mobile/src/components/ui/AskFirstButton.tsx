@@ -6,6 +6,7 @@ import { Confirmation } from './Confirmation';
 type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'compact' | 'grow'> & {
   question: string;
   message: string;
+  cancelLabel?: string;
   destructive?: boolean;
   /** The dialog stays open, and cannot be dismissed, until the write has its answer. */
   write: { run: () => void; busy: boolean };
@@ -16,6 +17,7 @@ type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'compact'
 export function AskFirstButton({
   question,
   message,
+  cancelLabel,
   destructive,
   write,
   children,
@@ -30,6 +32,7 @@ export function AskFirstButton({
         title={question}
         message={message}
         confirmLabel={button.label}
+        cancelLabel={cancelLabel}
         destructive={destructive}
         busy={write.busy}
         onCancel={() => setAsking(false)}

@@ -28,6 +28,7 @@ export { PhotoViewer } from './PhotoViewer';
 export { QuantityStepper } from './QuantityStepper';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
+export { SideBySide, type SideBySideRow } from './SideBySide';
 export { Spinner } from './Spinner';
 export { Column, Row } from './Stacks';
 export { StatusChip } from './StatusChip';

@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { common } from './common';
+export { comparison } from './comparison';
 export { format } from './format';
 export { news } from './news';
 export { operator } from './operator';

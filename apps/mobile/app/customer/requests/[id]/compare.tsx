@@ -1,0 +1,49 @@
+import { router, type Href } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceDialog } from '@/components/business/comparison/ChoiceDialog';
+import { ComparisonTable } from '@/components/business/comparison/ComparisonTable';
+import { SortControl } from '@/components/business/comparison/SortControl';
+import { QueryView, Screen, shownData } from '@/components/layout';
+import { Column, EmptyView, Text } from '@/components/ui';
+import { useComparison } from '@/hooks/useComparison';
+
+export default function Compare(): ReactElement {
+  const { t } = useTranslation();
+  const { id, requestQuery, quotesQuery, quotes, sort, setSort, choice, refetch } = useComparison();
+  const detail: Href = `/customer/requests/${id}`;
+
+  // The request's own screen says what became of it.
+  const isSettled = shownData(requestQuery)?.actions.includes('choose') === false;
+  useEffect(() => {
+    if (isSettled) router.dismissTo(detail);
+  }, [isSettled, detail]);
+
+  return (
+    <Screen wide title={t('comparison.compareTitle')} back={detail} onRefresh={refetch}>
+      <QueryView query={requestQuery}>
+        {({ wants }) => (
+          <>
+            <QueryView query={quotesQuery}>
+              {({ items }) =>
+                items.length === 0 ? (
+                  <EmptyView icon="grid-outline" title={t('requests.noQuotes')} />
+                ) : (
+                  <Column>
+                    <SortControl sort={sort} onChange={setSort} />
+                    <ComparisonTable quotes={quotes} wants={wants} onChoose={choice.open} />
+                    <Text variant="small" ink="secondary">
+                      {t('comparison.vat')}
+                    </Text>
+                  </Column>
+                )
+              }
+            </QueryView>
+            <ChoiceDialog choice={choice} wants={wants} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReviewFields } from '@/components/business/review/ReviewFields';
+import { QueryView, Screen, shownData } from '@/components/layout';
+import { Button, EmptyView, Lead, Notice } from '@/components/ui';
+import { useReviewForm } from '@/hooks/useReviewForm';
+import { useFormat } from '@/i18n/useFormat';
+import { useGetRequestQuery } from '@/store';
+import { showToast } from '@/utils/toast';
+
+export default function WriteReview(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useGetRequestQuery({ id });
+  const detail: Href = `/customer/requests/${id}`;
+  const { control, post, busy } = useReviewForm(id, () => {
+    showToast({ tone: 'success', message: t('reviews.posted') });
+    router.dismissTo(detail);
+  });
+  const mayReview = shownData(query)?.actions.includes('review');
+
+  return (
+    <Screen
+      title={t('reviews.write')}
+      back={detail}
+      footer={
+        mayReview && <Button needsNetwork label={t('reviews.post')} busy={busy} onPress={post} />
+      }
+    >
+      <QueryView query={query}>
+        {({ status, origin, destination, moveDate }) =>
+          mayReview ? (
+            <>
+              <Lead
+                title={t('reviews.lead')}
+                detail={`${format.region(origin)} → ${format.region(destination)}\n${format.day(moveDate)}`}
+              />
+              <ReviewFields control={control} />
+              <Notice message={t('reviews.public')} />
+            </>
+          ) : (
+            <EmptyView
+              icon="star-outline"
+              title={t(
+                status === 'completed' ? 'problems.already_reviewed' : 'problems.move_not_completed',
+              )}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
