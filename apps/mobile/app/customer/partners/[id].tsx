@@ -23,7 +23,11 @@ export default function PartnerProfile(): ReactElement {
   const regions = useListRegionsQuery().currentData?.items ?? [];
   const reporting = useReporting();
   const partner = shownData(query);
-  const frame = { title: t('partners.title'), back: '/customer', onRefresh: query.refetch } as const;
+  const frame = {
+    title: t('partners.title'),
+    back: '/customer',
+    onRefresh: query.refetch,
+  } as const;
 
   if (!partner) {
     return (

@@ -45,7 +45,9 @@ export default function WriteReview(): ReactElement {
             <EmptyView
               icon="star-outline"
               title={t(
-                status === 'completed' ? 'problems.already_reviewed' : 'problems.move_not_completed',
+                status === 'completed'
+                  ? 'problems.already_reviewed'
+                  : 'problems.move_not_completed',
               )}
             />
           )

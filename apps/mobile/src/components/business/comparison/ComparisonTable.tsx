@@ -1,9 +1,4 @@
-import {
-  appraise,
-  services,
-  type ReceivedQuote,
-  type Service,
-} from '@moving-quotes/core';
+import { appraise, services, type ReceivedQuote, type Service } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -93,7 +88,10 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
       ),
     },
     ...wants.map(serviceRow),
-    { label: t('partners.rating'), cell: ({ partner }) => <RatingLine centred partner={partner} /> },
+    {
+      label: t('partners.rating'),
+      cell: ({ partner }) => <RatingLine centred partner={partner} />,
+    },
     factRow(t('partners.jobs'), ({ partner }) =>
       t('partners.jobCount', { count: partner.jobsCompleted }),
     ),

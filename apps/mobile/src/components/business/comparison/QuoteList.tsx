@@ -1,4 +1,9 @@
-import { appraise, type MoveRequest, type QuoteSort, type ReceivedQuote } from '@moving-quotes/core';
+import {
+  appraise,
+  type MoveRequest,
+  type QuoteSort,
+  type ReceivedQuote,
+} from '@moving-quotes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
