@@ -1,6 +1,12 @@
 import { koreanDay, type Day, type Instant } from '../calendar';
 import type { ProblemCode } from '../problems';
-import { businessFields, documentKinds, type DocumentKind, type IssueTarget } from '../vocabulary';
+import {
+  businessFields,
+  documentKinds,
+  requiredDocumentKinds,
+  type DocumentKind,
+  type IssueTarget,
+} from '../vocabulary';
 import type { Business, PartnerDocument } from '../wire/verification';
 
 export function openingDateProblem(openedOn: Day, now: Instant): ProblemCode | undefined {
@@ -10,6 +16,10 @@ export function openingDateProblem(openedOn: Day, now: Instant): ProblemCode | u
 /** A policy covers the whole of its last day. */
 export function isInsured(insuredUntil: Day | null, today: Day): boolean {
   return insuredUntil !== null && today <= insuredUntil;
+}
+
+export function isRequiredDocument(kind: DocumentKind): boolean {
+  return requiredDocumentKinds.some((required) => required === kind);
 }
 
 type Reviewed = Business & { documents: PartnerDocument[] };

@@ -2,20 +2,46 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout';
-import { IconButton } from '@/components/ui';
+import { QueueCard } from '@/components/business/operator/QueueCard';
+import { ListScreen } from '@/components/layout';
+import { EmptyView, IconButton } from '@/components/ui';
+import { useListVerificationQueueInfiniteQuery } from '@/store';
 
 export default function Queue(): ReactElement {
   const { t } = useTranslation();
+  const query = useListVerificationQueueInfiniteQuery();
   return (
-    <Screen
+    <ListScreen
       wide
-      title={t('tabs.queue')}
+      title={t('operator.queue')}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('tabs.settings')}
-          onPress={() => router.push('/settings')}
+        <>
+          <IconButton
+            icon="receipt-outline"
+            label={t('operator.log')}
+            onPress={() => router.push('/operator/decisions')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('tabs.settings')}
+            onPress={() => router.push('/settings')}
+          />
+        </>
+      }
+      query={query}
+      keyOf={(entry) => entry.submissionId}
+      renderItem={(entry) => (
+        <QueueCard
+          entry={entry}
+          onPress={() => router.push(`/operator/verifications/${entry.submissionId}`)}
+        />
+      )}
+      empty={
+        <EmptyView
+          icon="checkmark-done"
+          tone="success"
+          title={t('operator.emptyQueue')}
+          message={t('operator.emptyQueueDetail')}
         />
       }
     />

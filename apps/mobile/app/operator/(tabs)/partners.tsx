@@ -1,9 +1,60 @@
-import type { ReactElement } from 'react';
+import { verificationStatuses, type VerificationStatus } from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 
-import { Screen } from '@/components/layout';
+import { PartnerItem } from '@/components/business/operator/PartnerItem';
+import { ListScreen } from '@/components/layout';
+import { ChoiceChip, EmptyView, Row, TextField } from '@/components/ui';
+import { useListPartnersInfiniteQuery } from '@/store';
+
+const TYPING_PAUSE = 250;
 
 export default function Partners(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.partners')} />;
+  const [typed, setTyped] = useState('');
+  const [verification, setVerification] = useState<VerificationStatus>();
+  const [q] = useDebounce(typed.trim(), TYPING_PAUSE);
+  const query = useListPartnersInfiniteQuery({ query: { q, verification } });
+  const isFiltered = q !== '' || verification !== undefined;
+
+  return (
+    <ListScreen
+      wide
+      title={t('tabs.partners')}
+      pinned={
+        <TextField
+          label={t('operator.search')}
+          placeholder={t('operator.searchExample')}
+          inputMode="search"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      }
+      header={
+        <Row wrap role="radiogroup" aria-label={t('operator.status')}>
+          {[undefined, ...verificationStatuses].map((status) => (
+            <ChoiceChip
+              key={status ?? 'all'}
+              role="radio"
+              label={status ? t(`terms.verificationStatus.${status}`) : t('operator.all')}
+              selected={status === verification}
+              onPress={() => setVerification(status)}
+            />
+          ))}
+        </Row>
+      }
+      query={query}
+      keyOf={(partner) => partner.userId}
+      renderItem={(partner) => <PartnerItem partner={partner} />}
+      empty={
+        <EmptyView
+          icon="people-outline"
+          title={t(isFiltered ? 'operator.noMatch' : 'operator.noPartners')}
+          message={t(isFiltered ? 'operator.noMatchDetail' : 'operator.emptyQueueDetail')}
+        />
+      }
+    />
+  );
 }

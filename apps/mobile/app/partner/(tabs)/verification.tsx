@@ -1,9 +1,92 @@
+import type { PartnerProfile } from '@moving-quotes/core';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout';
+import {
+  BusinessFacts,
+  DocumentFacts,
+  ServiceFacts,
+} from '@/components/business/verification/Facts';
+import { History } from '@/components/business/verification/History';
+import { Invitation } from '@/components/business/verification/Invitation';
+import { standingOf, type Standing } from '@/components/business/verification/standing';
+import { StandingCard } from '@/components/business/verification/StandingCard';
+import { QueryView, Screen, shownData } from '@/components/layout';
+import { Button } from '@/components/ui';
+import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
+
+const NEXT_STEP = {
+  none: { action: 'apply', href: '/partner/apply' },
+  pending: { action: 'browse', href: '/partner' },
+  approved: { action: 'browse', href: '/partner' },
+  changePending: { action: 'browse', href: '/partner' },
+  rejected: { action: 'fix', href: '/partner/apply' },
+  changeRejected: { action: 'fix', href: '/partner/apply' },
+  suspended: { action: 'contact', href: '/settings/inquiries' },
+} as const satisfies Record<Standing | 'none', { action: string; href: Href }>;
+
+function Details({ profile }: { profile: PartnerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const regions = useListRegionsQuery();
+  const standing = standingOf(profile);
+  const hasChange = standing === 'changePending' || standing === 'changeRejected';
+
+  const editButton = (part: 'business' | 'service' | 'documents'): ReactElement | false =>
+    standing !== 'suspended' && (
+      <Button
+        compact
+        variant="plain"
+        label={t('common.edit')}
+        spokenLabel={t('verification.edit', { name: t(`verification.step.${part}.name`) })}
+        onPress={() =>
+          router.push(part === 'service' ? '/partner/service' : `/partner/apply?step=${part}`)
+        }
+      />
+    );
+
+  return (
+    <>
+      <StandingCard profile={profile} />
+      <History profile={profile} />
+      <ServiceFacts
+        offering={profile}
+        regions={regions.data?.items}
+        action={editButton('service')}
+      />
+      {hasChange && <BusinessFacts title={t('verification.inForce')} business={profile} />}
+      <BusinessFacts
+        title={hasChange ? t('verification.sentForReview') : undefined}
+        business={profile.submission}
+        action={editButton('business')}
+      />
+      <DocumentFacts documents={profile.submission.documents} action={editButton('documents')} />
+    </>
+  );
+}
 
 export default function Verification(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.verification')} />;
+  const query = useGetVerificationQuery();
+  const shown = shownData(query);
+  const next = shown !== undefined && NEXT_STEP[shown ? standingOf(shown) : 'none'];
+
+  return (
+    <Screen
+      title={t('tabs.verification')}
+      onRefresh={query.refetch}
+      footer={
+        next && (
+          <Button
+            label={t(`verification.action.${next.action}`)}
+            onPress={() => router.navigate(next.href)}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(profile) => (profile ? <Details profile={profile} /> : <Invitation />)}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -10,6 +10,7 @@ export { ChoiceChip } from './ChoiceChip';
 export { CodeBoxes } from './CodeBoxes';
 export { Confirmation } from './Confirmation';
 export { EmptyView } from './EmptyView';
+export { Expander } from './Expander';
 export { FactRow } from './FactRow';
 export { FailureView } from './FailureView';
 export { FieldMessage } from './FieldMessage';

@@ -1,0 +1,54 @@
+import type { LoggedDecision } from '@moving-quotes/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groundsText, whenAndWho } from '@/components/business/verification/describe';
+import { eventLook } from '@/components/business/verification/standing';
+import { ListScreen } from '@/components/layout';
+import { Card, EmptyView, ItemRow, Text } from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
+import { useListDecisionsInfiniteQuery } from '@/store';
+
+function DecisionCard({ decision }: { decision: LoggedDecision }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { event, submissionId, partnerId } = decision;
+  const open = (): void =>
+    router.push(
+      submissionId ? `/operator/verifications/${submissionId}` : `/operator/partners/${partnerId}`,
+    );
+  return (
+    <Card gap="sm" onPress={open}>
+      <ItemRow
+        {...eventLook[event]}
+        title={decision.businessName}
+        detail={whenAndWho(decision, format)}
+      />
+      <Text variant="smallStrong">{t(`terms.verificationEvent.${event}`)}</Text>
+      <Text variant="small">{groundsText(decision, t)}</Text>
+    </Card>
+  );
+}
+
+export default function DecisionLog(): ReactElement {
+  const { t } = useTranslation();
+  const query = useListDecisionsInfiniteQuery();
+  return (
+    <ListScreen
+      wide
+      title={t('operator.log')}
+      back="/operator"
+      query={query}
+      keyOf={(decision) => decision.id}
+      renderItem={(decision) => <DecisionCard decision={decision} />}
+      empty={
+        <EmptyView
+          icon="receipt-outline"
+          title={t('operator.emptyLog')}
+          message={t('operator.emptyLogDetail')}
+        />
+      }
+    />
+  );
+}

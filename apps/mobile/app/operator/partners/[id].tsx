@@ -1,0 +1,102 @@
+import { reasonSchema } from '@moving-quotes/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PartnerHeader } from '@/components/business/operator/PartnerHeader';
+import {
+  BusinessFacts,
+  DocumentFacts,
+  ServiceFacts,
+} from '@/components/business/verification/Facts';
+import { History } from '@/components/business/verification/History';
+import { QueryView, Screen, shownData } from '@/components/layout';
+import { Button, Confirmation, FormTextField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWrite } from '@/hooks/useWrite';
+import {
+  useGetPartnerProfileQuery,
+  useListRegionsQuery,
+  useReinstatePartnerMutation,
+  useSuspendPartnerMutation,
+} from '@/store';
+import { showToast } from '@/utils/toast';
+
+type Ruling = 'suspend' | 'reinstate';
+
+function RulingButton({ id, ruling }: { id: string; ruling: Ruling }): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
+  const mutations = {
+    suspend: useSuspendPartnerMutation(),
+    reinstate: useReinstatePartnerMutation(),
+  };
+  const write = useWrite(mutations[ruling], {
+    form,
+    onDone: () => {
+      setAsking(false);
+      showToast({ tone: 'success', message: t(`operator.${ruling}.done`) });
+    },
+  });
+  const label = t(`operator.${ruling}.action`);
+
+  return (
+    <>
+      <Button
+        needsNetwork
+        variant={ruling === 'suspend' ? 'plainDanger' : 'primary'}
+        label={label}
+        onPress={() => setAsking(true)}
+      />
+      <Confirmation
+        visible={asking}
+        destructive={ruling === 'suspend'}
+        title={t(`operator.${ruling}.question`)}
+        message={t(`operator.${ruling}.detail`)}
+        confirmLabel={label}
+        busy={write.busy}
+        onCancel={() => setAsking(false)}
+        onConfirm={form.handleSubmit((body) => write.run({ id, body }))}
+      >
+        <FormTextField
+          multiline
+          control={form.control}
+          name="reason"
+          label={t('operator.reason')}
+          hint={t('operator.reasonHint')}
+        />
+      </Confirmation>
+    </>
+  );
+}
+
+export default function PartnerRecord(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useGetPartnerProfileQuery({ id });
+  const regions = useListRegionsQuery();
+  const status = shownData(query)?.verification;
+  const ruling = status === 'suspended' ? 'reinstate' : 'suspend';
+
+  return (
+    <Screen
+      title={t('operator.partner')}
+      back="/operator/partners"
+      onRefresh={query.refetch}
+      footer={status && <RulingButton key={ruling} id={id} ruling={ruling} />}
+    >
+      <QueryView query={query}>
+        {(profile) => (
+          <>
+            <PartnerHeader profile={profile} />
+            <BusinessFacts business={profile} />
+            <ServiceFacts offering={profile} regions={regions.data?.items} />
+            <DocumentFacts documents={profile.submission.documents} />
+            <History profile={profile} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

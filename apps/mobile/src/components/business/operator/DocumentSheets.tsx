@@ -1,0 +1,93 @@
+import {
+  documentKinds,
+  findDocument,
+  type PartnerDocument,
+  type SubmissionReview,
+} from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Column,
+  IconButton,
+  Notice,
+  Photo,
+  PhotoViewer,
+  Row,
+  StatusChip,
+  Tappable,
+  TitledGroup,
+  ZoomablePhoto,
+} from '@/components/ui';
+import { corners, usePalette } from '@/design-system';
+
+import { InsuranceChip } from '../verification/StandingCard';
+
+type SheetProps = { document: PartnerDocument; changed: boolean; zoomInPlace: boolean };
+
+function DocumentSheet({ document, changed, zoomInPlace }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [viewing, setViewing] = useState(false);
+  const { kind, url, expiresOn } = document;
+  const name = t(`terms.target.${kind}`);
+  const enlarge = t('operator.enlarge', { name });
+  const frame = [styles.frame, { backgroundColor: palette.muted, borderColor: palette.line }];
+
+  return (
+    <Column testID={`document-${kind}`}>
+      <TitledGroup
+        title={name}
+        action={
+          <>
+            {changed && <StatusChip tone="warning" label={t('verification.changed')} />}
+            <IconButton icon="expand-outline" label={enlarge} onPress={() => setViewing(true)} />
+          </>
+        }
+      >
+        {expiresOn && (
+          <Row>
+            <InsuranceChip until={expiresOn} />
+          </Row>
+        )}
+        {zoomInPlace ? (
+          <View style={frame}>
+            <ZoomablePhoto url={url} label={name} />
+          </View>
+        ) : (
+          <Tappable aria-label={name} onPress={() => setViewing(true)} style={frame}>
+            <Photo url={url} label={name} fit="contain" />
+          </Tappable>
+        )}
+      </TitledGroup>
+      {viewing && <PhotoViewer url={url} label={name} onClose={() => setViewing(false)} />}
+    </Column>
+  );
+}
+
+type Props = {
+  review: SubmissionReview;
+  /** Off on a phone, where dragging a photo would fight with scrolling the page. */
+  zoomInPlace: boolean;
+};
+
+/** Every document at once, so that reading them takes no taps. */
+export function DocumentSheets({ review, zoomInPlace }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {documentKinds.map((kind) => {
+        const document = findDocument(review.submission, kind);
+        const changed = review.changes.some(({ target }) => target === kind);
+        if (document) return <DocumentSheet key={kind} {...{ document, changed, zoomInPlace }} />;
+        const message = t('operator.documentRemoved', { name: t(`terms.target.${kind}`) });
+        return changed && <Notice key={kind} tone="warning" message={message} />;
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 1, overflow: 'hidden', borderWidth: 1, borderRadius: corners.card },
+});

@@ -1,0 +1,72 @@
+import type { IssueTarget, Region } from '@moving-quotes/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FieldMessage, Notice, StatusChip } from '@/components/ui';
+import { useNow } from '@/contexts/clock';
+import {
+  applicationFormSchema,
+  type ApplicationStep,
+  type ApplicationValues,
+} from '@/utils/applicationForm';
+
+import type { FaultOf } from './BusinessFields';
+import { BusinessFacts, DocumentFacts, ServiceFacts } from './Facts';
+
+type Props = {
+  steps: ApplicationStep[];
+  regions: Region[] | undefined;
+  edited: IssueTarget[];
+  faultOf: FaultOf;
+  onEdit: (step: ApplicationStep) => void;
+};
+
+/** The application as it will be sent. */
+export function ApplicationSummary({
+  steps,
+  regions,
+  edited,
+  faultOf,
+  onEdit,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const values = useFormContext<ApplicationValues>().getValues();
+  const application = applicationFormSchema(useNow()).safeParse(values).data;
+  if (!application) return <Notice tone="warning" message={t('verification.incomplete')} />;
+
+  const markOf = (target: IssueTarget): ReactNode =>
+    edited.includes(target) ? (
+      <StatusChip tone="brand" label={t('verification.changed')} />
+    ) : (
+      <FieldMessage error={faultOf(target)} />
+    );
+  const editButton = (step: ApplicationStep): ReactElement => (
+    <Button
+      compact
+      variant="plain"
+      label={t('common.edit')}
+      spokenLabel={t('verification.edit', { name: t(`verification.step.${step}.name`) })}
+      onPress={() => onEdit(step)}
+    />
+  );
+
+  return (
+    <>
+      <BusinessFacts business={application} markOf={markOf} action={editButton('business')} />
+      {steps.includes('service') && (
+        <ServiceFacts
+          offering={application}
+          regions={regions}
+          markOf={markOf}
+          action={editButton('service')}
+        />
+      )}
+      <DocumentFacts
+        documents={application.documents}
+        markOf={markOf}
+        action={editButton('documents')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { moveTypes, vehicleTypes, type Page, type Region } from '@moving-quotes/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, type QueryState } from '@/components/layout';
+import { Button, CheckRow, ChoiceChip, Column, FieldMessage, Row, Text } from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
+import { useProblemText } from '@/i18n/useProblemText';
+import type { ApplicationValues } from '@/utils/applicationForm';
+import { toggled } from '@/utils/toggled';
+
+import type { FaultOf } from './BusinessFields';
+import { RegionPicker } from './RegionPicker';
+
+type ServiceValues = Pick<ApplicationValues, 'vehicleType' | 'moveTypes' | 'regions'>;
+
+type GroupProps = { name: keyof ServiceValues; faultOf?: FaultOf; children: ReactNode };
+
+function FieldGroup({ name, faultOf, children }: GroupProps): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const { errors } = useFormContext<ServiceValues>().formState;
+  const label = t(`terms.target.${name}`);
+  return (
+    <Column gap="sm" role={name === 'vehicleType' ? 'radiogroup' : 'group'} aria-label={label}>
+      <Text variant="smallStrong">{label}</Text>
+      {children}
+      <FieldMessage error={problemText(errors[name]?.message) ?? faultOf?.(name)} />
+    </Column>
+  );
+}
+
+type Props = { regions: QueryState<Page<Region>>; faultOf?: FaultOf };
+
+export function ServiceFields({ regions, faultOf }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+  const { control } = useFormContext<ServiceValues>();
+  const vehicle = useController({ control, name: 'vehicleType' }).field;
+  const moves = useController({ control, name: 'moveTypes' }).field;
+  const served = useController({ control, name: 'regions' }).field;
+
+  return (
+    <>
+      <FieldGroup name="vehicleType" faultOf={faultOf}>
+        <Row wrap>
+          {vehicleTypes.map((type) => (
+            <ChoiceChip
+              key={type}
+              role="radio"
+              label={t(`terms.vehicleType.${type}`)}
+              selected={vehicle.value === type}
+              onPress={() => vehicle.onChange(type)}
+            />
+          ))}
+        </Row>
+      </FieldGroup>
+
+      <FieldGroup name="moveTypes" faultOf={faultOf}>
+        {moveTypes.map((type) => (
+          <CheckRow
+            key={type}
+            label={t(`terms.moveType.${type}`)}
+            detail={t(`verification.moveType.${type}`)}
+            checked={moves.value.includes(type)}
+            onChange={() => moves.onChange(toggled(moves.value, type))}
+          />
+        ))}
+      </FieldGroup>
+
+      <FieldGroup name="regions" faultOf={faultOf}>
+        <QueryView query={regions}>
+          {({ items }) => (
+            <>
+              <Row wrap>
+                {items
+                  .filter(({ code }) => served.value.includes(code))
+                  .map((region) => (
+                    <ChoiceChip
+                      key={region.code}
+                      selected
+                      icon="close"
+                      label={format.region(region)}
+                      onPress={() => served.onChange(toggled(served.value, region.code))}
+                    />
+                  ))}
+              </Row>
+              <Button
+                variant="secondary"
+                icon="map-outline"
+                label={t('verification.regions.choose')}
+                onPress={() => setPicking(true)}
+              />
+              {picking && (
+                <RegionPicker
+                  regions={items}
+                  chosen={served.value}
+                  onChange={served.onChange}
+                  onClose={() => setPicking(false)}
+                />
+              )}
+            </>
+          )}
+        </QueryView>
+      </FieldGroup>
+    </>
+  );
+}

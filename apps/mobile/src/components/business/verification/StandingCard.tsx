@@ -1,0 +1,61 @@
+import { isInsured, koreanDay, type PartnerProfile } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, IconTile, Notice, Row, StatusChip, Text } from '@/components/ui';
+import { useNow } from '@/contexts/clock';
+import { useFormat } from '@/i18n/useFormat';
+
+import { faultsText, faultyTargets } from './describe';
+import { standingOf, statusLook } from './standing';
+import { VerificationChip } from './VerificationChip';
+
+export function InsuranceChip({ until }: { until: string }): ReactElement {
+  const { t } = useTranslation();
+  const date = useFormat().date(until);
+  return isInsured(until, koreanDay(useNow())) ? (
+    <StatusChip tone="brand" icon="umbrella" label={t('verification.insuredUntil', { date })} />
+  ) : (
+    <StatusChip tone="danger" icon="warning" label={t('verification.insuranceEnded', { date })} />
+  );
+}
+
+/** Where a partner stands, why, and what to do next. */
+export function StandingCard({ profile }: { profile: PartnerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const { verification, insuredUntil, suspendReason, rejectReason } = profile;
+  const standing = standingOf(profile);
+  const reason = suspendReason ?? rejectReason;
+  const issues = suspendReason ? [] : profile.issues;
+
+  return (
+    <Card testID="standing" gap="lg">
+      <Row gap="lg">
+        <IconTile large {...statusLook[verification]} />
+        <Column grow gap="xs">
+          <Row wrap gap="xs">
+            <VerificationChip status={verification} />
+            {verification === 'approved' && insuredUntil && <InsuranceChip until={insuredUntil} />}
+          </Row>
+          <Text role="heading" aria-level={2} aria-live="polite" variant="title">
+            {t(`verification.standing.${standing}.title`)}
+          </Text>
+        </Column>
+      </Row>
+      <Text ink="secondary">{t(`verification.standing.${standing}.detail`)}</Text>
+      {reason && (
+        <Column gap="sm">
+          <Notice icon="chatbox-ellipses" title={t('verification.reason')} message={reason} />
+          {faultyTargets(issues).map((target) => (
+            <Notice
+              key={target}
+              tone="danger"
+              title={t(`terms.target.${target}`)}
+              message={faultsText(issues, target, t)}
+            />
+          ))}
+        </Column>
+      )}
+    </Card>
+  );
+}

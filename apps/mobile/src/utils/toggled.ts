@@ -1,0 +1,4 @@
+/** The list with the value taken out if it was there, and added if it was not. */
+export function toggled<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
