@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -21,6 +22,10 @@ function downwardOnly(base, layers) {
     .slice(1)
     .map((target, above) => ({ target, from: folders.slice(0, above + 1).flat(), message }));
 }
+
+const bundledPaperNames =
+  readFileSync(`${import.meta.dirname}/${MOBILE}/paper-subset.js`, 'utf8').match(/\w+(?=,| })/g) ??
+  [];
 
 const importZones = [
   { target: CORE, from: 'apps', message: 'Core imports neither app.' },
@@ -98,6 +103,19 @@ export default defineConfig(
     files: [`${MOBILE}/**`],
     rules: {
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native-paper',
+              allowImportNames: bundledPaperNames,
+              allowTypeImports: true,
+              message: 'Add it to paper-subset.js first.',
+            },
+          ],
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Alert', property: 'alert', message: 'It does nothing on the web.' },

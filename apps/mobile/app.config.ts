@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
     'expo-font',
     'expo-image',
     'expo-web-browser',

@@ -1,12 +1,24 @@
-import { parsePhoneNumberFromString, type PhoneNumberType } from 'libphonenumber-js/max';
+import {
+  parsePhoneNumberFromString,
+  type MetadataJson,
+  type PhoneNumberType,
+} from 'libphonenumber-js/core';
 import { limits } from '../limits';
+import numberingPlan from './korean-numbering-plan.json';
 import { typedField, ungrouped } from './typing';
 
+// Korea's part of the library's metadata; the whole world's would add 150 KB to the app.
+const metadata = numberingPlan as unknown as MetadataJson;
+
 function readKoreanNumber(typed: string, types: readonly PhoneNumberType[]): string | undefined {
-  const phone = parsePhoneNumberFromString(ungrouped(typed), {
-    defaultCountry: 'KR',
-    extract: false,
-  });
+  const phone = parsePhoneNumberFromString(
+    ungrouped(typed),
+    {
+      defaultCountry: 'KR',
+      extract: false,
+    },
+    metadata,
+  );
   const type = phone?.country === 'KR' && !phone.ext ? phone.getType() : undefined;
   return type && types.includes(type) ? phone?.number : undefined;
 }
@@ -39,5 +51,5 @@ export const signInCodeField = typedField(
 
 /** A stored number as it is written and dialled inside Korea: `010-1234-5678`, `1588-0000`. */
 export function formatPhone(international: string): string {
-  return parsePhoneNumberFromString(international)?.formatNational() ?? international;
+  return parsePhoneNumberFromString(international, metadata)?.formatNational() ?? international;
 }
