@@ -13,6 +13,8 @@ const UNUSED = [
     from: '/zod/',
     name: /\/(locales\/index|compile|(de)?serialize|from-json-schema|json-schema-\w+)\.c?js$/,
   },
+  // Gesture Handler uses Reanimated where it finds it, at over 1 MB of bytecode.
+  { from: '/react-native-gesture-handler/', name: /^react-native-reanimated$/ },
   // Browsers have plural rules of their own.
   { from: '/i18n/', name: /^intl-pluralrules$/, only: 'web' },
 ];

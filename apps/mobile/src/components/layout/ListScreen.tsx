@@ -1,5 +1,4 @@
 import type { Page } from '@moving-quotes/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { space } from '@/design-system';
 
 import { centredColumn, Frame, type FrameProps } from './Frame';
 import { MissingData, shownData, type QueryState } from './QueryView';
+import { RowList } from './RowList';
 import { useRefresh } from './useRefresh';
 
 type PagedQuery<Item> = QueryState<{ pages: Page<Item>[] }> & {
@@ -50,7 +50,7 @@ export function ListScreen<Item>({
 
   return (
     <Frame {...frame} refresh={refresh}>
-      <FlashList
+      <RowList
         {...refresh}
         tabIndex={0}
         data={items}
@@ -58,8 +58,6 @@ export function ListScreen<Item>({
         renderItem={({ item }) => <View style={row}>{renderItem(item)}</View>}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
-        // A new first row should come into view, not slip in above it.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           header ? (
