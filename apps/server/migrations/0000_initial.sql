@@ -251,7 +251,10 @@ CREATE UNIQUE INDEX "quotes_one_per_partner" ON "quotes" USING btree ("request_i
 CREATE UNIQUE INDEX "quotes_one_winner" ON "quotes" USING btree ("request_id") WHERE status = 'won';--> statement-breakpoint
 CREATE INDEX "quotes_partner" ON "quotes" USING btree ("partner_id","seq");--> statement-breakpoint
 CREATE INDEX "requests_customer" ON "requests" USING btree ("customer_id","seq");--> statement-breakpoint
-CREATE INDEX "requests_feed" ON "requests" USING btree ("quote_deadline","seq") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "requests_feed_origin" ON "requests" USING btree ("origin_region","quote_deadline","seq") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "requests_feed_destination" ON "requests" USING btree ("destination_region","quote_deadline","seq") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "requests_feed_origin_province" ON "requests" USING btree (left("origin_region", 2),"quote_deadline","seq") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "requests_feed_destination_province" ON "requests" USING btree (left("destination_region", 2),"quote_deadline","seq") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_lapsing" ON "requests" USING btree ("lapses_at") WHERE lapses_at is not null;--> statement-breakpoint
 CREATE INDEX "requests_matched" ON "requests" USING btree ("chosen_partner_id") WHERE status = 'matched';--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_idempotency" ON "requests" USING btree ("customer_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint

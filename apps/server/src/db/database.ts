@@ -1,4 +1,4 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
@@ -16,24 +16,6 @@ export interface Database {
   /** Present when other servers may share the database. */
   pool?: Pool;
   close(): Promise<void>;
-}
-
-/**
- * Builds a hot statement once for each handle. One prepared on the pool would run outside any
- * transaction, so each connection gets its own.
- */
-export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
-  return (db) => {
-    const statement = statements.get(db) ?? build(db);
-    statements.set(db, statement);
-    return statement;
-  };
-}
-
-/** A prepared statement's argument, encoded as its column encodes values. */
-export function arg(name: string, column: Column): SQL {
-  return sql`${sql.param(sql.placeholder(name), column)}`;
 }
 
 /** Makes transactions that name the same thing take turns. */

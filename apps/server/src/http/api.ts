@@ -7,7 +7,7 @@ import {
   type EndpointName,
 } from '@moving-quotes/core';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { handlers } from '../routes';
 import type { Context } from '../services/context';
@@ -15,6 +15,12 @@ import { validatorCompiler } from './failures';
 import { createGuard } from './guard';
 
 const idParams = z.object({ id: givenIdSchema });
+
+/** A reply is checked against its schema, and holds only the fields that the schema names. */
+function serializerCompiler({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  const compiled = z.compile(schema);
+  return (reply) => JSON.stringify(compiled.parse(reply));
+}
 
 function schemaOf(
   name: string,
@@ -28,7 +34,6 @@ function schemaOf(
     ...(path.includes(':id') && { params: idParams }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    // A reply holds only the fields that its schema names.
     response: { ...(reply && { 200: reply }), default: failureSchema },
   };
 }

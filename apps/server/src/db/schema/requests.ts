@@ -9,7 +9,7 @@ import {
   type Service,
   type TimeSlot,
 } from '@moving-quotes/core';
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -37,6 +37,10 @@ export interface Move extends Ends<Access> {
   items: NewItem[];
   wants: Service[];
   photoUrls: string[];
+}
+
+export function provinceIn(district: Column): SQL {
+  return sql`left(${district}, 2)`;
 }
 
 export const requests = pgTable(
@@ -72,9 +76,16 @@ export const requests = pgTable(
   },
   (table) => [
     index('requests_customer').on(table.customerId, table.seq),
-    index('requests_feed')
-      .on(table.quoteDeadline, table.seq)
-      .where(sql`status = 'open'`),
+    ...Object.entries({
+      origin: table.originRegion,
+      destination: table.destinationRegion,
+      origin_province: provinceIn(table.originRegion),
+      destination_province: provinceIn(table.destinationRegion),
+    }).map(([name, region]) =>
+      index(`requests_feed_${name}`)
+        .on(region, table.quoteDeadline, table.seq)
+        .where(sql`status = 'open'`),
+    ),
     index('requests_lapsing')
       .on(table.lapsesAt)
       .where(sql`lapses_at is not null`),

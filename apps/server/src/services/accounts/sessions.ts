@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, limits, type Role, type Session } from '@moving-quotes/core';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
-import { arg, prepared } from '../../db/database';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { batched, listArg, packedIfJoined } from '../../db/hot-statements';
 import { partners, sessions, users } from '../../db/schema';
 import type { Scope, Transaction } from '../context';
 import { standingColumns, type Standing } from '../verification/standing';
@@ -16,32 +16,30 @@ export interface Caller {
   partner: Standing | null;
 }
 
-const selectCaller = prepared((db) =>
+const findSession = batched((db) =>
   db
     .select({
+      key: sessions.tokenHash,
+      expiresAt: sessions.expiresAt,
       id: users.id,
       role: users.role,
-      sessionHash: sessions.tokenHash,
-      partner: standingColumns,
+      partner: packedIfJoined(partners.userId, standingColumns),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(partners, eq(partners.userId, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, arg('hash', sessions.tokenHash)),
-        gt(sessions.expiresAt, arg('now', sessions.expiresAt)),
-      ),
-    )
-    .prepare('caller'),
+    .where(sql`${sessions.tokenHash} = any(${listArg('keys', sessions.tokenHash)})`)
+    .prepare('callers'),
 );
 
 export async function findCaller(
   { db, now, hash }: Scope,
   token: string,
 ): Promise<Caller | undefined> {
-  const [caller] = await selectCaller(db).execute({ hash: hash(token), now: now() });
-  return caller;
+  const [session] = await findSession(db, hash(token));
+  if (!session || session.expiresAt <= now()) return undefined;
+  const { id, role, key: sessionHash, partner } = session;
+  return { id, role, sessionHash, partner };
 }
 
 export function newSecret(): string {

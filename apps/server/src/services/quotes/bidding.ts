@@ -7,7 +7,7 @@ import {
   type QuoteTerms,
 } from '@moving-quotes/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { arg, prepared } from '../../db/database';
+import { arg, prepared } from '../../db/hot-statements';
 import { quotes, requests } from '../../db/schema';
 import { found, refuse } from '../../errors';
 import type { Transaction } from '../context';

@@ -5,34 +5,41 @@ import {
   type QuoteSort,
   type ReceivedQuote,
 } from '@moving-quotes/core';
-import { and, eq, ne } from 'drizzle-orm';
-import { arg, prepared } from '../../db/database';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { batched, listArg, packed } from '../../db/hot-statements';
 import { partners, quotes, requests } from '../../db/schema';
-import { found } from '../../errors';
+import { refuse } from '../../errors';
 import type { Scope } from '../context';
 import { summaryColumns, summaryView } from '../verification/summary';
 import { quoteView } from './view';
 
-const selectReceived = prepared((db) =>
-  db
+const findWithOffers = batched((db) => {
+  const offer = { quote: packed(getTableColumns(quotes)), partner: packed(summaryColumns) };
+  type Offer = { [Part in keyof typeof offer]: (typeof offer)[Part]['_']['type'] };
+  const offers = db
     .select({
+      list: sql<Offer[] | null>`json_agg(
+        json_build_object('quote', ${offer.quote}, 'partner', ${offer.partner}) order by ${quotes.seq})`.as(
+        'list',
+      ),
+    })
+    .from(quotes)
+    .innerJoin(partners, eq(partners.userId, quotes.partnerId))
+    .where(and(eq(quotes.requestId, requests.id), sql`${quotes.status} <> 'withdrawn'`))
+    .as('offers');
+  return db
+    .select({
+      key: requests.id,
+      customerId: requests.customerId,
       status: requests.status,
       lapsesAt: requests.lapsesAt,
-      quote: quotes,
-      partner: summaryColumns,
+      offers: offers.list,
     })
     .from(requests)
-    .leftJoin(quotes, and(eq(quotes.requestId, requests.id), ne(quotes.status, 'withdrawn')))
-    .leftJoin(partners, eq(partners.userId, quotes.partnerId))
-    .where(
-      and(
-        eq(requests.id, arg('id', requests.id)),
-        eq(requests.customerId, arg('customerId', requests.customerId)),
-      ),
-    )
-    .orderBy(quotes.seq)
-    .prepare('received_quotes'),
-);
+    .crossJoinLateral(offers)
+    .where(sql`${requests.id} = any(${listArg('keys', requests.id)})`)
+    .prepare('received_quotes');
+});
 
 export async function listReceivedQuotes(
   { db, now }: Scope,
@@ -40,11 +47,12 @@ export async function listReceivedQuotes(
   id: string,
   sort: QuoteSort,
 ): Promise<ReceivedQuote[]> {
-  const rows = await selectReceived(db).execute({ id, customerId });
-  const status = statusAt(found(rows), now());
+  const [request] = await findWithOffers(db, id);
+  if (request?.customerId !== customerId) refuse('not_found');
+  const status = statusAt(request, now());
   const today = koreanDay(now());
-  const received = rows.flatMap(({ quote, partner }) =>
-    quote && partner ? { ...quoteView(quote, status), partner: summaryView(partner, today) } : [],
+  const received = (request.offers ?? []).map(({ quote, partner }) =>
+    Object.assign(quoteView(quote, status), { partner: summaryView(partner, today) }),
   );
   return sortQuotes(received, sort);
 }

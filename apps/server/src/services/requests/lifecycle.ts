@@ -9,7 +9,7 @@ import {
   type RequestEvent,
 } from '@moving-quotes/core';
 import { and, asc, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import { arg, prepared } from '../../db/database';
+import { arg, prepared } from '../../db/hot-statements';
 import { partners, quotes, requests } from '../../db/schema';
 import { found, refuse } from '../../errors';
 import type { Transaction } from '../context';

@@ -98,18 +98,15 @@ export function partnerView(partner: Standing, row: PartnerRequestRow, now: Inst
     return contact ? note : maskPhoneNumbers(note);
   };
   const fit = regionFit(partner.regions, request);
-  return {
-    ...listingView(request, status, {
-      streets: contact?.streets,
-      showsPhotos: seesPhotosAndNotes,
-      showNote,
-    }),
+  const disclosure = { streets: contact?.streets, showsPhotos: seesPhotosAndNotes, showNote };
+  // A spread would cost more than all the rest of this function.
+  return Object.assign(listingView(request, status, disclosure), {
     actions: actionsFor(partner, row, status),
     matchScore: matchScore(partner, fit),
     regionFit: fit,
     myQuote: quote ? quoteView(quote, status) : undefined,
     customer: contact && { displayName: contact.displayName, phone: contact.phone },
-  };
+  });
 }
 
 export async function getPartnerRequest(

@@ -1,6 +1,6 @@
 import { gateFor, provinceOf, regionFit, type MoveType } from '@moving-quotes/core';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { arg, prepared } from '../../db/database';
+import { arg, prepared } from '../../db/hot-statements';
 import { partners } from '../../db/schema';
 import { refuse, refuseIf } from '../../errors';
 import type { Transaction } from '../context';

@@ -1,0 +1,67 @@
+import DataLoader from 'dataloader';
+import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import type { Db } from './database';
+import { isInstant } from './schema/columns';
+
+/**
+ * Builds a hot statement once for each handle. One prepared on the pool would run outside any
+ * transaction, so each connection gets its own.
+ */
+export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** A prepared statement's argument, encoded as its column encodes values. */
+export function arg(name: string, column: Column): SQL {
+  return sql`${sql.param(sql.placeholder(name), column)}`;
+}
+
+/** A list argument. The subquery hides its length, for which PostgreSQL would plan every call anew. */
+export function listArg(name: string, column: Column): SQL {
+  const type = sql.raw(`${column.getSQLType()}[]`);
+  return sql`(select ${sql.placeholder(name)}::${type})::${type}`;
+}
+
+/**
+ * Makes the lookups of one turn of the event loop share a statement, which gets their `keys` and
+ * tags each row with its `key`. Nothing is cached: every lookup is read after it was asked for.
+ */
+export function batched<Row extends { key: string }>(
+  build: (db: Db) => { execute(args: { keys: readonly string[] }): Promise<Row[]> },
+): (db: Db, key: string) => Promise<Row[]> {
+  const loaderOn = prepared((db) => {
+    const statement = build(db);
+    return new DataLoader<string, Row[]>(
+      async (keys) => {
+        const rows = await statement.execute({ keys });
+        return keys.map((key) => rows.filter((row) => row.key === key));
+      },
+      { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 16 },
+    );
+  });
+  return (db, key) => loaderOn(db).load(key);
+}
+
+/** Selects columns as one JSON value, which Node reads several times faster than so many fields. */
+export function packed<Columns extends Record<string, Column>>(
+  columns: Columns,
+): SQL<InferColumnsDataTypes<Columns>> {
+  const pairs = Object.entries(columns).map(([name, column]) => {
+    const value = isInstant(column) ? sql`(date_part('epoch', ${column}) * 1000)::bigint` : column;
+    return sql`${sql.raw(`'${name}'`)}, ${value}`;
+  });
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** `packed` for a left-joined table: null where it has no row, and so no `id`. */
+export function packedIfJoined<Columns extends Record<string, Column>>(
+  id: Column,
+  columns: Columns,
+): SQL<InferColumnsDataTypes<Columns> | null> {
+  return sql`case when ${id} is not null then ${packed(columns)} end`;
+}
