@@ -135,7 +135,7 @@ test('quotes sort by price or rating, and a cheap one that omits a service is no
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'By rating' }).click();
-  await expect(quoteCards(page)).toContainText([/5\.0\s*1 review/, 'New']);
+  await expect(quoteCards(page)).toContainText(['5.0(1 review)', 'New']);
 
   const table = await compareQuotes(page);
   await expect(table.getByRole('columnheader')).toHaveText(['Partner', THOROUGH, CHEAP]);

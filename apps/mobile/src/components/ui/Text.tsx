@@ -25,6 +25,7 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       style={[
         typeScale[variant],
+        styles.contained,
         { color: palette[ink], textAlign: align },
         grow ? styles.grow : styles.shrink,
         style,
@@ -34,4 +35,9 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // A browser would let one long word, such as a Korean business name, run out of its box.
+  contained: { minWidth: 0, maxWidth: '100%' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,9 +1,9 @@
 import { appraise, services, type ReceivedQuote, type Service } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, SideBySide, Text, type SideBySideRow } from '@/components/ui';
+import { Icon, SideBySide, Text, type SideBySideRow } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { partnerName } from '../partner/partnerName';
@@ -11,6 +11,9 @@ import { RatingLine } from '../partner/RatingLine';
 import { ChooseButton } from './ChooseButton';
 import { PartnerLink } from './PartnerLink';
 import { PriceStanding } from './PriceStanding';
+
+/** From here on, a price in large figures would not fit a phone's column. */
+const LONG_PRICE = 1_000_000;
 
 type QuoteRow = SideBySideRow<ReceivedQuote>;
 
@@ -52,6 +55,9 @@ type Props = {
 export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const priceStyle = quotes.some(({ priceKrw }) => priceKrw >= LONG_PRICE)
+    ? 'figureSmall'
+    : 'figure';
 
   function serviceRow(service: Service): QuoteRow {
     const wanted = wants.includes(service);
@@ -80,7 +86,7 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
       alignsTop: true,
       cell: (quote) => (
         <>
-          <Text variant="figure">{format.won(quote.priceKrw)}</Text>
+          <Text variant={priceStyle}>{format.won(quote.priceKrw)}</Text>
           {quotes.length > 1 && (
             <PriceStanding appraisal={appraise(quote, quotes, wants)} align="center" />
           )}
@@ -100,16 +106,19 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     ),
     factRow(t('partners.vehicle'), ({ partner }) => t(`terms.vehicleType.${partner.vehicleType}`)),
     { label: t('partners.insurance'), cell: ({ partner }) => <Mark has={partner.insured} /> },
-    ...services.filter((service) => !wants.includes(service)).map(serviceRow),
     {
       label: t('comparison.decision'),
       cell: (quote) => (
-        <Column style={{ alignSelf: 'stretch' }}>
+        <View style={styles.action}>
           <ChooseButton quote={quote} onChoose={onChoose} />
-        </Column>
+        </View>
       ),
     },
+    // The rest are extras, so they come after the action, which then fits on a phone's first screen.
+    ...services.filter((service) => !wants.includes(service)).map(serviceRow),
   ];
 
   return <SideBySide label={t('comparison.compareTitle')} items={quotes} head={head} rows={rows} />;
 }
+
+const styles = StyleSheet.create({ action: { alignSelf: 'stretch' } });

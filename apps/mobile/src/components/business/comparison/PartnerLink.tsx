@@ -18,4 +18,6 @@ export function PartnerLink({ partner, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { justifyContent: 'center', gap: space.xs } });
+const styles = StyleSheet.create({
+  link: { alignSelf: 'stretch', justifyContent: 'center', gap: space.xs },
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
-type Props = { appraisal: Appraisal; align: 'right' | 'center' };
+type Props = { appraisal: Appraisal; align?: 'center' };
 
 /** Praise goes only to a quote that covers what was asked for, however cheap another is. */
 export function PriceStanding({ appraisal, align }: Props): ReactElement {

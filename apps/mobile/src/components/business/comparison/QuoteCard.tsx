@@ -1,9 +1,8 @@
 import type { Appraisal, ReceivedQuote, Service } from '@moving-quotes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, Divider, Icon, Row, StatusChip, Text } from '@/components/ui';
+import { Card, Divider, Icon, Row, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { partnerName } from '../partner/partnerName';
@@ -30,25 +29,23 @@ export function QuoteCard({ quote, wants, appraisal, children }: Props): ReactEl
 
   return (
     <Card testID="quote-card" accent={standsOut ? 'success' : undefined}>
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <PartnerLink partner={partner}>
-            <Row gap="none">
-              <Text variant="bodyStrong">{partnerName(partner, t)}</Text>
-              {!partner.former && <Icon name="chevron-forward" size="small" ink="secondary" />}
-            </Row>
-            <RatingLine partner={partner} />
-            <Row wrap gap="xs">
-              <TrustChips partner={partner} />
-            </Row>
-          </PartnerLink>
-        </Column>
-        <Column gap="xs" align="flex-end" style={styles.price}>
-          <Text variant="figureLarge" ink={lossReason ? 'secondary' : 'text'}>
-            {format.won(quote.priceKrw)}
+      <PartnerLink partner={partner}>
+        <Row>
+          <Text grow variant="bodyStrong">
+            {partnerName(partner, t)}
           </Text>
-          {appraisal && <PriceStanding appraisal={appraisal} align="right" />}
-        </Column>
+          {!partner.former && <Icon name="chevron-forward" ink="secondary" />}
+        </Row>
+        <Row wrap>
+          <RatingLine partner={partner} />
+          <TrustChips partner={partner} />
+        </Row>
+      </PartnerLink>
+      <Row wrap>
+        <Text variant="figureLarge" ink={lossReason ? 'secondary' : 'text'}>
+          {format.won(quote.priceKrw)}
+        </Text>
+        {appraisal && <PriceStanding appraisal={appraisal} />}
       </Row>
       <Divider />
       {lossReason ? (
@@ -65,5 +62,3 @@ export function QuoteCard({ quote, wants, appraisal, children }: Props): ReactEl
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ price: { maxWidth: '60%' } });

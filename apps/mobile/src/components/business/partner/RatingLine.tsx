@@ -10,12 +10,12 @@ type Props = { partner: PartnerSummary; centred?: boolean };
 export function RatingLine({ partner: { ratingAvg, ratingCount }, centred }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="xs" justify={centred ? 'center' : undefined}>
+    <Row wrap gap="xs" justify={centred ? 'center' : undefined} style={{ maxWidth: '100%' }}>
       <Icon name={ratingCount ? 'star' : 'sparkles'} size="small" ink="warning" />
       <Text variant="figureSmall">{ratingCount ? ratingAvg.toFixed(1) : t('partners.new')}</Text>
       {ratingCount > 0 && (
         <Text variant="small" ink="secondary">
-          {t('reviews.count', { count: ratingCount })}
+          ({t('reviews.count', { count: ratingCount })})
         </Text>
       )}
     </Row>
