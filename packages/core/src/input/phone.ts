@@ -4,7 +4,7 @@ import {
   type PhoneNumberType,
 } from 'libphonenumber-js/core';
 import { limits } from '../limits';
-import numberingPlan from './korean-numbering-plan.json';
+import numberingPlan from './korean-numbering-plan.json' with { type: 'json' };
 import { typedField, ungrouped } from './typing';
 
 // Korea's part of the library's metadata; the whole world's would add 150 KB to the app.
