@@ -7,6 +7,7 @@ import { BareStack, Screen } from '@/components/layout';
 import { Button, EmptyView } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { Startup } from '@/providers/Startup';
+import { shell } from '@/services/shell';
 
 /** One guard per group of routes. Whoever fails one lands on `index`, which sends them home. */
 function GuardedRoutes(): ReactElement {
@@ -47,7 +48,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
         title={t('common.crashed')}
         message={t('common.crashedDetail')}
       >
-        <Button label={t('common.retry')} onPress={retry} />
+        <Button label={t('common.retry')} onPress={() => shell.recover(retry)} />
       </EmptyView>
     </Screen>
   );

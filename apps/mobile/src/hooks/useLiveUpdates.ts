@@ -15,7 +15,7 @@ import { useUser } from './useUser';
 type Headline = keyof typeof news.en;
 
 /** Keeps the cache fresh while signed in, and announces the news that the user has asked for. */
-export function useLiveUpdates(role: Role | null | undefined): void {
+export function useLiveUpdates(role: Role): void {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const token = useStoreSelector((state) => state.session.current?.token);
@@ -30,7 +30,7 @@ export function useLiveUpdates(role: Role | null | undefined): void {
   });
 
   useEffect(() => {
-    if (!token || !role) return;
+    if (!token) return;
     const refresh = (tags: readonly Tag[]): void =>
       void dispatch(server.util.invalidateTags([...tags]));
     const { socket, close } = openLiveSocket(token, () => refresh(['Me']));

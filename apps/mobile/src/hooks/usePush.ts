@@ -32,23 +32,19 @@ function useRegistration(): (ask: boolean) => Promise<void> {
 }
 
 /** Keeps this device registered where push is allowed, and opens the record of a tapped one. */
-export function usePush(role: Role | null | undefined): void {
+export function usePush(role: Role): void {
   const register = useRegistration();
 
   useEffect(() => {
-    if (!role) return;
     void register(false);
     // The user may have allowed push in the system's settings meanwhile.
     const watching = AppState.addEventListener('change', (state) => {
       if (state === 'active') void register(false);
     });
     return () => watching.remove();
-  }, [register, role]);
+  }, [register]);
 
-  useEffect(
-    () => (role ? push.onTap((target) => router.navigate(screenFor(target, role))) : undefined),
-    [role],
-  );
+  useEffect(() => push.onTap((target) => router.navigate(screenFor(target, role))), [role]);
 }
 
 /** The way to ask for permission, while the system would still show its prompt. */

@@ -1,16 +1,24 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AppState } from 'react-native';
 
 import { apiOrigin } from '@/config/settings';
 import { ClockOffsetContext } from '@/contexts/clock';
 import { OnlineContext } from '@/contexts/online';
 import { PhotoAccessContext } from '@/contexts/photoAccess';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { usePush } from '@/hooks/usePush';
 import { useUser } from '@/hooks/useUser';
 import { watchConnection } from '@/services/connection';
 import { useGetMeQuery, useStoreDispatch, useStoreSelector } from '@/store';
 import { server } from '@/store/api/server';
+
+const NewsListener = lazy(() => import('./NewsListener'));
 
 /** Keeps the app in step with the server, and tells components what they need to know about it. */
 export function ServerProvider({ children }: { children: ReactNode }): ReactElement {
@@ -21,8 +29,6 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
   const [online, setOnline] = useState(true);
 
   useGetMeQuery(undefined, { skip: !token });
-  useLiveUpdates(user?.role);
-  usePush(user?.role);
 
   useEffect(() => watchConnection(setOnline), []);
 
@@ -48,6 +54,7 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
       <ClockOffsetContext value={clockOffset}>
         <PhotoAccessContext value={photoAccess}>{children}</PhotoAccessContext>
       </ClockOffsetContext>
+      <Suspense>{user?.role && <NewsListener role={user.role} />}</Suspense>
     </OnlineContext>
   );
 }

@@ -11,6 +11,8 @@ export type Shell = {
     title: string;
   }) => void;
   keepForOffline: () => void;
+  /** Starts over after a crash. */
+  recover: (renderAgain: () => void) => void;
 };
 
 export const shell: Shell = {
@@ -21,4 +23,5 @@ export const shell: Shell = {
   keepForOffline() {
     // An installed app already holds its own code.
   },
+  recover: (renderAgain) => renderAgain(),
 };

@@ -13,4 +13,6 @@ export const shell: Shell = {
     if (__DEV__ || !window.isSecureContext) return;
     navigator.serviceWorker.register('/service-worker.js').catch(console.warn);
   },
+  // The likeliest cause is a screen's script that an upgrade has replaced.
+  recover: () => window.location.reload(),
 };
