@@ -2,6 +2,7 @@
 import { mobileNumberField, problems } from '@moving-quotes/core';
 import closeWithGrace from 'close-with-grace';
 import { claimDatabase, openDatabase } from './db/open';
+import { isOutage } from './db/postgres';
 import { demoGreeting } from './demo/sample-people';
 import { SetupError } from './errors';
 import { createLogger } from './logger';
@@ -27,10 +28,18 @@ const USAGE = `Usage: moving-quotes COMMAND
 
 async function run(settings: Settings): Promise<void> {
   const { url, context, close } = await startServer(settings);
-  closeWithGrace({ delay: SHUTDOWN_MS, logger: context.log }, async ({ err }) => {
-    if (err) context.log.fatal({ err }, 'stopping after an unexpected error');
-    await close();
+  // pg-boss does not await the write that ends a job, so an outage can surface here.
+  process.on('unhandledRejection', (err) => {
+    if (!isOutage(err)) throw err;
+    context.log.warn({ err }, 'background work met a database outage');
   });
+  closeWithGrace(
+    { delay: SHUTDOWN_MS, logger: context.log, skip: ['unhandledRejection'] },
+    async ({ err }) => {
+      if (err) context.log.fatal({ err }, 'stopping after an unexpected error');
+      await close();
+    },
+  );
   if (settings.mode === 'demo') console.log(demoGreeting(url));
 }
 

@@ -42,8 +42,11 @@ export async function startServer(
   const io = serveSockets(app.server, context, database.pool);
   const jobs = await startJobs(context, database);
 
-  // An open WebSocket would keep the HTTP server from closing.
-  app.addHook('preClose', async () => void io.engine.close());
+  // A WebSocket, or a connection kept alive after its last call, would hold the HTTP server open.
+  app.addHook('preClose', async () => {
+    io.engine.close();
+    app.server.keepAliveTimeout = 1;
+  });
   const close = async (): Promise<void> => {
     await app.close();
     await jobs.stop();

@@ -27,12 +27,15 @@ const providers = z
   })
   .pipe(
     z.array(
-      z.object({
-        id: z.string(PROVIDERS_HINT).min(1),
-        name: z.string(PROVIDERS_HINT).min(1),
-        issuer: httpUrl('of the issuer'),
-        clientId: z.string(PROVIDERS_HINT).min(1),
-      }),
+      z.object(
+        {
+          id: z.string(PROVIDERS_HINT).min(1),
+          name: z.string(PROVIDERS_HINT).min(1),
+          issuer: httpUrl('of the issuer'),
+          clientId: z.string(PROVIDERS_HINT).min(1),
+        },
+        PROVIDERS_HINT,
+      ),
       PROVIDERS_HINT,
     ),
   );
@@ -64,7 +67,10 @@ const commonSettings = storageSettings.extend({
   EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
-const logLevel = z.enum(['debug', 'info', 'warn', 'error', 'silent']);
+const logLevel = z.enum(
+  ['debug', 'info', 'warn', 'error', 'silent'],
+  'set it to debug, info, warn, error or silent',
+);
 
 export const demoSettings = commonSettings
   .extend({

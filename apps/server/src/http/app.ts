@@ -16,6 +16,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     trustProxy: trustedProxies(context.settings),
     bodyLimit: limits.bodyKilobytes * KILOBYTE,
     requestTimeout: 2 * MINUTE,
+    // Fastify's own 503 has no `code`, so a call that arrives during shutdown is served instead.
+    return503OnClosing: false,
     frameworkErrors: sendFailure,
   });
   app.setErrorHandler(sendFailure);

@@ -1,11 +1,11 @@
 import type { Server as HttpServer } from 'node:http';
 import type { SocketEvents } from '@moving-quotes/core';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import { findCaller, type Caller } from '../services/accounts/sessions';
 import type { Context } from '../services/context';
 import type { DomainEvent } from '../services/events';
+import { createRelay } from './socket-relay';
 
 type Sockets = Server<
   Record<string, never>,
@@ -61,11 +61,10 @@ export function serveSockets(httpServer: HttpServer, context: Context, pool?: Po
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
+    // A client that reconnects is authenticated afresh and refetches, so it has missed nothing.
     adapter:
       pool &&
-      createAdapter(pool, {
-        errorHandler: (err) => context.log.warn({ err }, 'socket relay failed'),
-      }),
+      createRelay(pool, context.log, () => io.sockets.sockets.forEach(({ conn }) => conn.close())),
   });
 
   io.use((socket, next) => {
