@@ -67,6 +67,7 @@ export default defineConfig(
   },
   {
     settings: {
+      'import/ignore': ['node_modules'],
       'import/resolver': {
         typescript: { project: `${import.meta.dirname}/${MOBILE}/tsconfig.json` },
       },

@@ -11,11 +11,12 @@ const host =
     .find((address) => address?.family === 'IPv4' && !address.internal)?.address ??
   fail('This computer is on no network. Join the one that the phone is on, or set LAN_HOST.');
 const apiUrl = `http://${host}:${(process.env.PORT ??= '3000')}`;
+const expoArgs = process.argv.slice(2);
 
 await runServer(['demo', '--lan']);
 
 announce(`The phone will call ${apiUrl}. If it cannot reach that address, set LAN_HOST.`);
-const expo = spawn(path.join(ROOT, 'node_modules/.bin/expo'), ['start', ...process.argv.slice(2)], {
+const expo = spawn(path.join(ROOT, 'node_modules/.bin/expo'), ['start', ...expoArgs], {
   cwd: path.join(ROOT, 'apps/mobile'),
   env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
   stdio: 'inherit',

@@ -8,11 +8,19 @@ import { announce, ROOT, runStep } from './shell.js';
 const DIST = path.join(ROOT, 'dist');
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.base.json', 'packages/core'];
 
+const WEB_BUILD_ENV = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // The web app calls the server that serves it, whatever address is set for the phone app.
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_API_URL: undefined,
+};
+
 /**
  * @typedef {object} Target
  * @property {string} title
  * @property {string[]} inputs
- * @property {unknown} [settings]
  * @property {string[]} outputs Folders under dist.
  * @property {() => void | Promise<void>} make
  */
@@ -29,13 +37,9 @@ const TARGETS = {
   web: {
     title: 'the web app (a minute or two)',
     inputs: ['apps/mobile'],
-    settings: Object.entries(process.env)
-      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-      .sort(),
     outputs: ['web'],
     async make() {
-      const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-      runStep(['npm', 'run', 'build:web', '--workspace', 'apps/mobile'], { env });
+      runStep(['npm', 'run', 'build:web', '--workspace', 'apps/mobile'], { env: WEB_BUILD_ENV });
       await precompress(path.join(DIST, 'web'));
     },
   },
@@ -54,7 +58,7 @@ export async function build(names = Object.keys(TARGETS)) {
 
     const stamp = path.join(DIST, `${name}.fingerprint`);
     const products = [stamp, ...target.outputs.map((output) => path.join(DIST, output))];
-    const current = fingerprint(ROOT, [...SHARED_INPUTS, ...target.inputs], target.settings);
+    const current = fingerprint(ROOT, [...SHARED_INPUTS, ...target.inputs]);
     if (products.every(existsSync) && readFileSync(stamp, 'utf8') === current) continue;
 
     announce(`Building ${target.title}`);

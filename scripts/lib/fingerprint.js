@@ -21,11 +21,10 @@ function filesAt(location) {
  * A hash of the names and contents of files, since a checkout's timestamps say nothing.
  * @param {string} root
  * @param {string[]} inputs Files and folders under `root`.
- * @param {unknown} [settings] Whatever else shapes the build.
  * @returns {string}
  */
-export function fingerprint(root, inputs, settings = null) {
-  const hash = createHash('sha256').update(JSON.stringify(settings));
+export function fingerprint(root, inputs) {
+  const hash = createHash('sha256');
   for (const file of inputs.flatMap((input) => filesAt(path.join(root, input)))) {
     hash.update(`\0${path.relative(root, file)}\0`).update(readFileSync(file));
   }
