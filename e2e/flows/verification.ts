@@ -30,7 +30,7 @@ export async function fillInBusiness(page: Page, businessName: string) {
 /** Searches the picker for a region, and ticks it. */
 export async function chooseRegion(page: Page, typed: string, name: string) {
   await button(page, 'Choose regions').click();
-  await field(page, 'Search regions').fill(typed);
+  await page.getByRole('searchbox', { name: 'Search regions' }).fill(typed);
   await page.getByRole('dialog').getByRole('checkbox', { name, exact: true }).click();
   await button(page, 'Done').click();
 }
