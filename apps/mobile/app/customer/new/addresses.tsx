@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StepScreen } from '@/components/business/wizard/StepScreen';
+import { StopFields } from '@/components/business/wizard/StopFields';
+import { Button } from '@/components/ui';
+import { useStopEditor } from '@/hooks/useStopEditor';
+import { useWizardStep } from '@/hooks/useWizardStep';
+import { useProblemText } from '@/i18n/useProblemText';
+
+export default function AddressesStep(): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const wizard = useWizardStep('addresses');
+  const origin = useStopEditor('origin', wizard);
+  const destination = useStopEditor('destination', wizard);
+  const [showsGaps, setShowsGaps] = useState(false);
+  const hasGaps = wizard.problem === 'required';
+  const gapsError = showsGaps ? t('wizard.fillInGaps') : undefined;
+
+  return (
+    <StepScreen
+      wizard={wizard}
+      error={hasGaps ? gapsError : problemText(wizard.problem)}
+      footer={
+        <Button
+          label={t('common.next')}
+          disabled={wizard.problem === 'same_address'}
+          onPress={hasGaps ? (): void => setShowsGaps(true) : wizard.next}
+        />
+      }
+    >
+      <StopFields editor={origin} showsGaps={showsGaps} />
+      <StopFields editor={destination} showsGaps={showsGaps} />
+    </StepScreen>
+  );
+}

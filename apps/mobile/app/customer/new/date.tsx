@@ -1,0 +1,45 @@
+import { timeSlots } from '@moving-quotes/core';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StepScreen } from '@/components/business/wizard/StepScreen';
+import { Button, LoadingCards, Segments, TitledGroup } from '@/components/ui';
+import { useNow } from '@/contexts/clock';
+import { useWizardStep } from '@/hooks/useWizardStep';
+import { useProblemText } from '@/i18n/useProblemText';
+
+const MoveCalendar = lazy(async () => ({
+  default: (await import('@/components/business/wizard/MoveCalendar')).MoveCalendar,
+}));
+
+export default function DateStep(): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const now = useNow();
+  const wizard = useWizardStep('date');
+  const { draft, edit, problem } = wizard;
+
+  return (
+    <StepScreen
+      wizard={wizard}
+      error={draft.moveDate && problemText(problem)}
+      footer={<Button label={t('common.next')} disabled={Boolean(problem)} onPress={wizard.next} />}
+    >
+      <Suspense fallback={<LoadingCards />}>
+        <MoveCalendar
+          selected={draft.moveDate}
+          now={now}
+          onSelect={(moveDate) => edit({ moveDate })}
+        />
+      </Suspense>
+      <TitledGroup title={t('wizard.timeSlot')}>
+        <Segments
+          label={t('wizard.timeSlot')}
+          options={timeSlots.map((value) => ({ value, label: t(`terms.timeSlot.${value}`) }))}
+          value={draft.timeSlot}
+          onChange={(timeSlot) => edit({ timeSlot })}
+        />
+      </TitledGroup>
+    </StepScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { limits, moveTypes } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardDraftDialog } from '@/components/business/wizard/DiscardDraftDialog';
+import { OpenCapNotice } from '@/components/business/wizard/OpenCapNotice';
+import { StepScreen } from '@/components/business/wizard/StepScreen';
+import { MissingData } from '@/components/layout';
+import { Button, ChoiceCard, Column } from '@/components/ui';
+import { useIsAtOpenCap } from '@/hooks/useIsAtOpenCap';
+import { useRepost } from '@/hooks/useRepost';
+import { useWizardStep } from '@/hooks/useWizardStep';
+import { useListRequestsInfiniteQuery } from '@/store';
+
+const ICONS = { small: 'cube', home: 'home' } as const;
+
+export default function MoveTypeStep(): ReactElement {
+  const { t } = useTranslation();
+  const wizard = useWizardStep('type');
+  const { awaited, question } = useRepost(wizard);
+  const isAtCap = useIsAtOpenCap(useListRequestsInfiniteQuery().data);
+  const isBlocked = Boolean(wizard.problem ?? awaited);
+
+  return (
+    <StepScreen
+      wizard={wizard}
+      footer={<Button label={t('common.next')} disabled={isBlocked} onPress={wizard.next} />}
+    >
+      {isAtCap && <OpenCapNotice />}
+      {awaited ? (
+        <MissingData query={awaited} />
+      ) : (
+        <Column role="radiogroup" aria-label={t('requests.moveType')}>
+          {moveTypes.map((moveType) => (
+            <ChoiceCard
+              key={moveType}
+              icon={ICONS[moveType]}
+              label={t(`terms.moveType.${moveType}`)}
+              detail={t(`wizard.moveTypes.${moveType}`, limits)}
+              selected={wizard.draft.moveType === moveType}
+              onSelect={() => {
+                wizard.edit({ moveType });
+                wizard.next();
+              }}
+            />
+          ))}
+        </Column>
+      )}
+      {question && <DiscardDraftDialog reason="repost" {...question} />}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '@/components/ui';
+
+export type DiscardReason = 'discard' | 'restart' | 'repost';
+
+type Props = { reason: DiscardReason; onDiscard: () => void; onKeep: () => void };
+
+export function DiscardDraftDialog({ reason, onDiscard, onKeep }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Confirmation
+      visible
+      destructive
+      needsNetwork={false}
+      title={t(`wizard.discarding.${reason}.question`)}
+      message={t('wizard.discardDetail')}
+      confirmLabel={t(`wizard.discarding.${reason}.confirm`)}
+      cancelLabel={t('wizard.keepDraft')}
+      onConfirm={onDiscard}
+      onCancel={onKeep}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ItemRow, Row, StepProgress } from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
+import type { MoveDraft } from '@/utils/moveDraft';
+import { steps, type Step } from '@/utils/moveSteps';
+
+type Props = { draft: MoveDraft; step: Step; onContinue: () => void; onDiscard: () => void };
+
+export function DraftCard({ draft, step, onContinue, onDiscard }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { moveType, origin, destination, moveDate } = draft;
+  const facts = [
+    moveType && t(`terms.moveType.${moveType}`),
+    [origin, destination].flatMap(({ place }) => (place ? format.region(place) : [])).join(' → '),
+    moveDate && format.day(moveDate),
+  ];
+  return (
+    <Card accent="brand">
+      <ItemRow icon="create" title={t('wizard.draft')} detail={facts.filter(Boolean).join(' · ')} />
+      <StepProgress step={steps.indexOf(step) + 1} total={steps.length} />
+      <Row align="stretch">
+        <Button grow compact variant="secondary" label={t('wizard.discard')} onPress={onDiscard} />
+        <Button grow compact label={t('wizard.continue')} onPress={onContinue} />
+      </Row>
+    </Card>
+  );
+}

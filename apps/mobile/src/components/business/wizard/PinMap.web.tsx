@@ -1,0 +1,1 @@
+export { OutlineMap as PinMap } from './OutlineMap';
