@@ -229,7 +229,13 @@ test('cancelling asks first, closes the quotes and offers to post again', async 
 
 test('the customer is told when no partner serves the move', async ({ make, openAs }) => {
   const customer = await make.customer();
-  const origin = addresses.haeundae;
+  // Far from the regions of every other test's partners.
+  const origin = {
+    ...addresses.haeundae,
+    label: '강원 춘천시 시청길 11',
+    lat: 37.8813,
+    lon: 127.73,
+  };
   const { id } = await make.openRequest(customer, {
     origin,
     destination: { ...origin, floor: 30 },

@@ -11,11 +11,9 @@ import { QuoteList } from '@/components/business/comparison/QuoteList';
 import { StatusCard } from '@/components/business/comparison/StatusCard';
 import { PhoneActions } from '@/components/business/contact/PhoneActions';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
-import { PushOffer } from '@/components/business/settings/PushOffer';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, TitledGroup } from '@/components/ui';
 import { useComparison } from '@/hooks/useComparison';
-import { usePushOffer } from '@/hooks/usePush';
 import { useWrite } from '@/hooks/useWrite';
 import { useCancelRequestMutation, useGetPartnerQuery } from '@/store';
 
@@ -44,7 +42,6 @@ export default function RequestDetail(): ReactElement {
   const shown = shownData(requestQuery);
   const mainAction = useMainAction(shown, sort);
   const cancel = useWrite(useCancelRequestMutation());
-  const pushOffer = usePushOffer();
   const chosen = quotes.find(({ status, partner }) => status === 'won' && !partner.former);
   const partner = shownData(useGetPartnerQuery(chosen ? { id: chosen.partnerId } : skipToken));
 
@@ -64,7 +61,6 @@ export default function RequestDetail(): ReactElement {
         {(request) => (
           <>
             <StatusCard request={request} onDeadline={refetch} />
-            {request.status === 'open' && pushOffer && <PushOffer {...pushOffer} />}
             {request.quoteCount > 0 && (
               <QueryView query={quotesQuery}>
                 {() => (
