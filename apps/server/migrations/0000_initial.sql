@@ -240,6 +240,7 @@ CREATE UNIQUE INDEX "partners_number_holder" ON "partners" USING btree ("biz_reg
 CREATE INDEX "partners_number" ON "partners" USING btree ("biz_reg_no");--> statement-breakpoint
 CREATE INDEX "partners_newest" ON "partners" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "partners_by_status" ON "partners" USING btree ("verification","seq");--> statement-breakpoint
+CREATE INDEX "partners_name" ON "partners" USING gin (string_to_array(lower(normalize("business_name", nfkc)), null));--> statement-breakpoint
 CREATE INDEX "partners_regions" ON "partners" USING gin ("regions");--> statement-breakpoint
 CREATE INDEX "submissions_partner" ON "submissions" USING btree ("partner_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_one_pending" ON "submissions" USING btree ("partner_id") WHERE status = 'pending';--> statement-breakpoint

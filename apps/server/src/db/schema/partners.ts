@@ -9,7 +9,7 @@ import type {
   VerificationEvent,
   VerificationStatus,
 } from '@moving-quotes/core';
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   date,
   doublePrecision,
@@ -23,6 +23,16 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { idColumn, instant, seqColumn } from './columns';
+
+/** A name as searches compare it. */
+export function searchable(name: Column | string): SQL {
+  return sql`lower(normalize(${name}, nfkc))`;
+}
+
+/** Hangul has thousands of syllables, so an index of characters narrows a search for any part of a name. */
+export function charactersOf(text: SQL): SQL {
+  return sql`string_to_array(${text}, null)`;
+}
 
 /** The profile in force: the approved one, or until a first approval the newest application. */
 export const partners = pgTable(
@@ -60,6 +70,7 @@ export const partners = pgTable(
     index('partners_number').on(table.bizRegNo),
     index('partners_newest').on(table.seq),
     index('partners_by_status').on(table.verification, table.seq),
+    index('partners_name').using('gin', charactersOf(searchable(table.businessName))),
     index('partners_regions').using('gin', table.regions),
   ],
 );

@@ -6,7 +6,8 @@ import {
   type QuoteChanges,
   type QuoteTerms,
 } from '@moving-quotes/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type WithSubquery } from 'drizzle-orm';
+import type { Db } from '../../db/database';
 import { arg, prepared } from '../../db/hot-statements';
 import { quotes, requests } from '../../db/schema';
 import { found, refuse } from '../../errors';
@@ -17,6 +18,16 @@ import { findQuote, quoteView, type QuoteRecord } from './view';
 
 const nextRevision = sql`${quotes.revision} + 1`;
 
+/** Changes the request's count of live quotes, within the statement that adds or withdraws one. */
+function recount(db: Db, requestId: string | SQL, change: 1 | -1): WithSubquery {
+  return db.$with('recount').as(
+    db
+      .update(requests)
+      .set({ quoteCount: sql`${requests.quoteCount} + ${change}` })
+      .where(eq(requests.id, requestId)),
+  );
+}
+
 /** Quoting again after a withdrawal reuses the quote. Beside a live one, no row comes back. */
 const insertQuote = prepared((db) => {
   const terms = {
@@ -25,11 +36,13 @@ const insertQuote = prepared((db) => {
     note: arg('note', quotes.note),
     updatedAt: arg('now', quotes.updatedAt),
   };
+  const requestId = arg('requestId', quotes.requestId);
   return db
+    .with(recount(db, requestId, 1))
     .insert(quotes)
     .values({
       ...terms,
-      requestId: arg('requestId', quotes.requestId),
+      requestId,
       partnerId: arg('partnerId', quotes.partnerId),
       createdAt: terms.updatedAt,
     })
@@ -41,14 +54,6 @@ const insertQuote = prepared((db) => {
     .returning()
     .prepare('insert_quote');
 });
-
-const countQuote = prepared((db) =>
-  db
-    .update(requests)
-    .set({ quoteCount: sql`${requests.quoteCount} + ${sql.placeholder('change')}` })
-    .where(eq(requests.id, arg('id', requests.id)))
-    .prepare('count_quote'),
-);
 
 function announce(
   tx: Transaction,
@@ -80,7 +85,6 @@ export async function submitQuote(
     now: tx.now(),
   });
   if (!quote) refuse('already_quoted');
-  await countQuote(tx.db).execute({ id: requestId, change: 1 });
   return announce(tx, 'quoteSubmitted', quote, request);
 }
 
@@ -92,12 +96,12 @@ export async function withdrawQuote(
 ): Promise<Quote> {
   const quote = found(
     await tx.db
+      .with(recount(tx.db, request.id, -1))
       .update(quotes)
       .set({ status: 'withdrawn', updatedAt: tx.now() })
       .where(and(eq(quotes.requestId, request.id), eq(quotes.partnerId, partnerId)))
       .returning(),
   );
-  await countQuote(tx.db).execute({ id: request.id, change: -1 });
   return announce(tx, 'quoteChanged', quote, request);
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@moving-quotes/core';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import { partners } from '../../db/schema';
+import { charactersOf, partners, searchable } from '../../db/schema';
 import type { Scope } from '../context';
 
 export const partnerRowColumns = {
@@ -21,8 +21,9 @@ export const partnerRowColumns = {
 };
 
 function matching(typed: string): SQL | undefined {
+  const [name, part] = [searchable(partners.businessName), searchable(plainTyping(typed))];
   return or(
-    sql`strpos(lower(normalize(${partners.businessName}, nfkc)), lower(${plainTyping(typed)})) > 0`,
+    sql`(${charactersOf(name)} @> ${charactersOf(part)} and strpos(${name}, ${part}) > 0)`,
     eq(partners.bizRegNo, ungrouped(typed)),
   );
 }
