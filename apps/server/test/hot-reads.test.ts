@@ -53,6 +53,17 @@ describe.each([
     expect(ours.map(brief)).toEqual(expected.map(brief));
   });
 
+  test('the partner search finds any part of a name, but not its letters in another order', async () => {
+    const { id } = await server.make.applicant({ businessName: '꿈틀 ＭＯＶＥ 이사' });
+    const operator = await server.make.operator();
+    const search = async (q: string) =>
+      (await operator.call('listPartners', { query: { q } })).items.map(({ userId }) => userId);
+
+    for (const q of ['꿈', '꿈틀'.normalize('NFD'), '틀 Move'])
+      expect(await search(q)).toEqual([id]);
+    expect(await search('틀꿈')).toEqual([]);
+  });
+
   test('lookups that share a statement each get their own rows', async () => {
     const { make, context } = server;
     const [owner, stranger] = [await make.customer(), await make.customer()];
