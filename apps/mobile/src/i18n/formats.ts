@@ -71,7 +71,8 @@ export function formatsFor(language: Language, t: TFunction): Formats {
       if (span >= 3 * DAY) return t('format.days', { count: Math.floor(span / DAY) });
       const hours = Math.floor(span / HOUR);
       const minutes = Math.floor((span % HOUR) / MINUTE);
-      if (hours > 0) return t('format.hoursAndMinutes', { hours, minutes });
+      if (hours > 0)
+        return t(minutes > 0 ? 'format.hoursAndMinutes' : 'format.hours', { hours, minutes });
       return minutes > 0 ? t('format.minutes', { minutes }) : t('format.underAMinute');
     },
     access: (address) =>

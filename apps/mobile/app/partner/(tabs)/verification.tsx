@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PushOffer } from '@/components/business/settings/PushOffer';
 import {
   BusinessFacts,
   DocumentFacts,
@@ -14,6 +15,7 @@ import { standingOf, type Standing } from '@/components/business/verification/st
 import { StandingCard } from '@/components/business/verification/StandingCard';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button } from '@/components/ui';
+import { usePushOffer } from '@/hooks/usePush';
 import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
 
 const NEXT_STEP = {
@@ -29,6 +31,7 @@ const NEXT_STEP = {
 function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
+  const pushOffer = usePushOffer();
   const standing = standingOf(profile);
   const hasChange = standing === 'changePending' || standing === 'changeRejected';
 
@@ -48,6 +51,7 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   return (
     <>
       <StandingCard profile={profile} />
+      {pushOffer && <PushOffer {...pushOffer} />}
       <History profile={profile} />
       <ServiceFacts
         offering={profile}

@@ -16,6 +16,7 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
+import { CatalogIcon } from './CatalogIcon';
 import { streetOf } from './streetOf';
 
 export type Move = Pick<
@@ -49,6 +50,7 @@ function Item({ catalogId, qty, note }: NewItem): ReactElement {
   const format = useFormat();
   return (
     <Row gap="md">
+      <CatalogIcon id={catalogId} />
       <Column grow gap="none">
         <Text>{format.item(catalogId)}</Text>
         {note ? (
