@@ -33,7 +33,7 @@ function ResendButton({ phone }: { phone: string }): ReactElement {
   useEffect(() => {
     if (seconds === 0) return;
     const timer = setTimeout(() => setSeconds(seconds - 1), 1000);
-    return () => clearTimeout(timer);
+    return (): void => clearTimeout(timer);
   }, [seconds]);
 
   return (

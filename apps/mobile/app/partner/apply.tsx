@@ -51,7 +51,7 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
       <Screen
         key={step}
         title={t(isChange ? 'verification.changeTitle' : 'verification.applyTitle')}
-        back={previous ? () => goTo(previous) : leave}
+        back={previous ? (): void => goTo(previous) : leave}
         actions={previous && <IconButton icon="close" label={t('common.close')} onPress={leave} />}
         pinned={<StepProgress step={position + 1} total={steps.length} />}
         footer={

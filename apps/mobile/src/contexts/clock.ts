@@ -9,7 +9,7 @@ export function useNow(interval = MINUTE): Instant {
   const [deviceNow, setDeviceNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setDeviceNow(Date.now()), interval);
-    return () => clearInterval(timer);
+    return (): void => clearInterval(timer);
   }, [interval]);
   return deviceNow + use(ClockOffsetContext);
 }

@@ -41,7 +41,7 @@ export function usePush(role: Role): void {
     const watching = AppState.addEventListener('change', (state) => {
       if (state === 'active') void register(false);
     });
-    return () => watching.remove();
+    return (): void => watching.remove();
   }, [register]);
 
   useEffect(() => push.onTap((target) => router.navigate(screenFor(target, role))), [role]);

@@ -44,7 +44,7 @@ export function useWrite<Call, Reply, Values extends FieldValues>(
   const offersRetry = useRef(false);
 
   useEffect(
-    () => () => {
+    () => (): void => {
       if (offersRetry.current) hideToast();
     },
     [],
@@ -59,7 +59,7 @@ export function useWrite<Call, Reply, Values extends FieldValues>(
       tone: 'danger',
       message: t(`problems.${failure.code}`),
       action: offersRetry.current
-        ? { label: t('common.retry'), onPress: () => run(call) }
+        ? { label: t('common.retry'), onPress: (): void => void run(call) }
         : undefined,
     });
   }

@@ -66,7 +66,7 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     // A bare day parses as 09:00 in Korea, so it stays the same day.
     date: (when) => t('format.date', partsOf(Date.parse(when))),
     dateTime: (when) => t('format.dateTime', partsOf(new Date(when).getTime())),
-    duration(milliseconds) {
+    duration(milliseconds): string {
       const span = Math.max(0, milliseconds);
       if (span >= 3 * DAY) return t('format.days', { count: Math.floor(span / DAY) });
       const hours = Math.floor(span / HOUR);
@@ -77,12 +77,12 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     },
     access: (address) =>
       `${floor(address.floor)} · ${t(address.hasElevator ? 'format.elevator' : 'format.noElevator')}`,
-    distance({ distanceKm, approx }) {
+    distance({ distanceKm, approx }): string {
       if (distanceKm === 0) return t('format.sameDistrict');
       const km = Math.max(0.1, Number(distanceKm.toFixed(1)));
       return t(approx ? 'format.approxKm' : 'format.km', { km });
     },
-    region(region) {
+    region(region): string {
       const [ko, en] =
         'name' in region ? [region.name, region.nameEn] : [region.regionName, region.regionNameEn];
       return { ko, en }[language];

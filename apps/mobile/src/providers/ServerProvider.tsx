@@ -40,7 +40,7 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
     const watching = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatch(server.internalActions.onFocus());
     });
-    return () => watching.remove();
+    return (): void => watching.remove();
   }, [dispatch]);
 
   const accountId = user?.id;

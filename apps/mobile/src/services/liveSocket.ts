@@ -34,7 +34,7 @@ export function openLiveSocket(token: string, onTurnedAway: () => void): LiveSoc
 
   return {
     socket,
-    close() {
+    close(): void {
       clearTimeout(timer);
       socket.off();
       socket.disconnect();

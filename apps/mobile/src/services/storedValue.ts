@@ -14,7 +14,7 @@ export function storedValue<Value>(key: string, schema: z.ZodType<Value>): Store
   const config = { key, storage: AsyncStorage, writeFailHandler: console.warn };
   const writer = createPersistoid(config);
   return {
-    async read() {
+    async read(): Promise<Value | undefined> {
       const stored: { value?: unknown } | undefined = await getStoredState(config).catch(
         () => undefined,
       );

@@ -51,7 +51,10 @@ function trimmed(data: unknown): unknown {
 
 /** The signed-in account's newest replies, as many as fit. */
 export const selectCache = createSelector(
-  [(state: State) => state.session.current?.user.id, (state: State) => state.server.queries],
+  [
+    (state: State): string | undefined => state.session.current?.user.id,
+    (state: State): State['server']['queries'] => state.server.queries,
+  ],
   (ownerId, queries): Cache => {
     if (!ownerId) return null;
     let characters = 0;

@@ -27,7 +27,7 @@ export function TitleBar({ title, back, actions }: TitleBarProps): ReactElement 
         <IconButton
           icon="chevron-back"
           label={t('common.back')}
-          onPress={typeof back === 'function' ? back : () => goBack(back)}
+          onPress={typeof back === 'function' ? back : (): void => goBack(back)}
         />
       )}
       <Text grow role="heading" aria-level={1} variant="title" numberOfLines={2}>

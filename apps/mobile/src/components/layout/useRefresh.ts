@@ -8,7 +8,7 @@ export function useRefresh(refetch: (() => unknown) | undefined): Refresh | unde
   if (!refetch) return undefined;
   return {
     refreshing,
-    onRefresh() {
+    onRefresh(): void {
       setRefreshing(true);
       void Promise.resolve(refetch()).finally(() => setRefreshing(false));
     },
