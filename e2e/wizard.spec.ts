@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button } from './flows/quote';
 import {
   addPhoto,
@@ -22,6 +22,17 @@ const move = { day: '2027-03-17' };
 /** Earlier screens stay in the page, hidden. */
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
+
+/** Takes over the next submit. Open the page with `noWorker`: a service worker hides its calls. */
+async function interceptSubmit(page: Page, handle: (route: Route) => unknown) {
+  let isSpent = false;
+  await page.route('/requests', (route) => {
+    if (isSpent || route.request().method() !== 'POST') return route.fallback();
+    isSpent = true;
+    return handle(route);
+  });
+}
+const noWorker = { serviceWorkers: 'block' } as const;
 
 test('1. Empty start', async ({ make, openAs }) => {
   const page = await openAs(await make.customer());
@@ -87,6 +98,8 @@ test('3. Past date rejected', async ({ make, openAs }) => {
   await page.goBack();
   await expect(heading(page, 'Addresses')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: /^Small/ })).toBeChecked();
 });
 
 test('4. Small-move limit', async ({ make, openAs }) => {
@@ -188,14 +201,14 @@ test('a draft keeps its photo over a reload, and names one that the server has l
   make,
   openAs,
 }) => {
-  const page = await openAs(await make.customer());
+  const page = await openAs(await make.customer(), '/', noWorker);
   await reachBelongings(page, move);
   await button(page, 'Add Bed').click();
   await addPhoto(page);
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('/uploads/');
 
   await page.reload();
-  await expect(button(page, 'Photo 1').locator('img')).toHaveJSProperty('complete', true);
+  await expect(button(page, 'Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 320);
   await page.goto('/');
   await button(page, 'Continue').click();
 
@@ -203,15 +216,10 @@ test('a draft keeps its photo over a reload, and names one that the server has l
   await expect(button(page, 'Request quotes')).toBeDisabled();
   await page.context().setOffline(false);
 
-  await page.route(
-    '/requests',
-    (route) => {
-      const body = route.request().postDataJSON();
-      const photoUrls = [`/uploads/${crypto.randomUUID()}`];
-      return route.continue({ postData: { ...body, photoUrls } });
-    },
-    { times: 1 },
-  );
+  await interceptSubmit(page, (route) => {
+    const photoUrls = [`/uploads/${crypto.randomUUID()}`];
+    return route.continue({ postData: { ...route.request().postDataJSON(), photoUrls } });
+  });
   await button(page, 'Request quotes').click();
   await expect(heading(page, 'Belongings')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Photo 1 is no longer stored');
@@ -223,11 +231,11 @@ test('a submit that hangs offers a retry at 15 s, which makes no duplicate', asy
   openAs,
 }) => {
   const customer = await make.customer();
-  const page = await openAs(customer);
+  const page = await openAs(customer, '/', noWorker);
   await reachReview(page, move);
 
   // The server takes the request, but its answer never arrives.
-  await page.route('/requests', (route) => void route.fetch(), { times: 1 });
+  await interceptSubmit(page, (route) => route.fetch());
   await button(page, 'Request quotes').click();
   await expect(page.getByText('taking too long')).toBeVisible({ timeout: 30_000 });
   const { items: taken } = await customer.call('listRequests');
@@ -255,6 +263,10 @@ test('Home explains the cap, and a cancelled request can be posted again', async
   await expect(heading(page, 'Addresses')).toBeVisible();
   await page.goto(`/customer/new?from=${earlier.id}`);
   await page.getByRole('dialog').getByRole('button', { name: 'Replace' }).click();
+  await expect(page).toHaveURL('/customer/new');
+  // The same link again carries on with that draft, and asks nothing.
+  await page.goto(`/customer/new?from=${earlier.id}`);
+  await expect(page).toHaveURL('/customer/new');
   for (const step of ['Move type', 'Addresses', 'Date', 'Belongings']) {
     await expect(heading(page, step)).toBeVisible();
     await next(page);

@@ -31,7 +31,8 @@ export function useRepost({ draft, isStarted, replace }: MoveDraftStore): Repost
   }
 
   const fillInUnasked = useEffectEvent(fillIn);
-  const needsNoQuestion = earlier !== undefined && !isStarted;
+  // A draft that came from this same request is carried on, edits and all.
+  const needsNoQuestion = isWanted ? earlier !== undefined && !isStarted : Boolean(from);
   useEffect(() => {
     if (needsNoQuestion) fillInUnasked();
   }, [needsNoQuestion]);

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui';
 import { useStopEditor } from '@/hooks/useStopEditor';
 import { useWizardStep } from '@/hooks/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
+import { stopProblems } from '@/utils/moveSteps';
 
 export default function AddressesStep(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +17,8 @@ export default function AddressesStep(): ReactElement {
   const destination = useStopEditor('destination', wizard);
   const [showsGaps, setShowsGaps] = useState(false);
   const hasGaps = wizard.problem === 'required';
-  const gapsError = showsGaps ? t('wizard.fillInGaps') : undefined;
+  const unfinished = Object.keys(stopProblems(origin.stop)).length > 0 ? 'origin' : 'destination';
+  const gapsError = showsGaps ? t(`wizard.finish.${unfinished}`) : undefined;
 
   return (
     <StepScreen

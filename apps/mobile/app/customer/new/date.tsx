@@ -1,16 +1,13 @@
 import { timeSlots } from '@moving-quotes/core';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MoveCalendar } from '@/components/business/wizard/MoveCalendar';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
-import { Button, LoadingCards, Segments, TitledGroup } from '@/components/ui';
+import { Button, Segments, TitledGroup } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 import { useWizardStep } from '@/hooks/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-
-const MoveCalendar = lazy(async () => ({
-  default: (await import('@/components/business/wizard/MoveCalendar')).MoveCalendar,
-}));
 
 export default function DateStep(): ReactElement {
   const { t } = useTranslation();
@@ -25,13 +22,12 @@ export default function DateStep(): ReactElement {
       error={draft.moveDate && problemText(problem)}
       footer={<Button label={t('common.next')} disabled={Boolean(problem)} onPress={wizard.next} />}
     >
-      <Suspense fallback={<LoadingCards />}>
-        <MoveCalendar
-          selected={draft.moveDate}
-          now={now}
-          onSelect={(moveDate) => edit({ moveDate })}
-        />
-      </Suspense>
+      <MoveCalendar
+        selected={draft.moveDate}
+        now={now}
+        onSelect={(moveDate) => edit({ moveDate })}
+      />
+
       <TitledGroup title={t('wizard.timeSlot')}>
         <Segments
           label={t('wizard.timeSlot')}

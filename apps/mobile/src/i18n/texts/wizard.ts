@@ -74,7 +74,10 @@ export const wizard = bilingual({
     noElevator: 'No',
     unit: 'Details (optional)',
     unitExample: 'Building and unit',
-    fillInGaps: 'Check the marked fields.',
+    finish: {
+      origin: 'Check the origin’s marked fields.',
+      destination: 'Check the destination’s marked fields, further down.',
+    },
 
     month: '{{month}} {{year}}',
     lastMonth: 'Previous month',
@@ -141,8 +144,8 @@ export const wizard = bilingual({
       },
     },
     moveTypes: {
-      small: '원룸·오피스텔. 짐 {{smallMoveItems}}개, 대형 가전 {{smallMoveAppliances}}개까지',
-      home: '아파트·빌라·주택. 짐 {{items}}개까지',
+      small: '원룸·오피스텔\n짐 {{smallMoveItems}}개, 대형 가전 {{smallMoveAppliances}}개까지',
+      home: '아파트·빌라·주택\n짐 {{items}}개까지',
     },
 
     find: { origin: '출발지 검색', destination: '도착지 검색' },
@@ -169,7 +172,10 @@ export const wizard = bilingual({
     noElevator: '없음',
     unit: '상세 주소 (선택)',
     unitExample: '건물명, 동·호수',
-    fillInGaps: '표시된 항목을 확인해 주세요.',
+    finish: {
+      origin: '출발지에 표시된 항목을 확인해 주세요.',
+      destination: '아래 도착지에 표시된 항목을 확인해 주세요.',
+    },
 
     month: '{{year}}년 {{month}}',
     lastMonth: '이전 달',

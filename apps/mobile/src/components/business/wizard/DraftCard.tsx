@@ -12,14 +12,15 @@ export function DraftCard({ draft, step, onContinue, onDiscard }: Props): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const { moveType, origin, destination, moveDate } = draft;
-  const facts = [
-    moveType && t(`terms.moveType.${moveType}`),
+  const lines = [
     [origin, destination].flatMap(({ place }) => (place ? format.region(place) : [])).join(' → '),
-    moveDate && format.day(moveDate),
+    [moveType && t(`terms.moveType.${moveType}`), moveDate && format.day(moveDate)]
+      .filter(Boolean)
+      .join(' · '),
   ];
   return (
     <Card accent="brand">
-      <ItemRow icon="create" title={t('wizard.draft')} detail={facts.filter(Boolean).join(' · ')} />
+      <ItemRow icon="create" title={t('wizard.draft')} detail={lines.filter(Boolean).join('\n')} />
       <StepProgress step={steps.indexOf(step) + 1} total={steps.length} />
       <Row align="stretch">
         <Button grow compact variant="secondary" label={t('wizard.discard')} onPress={onDiscard} />

@@ -1,18 +1,17 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, FieldMessage, ItemRow, Spinner, TitledGroup } from '@/components/ui';
+import { Button, Card, Column, FieldMessage, ItemRow, TitledGroup } from '@/components/ui';
 import { corners, usePalette } from '@/design-system';
 import type { StopEditor } from '@/hooks/useStopEditor';
 import { useProblemText } from '@/i18n/useProblemText';
 import { stopProblems } from '@/utils/moveSteps';
 
 import { DwellingFields } from './DwellingFields';
+import { PinMap } from './PinMap';
 import { PinNotice } from './PinNotice';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
-
-const PinMap = lazy(async () => ({ default: (await import('./PinMap')).PinMap }));
 
 type Props = {
   editor: StopEditor;
@@ -59,9 +58,7 @@ export function StopFields({ editor, showsGaps }: Props): ReactElement {
             <View
               style={[styles.map, { backgroundColor: palette.muted, borderColor: palette.line }]}
             >
-              <Suspense fallback={<Spinner />}>
-                <PinMap pin={place} outlines={editor.outlines} onMove={editor.movePin} />
-              </Suspense>
+              <PinMap pin={place} outlines={editor.outlines} onMove={editor.movePin} />
             </View>
             <FieldMessage hint={t('wizard.pinHint')} />
           </Column>
