@@ -107,6 +107,25 @@ test('a rejection arrives live, and only the faulty document is sent again', asy
   await expect(page.getByRole('listitem')).toHaveText([/sent/, /rejected/, /sent/, /approved/]);
 });
 
+test('a faulty field reopens its step, and stays marked until it is edited', async ({
+  make,
+  openAs,
+}) => {
+  const partner = await make.applicant();
+  const issues = [{ target: 'representativeName', code: 'name_mismatch' } as const];
+  const body = { reason: '대표자가 달라요.', issues };
+  await (
+    await make.operator()
+  ).call('rejectSubmission', { id: partner.profile.submissionId, body });
+
+  const page = await openAs(partner, '/partner/apply');
+  const name = field(page, 'Representative’s name');
+  await expect(name).toHaveAccessibleDescription('Needs a fix: Name does not match');
+  await expect(field(page, 'Business name')).toHaveValue(partner.profile.businessName);
+  await name.fill('박도현');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a refused upload keeps the draft and can be retried', async ({ make, openAs }) => {
   const partner = await make.reject(await make.applicant());
   const page = await openAs(partner, '/partner/apply');

@@ -29,7 +29,10 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
   const { step: openAt } = useLocalSearchParams<{ step?: string }>();
-  const application = useApplication(profile, { openAt, onSent: () => router.dismissTo(STATUS) });
+  const application = useApplication(profile, {
+    openAt,
+    onSent: (): void => router.dismissTo(STATUS),
+  });
   const { form, steps, step, goTo, edited } = application;
 
   const position = steps.indexOf(step);
@@ -44,6 +47,9 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
     const faults = edited.includes(target) ? '' : faultsText(profile?.issues ?? [], target, t);
     return faults ? t('verification.toFix', { faults }) : undefined;
   };
+  const unfixed = fieldsOfStep[step].filter(faultOf).map((field) => t(`terms.target.${field}`));
+  const reminder =
+    unfixed.length > 0 ? t('verification.stillToFix', { names: unfixed.join(', ') }) : undefined;
   const leave = (): void => goBack(STATUS);
 
   return (
@@ -58,7 +64,7 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
           <>
             <FieldMessage
               error={invalid && t('verification.check', { name: t(`terms.target.${invalid}`) })}
-              hint={nothingNew ? t('verification.nothingNew') : undefined}
+              hint={nothingNew ? t('verification.nothingNew') : reminder}
             />
             <Button
               label={t(isLast ? 'verification.send' : 'common.next')}

@@ -1,6 +1,7 @@
 import { verificationStatuses, type VerificationStatus } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { PartnerItem } from '@/components/business/operator/PartnerItem';
@@ -33,17 +34,23 @@ export default function Partners(): ReactElement {
         />
       }
       header={
-        <Row wrap role="radiogroup" aria-label={t('operator.status')}>
-          {[undefined, ...verificationStatuses].map((status) => (
-            <ChoiceChip
-              key={status ?? 'all'}
-              role="radio"
-              label={status ? t(`terms.verificationStatus.${status}`) : t('operator.all')}
-              selected={status === verification}
-              onPress={() => setVerification(status)}
-            />
-          ))}
-        </Row>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Row gap="xs" role="radiogroup" aria-label={t('operator.status')}>
+            {[undefined, ...verificationStatuses].map((status) => (
+              <ChoiceChip
+                key={status ?? 'all'}
+                role="radio"
+                label={status ? t(`terms.verificationStatus.${status}`) : t('operator.all')}
+                selected={status === verification}
+                onPress={() => setVerification(status)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
       }
       query={query}
       keyOf={(partner) => partner.userId}

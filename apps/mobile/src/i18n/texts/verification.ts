@@ -67,6 +67,7 @@ export const verification = bilingual({
     insuranceEnded: 'Insurance expired {{date}}',
     check: 'Please check: {{name}}',
     toFix: 'Needs a fix: {{faults}}',
+    stillToFix: 'Still to fix: {{names}}',
     changed: 'Changed',
     edit: 'Edit: {{name}}',
     send: 'Send for review',
@@ -100,7 +101,7 @@ export const verification = bilingual({
         detail: 'You can send quotes, and customers see your verified badge.',
       },
       rejected: {
-        title: 'Your application needs a fix',
+        title: 'A fix is needed',
         detail: 'Fix what is named below and send it again. Everything else is kept.',
       },
       suspended: {
@@ -192,6 +193,7 @@ export const verification = bilingual({
     insuranceEnded: '{{date}} 보험 만료',
     check: '{{name}} 항목을 확인해 주세요.',
     toFix: '보완 필요: {{faults}}',
+    stillToFix: '보완할 항목: {{names}}',
     changed: '변경됨',
     edit: '{{name}} 수정',
     send: '심사 요청하기',

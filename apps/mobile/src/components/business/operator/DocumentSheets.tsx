@@ -17,6 +17,7 @@ import {
   Row,
   StatusChip,
   Tappable,
+  Text,
   TitledGroup,
   ZoomablePhoto,
 } from '@/components/ui';
@@ -24,9 +25,14 @@ import { corners, usePalette } from '@/design-system';
 
 import { InsuranceChip } from '../verification/StandingCard';
 
-type SheetProps = { document: PartnerDocument; changed: boolean; zoomInPlace: boolean };
+type SheetProps = {
+  document: PartnerDocument; /** Such as 1/3, which tells that more documents follow. */
+  place: string;
+  changed: boolean;
+  zoomInPlace: boolean;
+};
 
-function DocumentSheet({ document, changed, zoomInPlace }: SheetProps): ReactElement {
+function DocumentSheet({ document, place, changed, zoomInPlace }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [viewing, setViewing] = useState(false);
@@ -42,6 +48,9 @@ function DocumentSheet({ document, changed, zoomInPlace }: SheetProps): ReactEle
         action={
           <>
             {changed && <StatusChip tone="warning" label={t('verification.changed')} />}
+            <Text variant="figureSmall" ink="secondary">
+              {place}
+            </Text>
             <IconButton icon="expand-outline" label={enlarge} onPress={() => setViewing(true)} />
           </>
         }
@@ -75,12 +84,16 @@ type Props = {
 /** Every document at once, so that reading them takes no taps. */
 export function DocumentSheets({ review, zoomInPlace }: Props): ReactElement {
   const { t } = useTranslation();
+  const sent = documentKinds.filter((kind) => findDocument(review.submission, kind));
   return (
     <>
       {documentKinds.map((kind) => {
         const document = findDocument(review.submission, kind);
         const changed = review.changes.some(({ target }) => target === kind);
-        if (document) return <DocumentSheet key={kind} {...{ document, changed, zoomInPlace }} />;
+        if (document) {
+          const place = `${sent.indexOf(kind) + 1}/${sent.length}`;
+          return <DocumentSheet key={kind} {...{ document, place, changed, zoomInPlace }} />;
+        }
         const message = t('operator.documentRemoved', { name: t(`terms.target.${kind}`) });
         return changed && <Notice key={kind} tone="warning" message={message} />;
       })}
@@ -89,5 +102,5 @@ export function DocumentSheets({ review, zoomInPlace }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, overflow: 'hidden', borderWidth: 1, borderRadius: corners.card },
+  frame: { aspectRatio: 8 / 7, overflow: 'hidden', borderWidth: 1, borderRadius: corners.card },
 });

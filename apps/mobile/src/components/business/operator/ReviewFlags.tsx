@@ -2,7 +2,7 @@ import { findDocument, isInsured, koreanDay, type SubmissionReview } from '@movi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Notice, Row, Text } from '@/components/ui';
+import { Column, Notice, Row, StatusChip, Text } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 
 import { groundsText } from '../verification/describe';
@@ -27,7 +27,10 @@ export function ReviewFlags({ review }: { review: SubmissionReview }): ReactElem
         {submission.businessName}
       </Text>
       <Row wrap>
-        <VerificationChip status={partner.verification} />
+        {submission.status !== 'replaced' && <VerificationChip status={submission.status} />}
+        {isPending && partner.verification === 'approved' && (
+          <StatusChip tone="brand" label={t('operator.kind.change')} />
+        )}
         {isPending && <WaitingChip since={submission.submittedAt} />}
       </Row>
       {numberFlagged && <Notice tone="danger" icon="flag" message={t('operator.numberFlagged')} />}

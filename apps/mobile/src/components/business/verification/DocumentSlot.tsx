@@ -78,6 +78,7 @@ export function DocumentSlot({ kind, uploads, fault, children }: Props): ReactEl
           label={t(isRequired ? 'verification.required' : 'verification.optional')}
         />
       </Row>
+      <FieldMessage error={error} />
       <Row gap="lg" align="flex-start">
         {tile()}
         <Column grow gap="sm" align="flex-start">
@@ -96,7 +97,6 @@ export function DocumentSlot({ kind, uploads, fault, children }: Props): ReactEl
           )}
         </Column>
       </Row>
-      <FieldMessage error={error} />
       {uploads.permissionRefused && (
         <Notice
           tone="warning"

@@ -33,9 +33,8 @@ export function StandingCard({ profile }: { profile: PartnerProfile }): ReactEle
       <Row gap="lg">
         <IconTile large {...statusLook[verification]} />
         <Column grow gap="xs">
-          <Row wrap gap="xs">
+          <Row>
             <VerificationChip status={verification} />
-            {verification === 'approved' && insuredUntil && <InsuranceChip until={insuredUntil} />}
           </Row>
           <Text role="heading" aria-level={2} aria-live="polite" variant="title">
             {t(`verification.standing.${standing}.title`)}
@@ -43,6 +42,11 @@ export function StandingCard({ profile }: { profile: PartnerProfile }): ReactEle
         </Column>
       </Row>
       <Text ink="secondary">{t(`verification.standing.${standing}.detail`)}</Text>
+      {verification === 'approved' && insuredUntil && (
+        <Row>
+          <InsuranceChip until={insuredUntil} />
+        </Row>
+      )}
       {reason && (
         <Column gap="sm">
           <Notice icon="chatbox-ellipses" title={t('verification.reason')} message={reason} />
