@@ -29,7 +29,8 @@ export interface ServerProcess {
   kill(): Promise<void>;
 }
 
-function launch({ args = ['demo'], env, command = SOURCE_CLI, cwd = ROOT }: CliOptions) {
+/** Starts a command and waits for nothing. */
+export function launch({ args = ['demo'], env, command = SOURCE_CLI, cwd = ROOT }: CliOptions) {
   const { PATH, HOME, TMPDIR, TZ } = process.env;
   const [program, ...leadingArgs] = command;
   const child = spawn(program!, [...leadingArgs, ...args], {
