@@ -15,6 +15,10 @@ const UNUSED = [
   },
   // Gesture Handler uses Reanimated where it finds it, at over 1 MB of bytecode.
   { from: '/react-native-gesture-handler/', name: /^react-native-reanimated$/ },
+  // The router's native toolbars and tabs, which bring a UI kit and another icon font.
+  { from: '/expo-router/', name: /^(@expo\/ui\/jetpack-compose|expo-symbols)$/ },
+  // Formatting while typing, and finding numbers in prose.
+  { from: '/libphonenumber-js/core/', name: /AsYouType|PhoneNumberMatcher|NumbersInText|\/legacy\// },
   // Browsers have plural rules of their own.
   { from: '/i18n/', name: /^intl-pluralrules$/, only: 'web' },
 ];
