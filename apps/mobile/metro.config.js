@@ -17,8 +17,6 @@ const UNUSED = [
   { from: '/react-native-gesture-handler/', name: /^react-native-reanimated$/ },
   // The router's native toolbars and tabs, which bring a UI kit and another icon font.
   { from: '/expo-router/', name: /^(@expo\/ui\/jetpack-compose|expo-symbols)$/ },
-  // Formatting while typing, and finding numbers in prose.
-  { from: '/libphonenumber-js/core/', name: /AsYouType|PhoneNumberMatcher|NumbersInText|\/legacy\// },
   // Browsers have plural rules of their own.
   { from: '/i18n/', name: /^intl-pluralrules$/, only: 'web' },
 ];
@@ -33,7 +31,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   if (moduleName === 'react-native-paper') {
     return { type: 'sourceFile', filePath: require.resolve('./paper-subset.js') };
   }
-  return context.resolveRequest(context, moduleName, platform);
+  // One library requires it and the app imports it, which would bundle both of its builds.
+  const isESMImport = context.isESMImport || moduleName === 'react-hook-form';
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
 module.exports = config;
