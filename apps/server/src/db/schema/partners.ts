@@ -48,8 +48,8 @@ export const partners = pgTable(
     openedOn: date().notNull(),
     businessPhone: text().notNull(),
     vehicleType: text().$type<VehicleType>().notNull(),
-    moveTypes: jsonb().$type<MoveType[]>().notNull(),
-    regions: jsonb().$type<string[]>().notNull(),
+    moveTypes: text().array().$type<MoveType[]>().notNull(),
+    regions: text().array().notNull(),
 
     verification: text().$type<VerificationStatus>().notNull(),
     suspension: jsonb().$type<{ reason: string; earlier: VerificationStatus }>(),

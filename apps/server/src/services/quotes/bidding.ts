@@ -6,7 +6,7 @@ import {
   type QuoteChanges,
   type QuoteTerms,
 } from '@moving-quotes/core';
-import { and, eq, sql, type SQL, type WithSubquery } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type WithSubquery } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { arg, prepared } from '../../db/hot-statements';
 import { quotes, requests } from '../../db/schema';
@@ -18,13 +18,13 @@ import { findQuote, quoteView, type QuoteRecord } from './view';
 
 const nextRevision = sql`${quotes.revision} + 1`;
 
-/** Changes the request's count of live quotes, within the statement that adds or withdraws one. */
-function recount(db: Db, requestId: string | SQL, change: 1 | -1): WithSubquery {
+/** Changes requests' count of live quotes, within the statement that adds or withdraws one. */
+function recount(db: Db, which: SQL, change: 1 | -1): WithSubquery {
   return db.$with('recount').as(
     db
       .update(requests)
       .set({ quoteCount: sql`${requests.quoteCount} + ${change}` })
-      .where(eq(requests.id, requestId)),
+      .where(which),
   );
 }
 
@@ -38,7 +38,7 @@ const insertQuote = prepared((db) => {
   };
   const requestId = arg('requestId', quotes.requestId);
   return db
-    .with(recount(db, requestId, 1))
+    .with(recount(db, eq(requests.id, requestId), 1))
     .insert(quotes)
     .values({
       ...terms,
@@ -88,21 +88,23 @@ export async function submitQuote(
   return announce(tx, 'quoteSubmitted', quote, request);
 }
 
-/** Withdraws a partner's live quote from a locked, open request, which frees its place. */
-export async function withdrawQuote(
+/** Withdraws a partner's live quotes from locked, open requests, which frees their places. */
+export async function withdrawQuotes(
   tx: Transaction,
   partnerId: string,
-  request: RequestState,
-): Promise<Quote> {
-  const quote = found(
-    await tx.db
-      .with(recount(tx.db, request.id, -1))
-      .update(quotes)
-      .set({ status: 'withdrawn', updatedAt: tx.now() })
-      .where(and(eq(quotes.requestId, request.id), eq(quotes.partnerId, partnerId)))
-      .returning(),
-  );
-  return announce(tx, 'quoteChanged', quote, request);
+  open: RequestState[],
+): Promise<Quote[]> {
+  const ids = open.map(({ id }) => id);
+  const withdrawn = await tx.db
+    .with(recount(tx.db, inArray(requests.id, ids), -1))
+    .update(quotes)
+    .set({ status: 'withdrawn', updatedAt: tx.now() })
+    .where(and(inArray(quotes.requestId, ids), eq(quotes.partnerId, partnerId)))
+    .returning();
+  return open.map((request) => {
+    const quote = found(withdrawn.filter(({ requestId }) => requestId === request.id));
+    return announce(tx, 'quoteChanged', quote, request);
+  });
 }
 
 export async function updateQuote(
@@ -120,7 +122,7 @@ export async function updateQuote(
   const event = status ? 'withdraw' : 'edit';
   if (!nextState(quoteLifecycle, (await findQuote(tx, id)).status, event))
     refuse('quote_withdrawn');
-  if (event === 'withdraw') return withdrawQuote(tx, partnerId, request);
+  if (event === 'withdraw') return found(await withdrawQuotes(tx, partnerId, [request]));
 
   const edit = tx.db.update(quotes).set({ ...terms, revision: nextRevision, updatedAt: tx.now() });
   return announce(

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { quotes, requests } from '../../db/schema';
 import type { Transaction } from '../context';
 import { lockLiveRequests, type RequestState } from '../requests/lifecycle';
-import { withdrawQuote } from './bidding';
+import { withdrawQuotes } from './bidding';
 
 /**
  * For a locked partner who is leaving the market: withdraws their live quotes, and returns their
@@ -18,9 +18,8 @@ export async function withdrawFromMarket(
     .where(and(eq(quotes.partnerId, partnerId), inArray(quotes.status, ['submitted', 'won'])));
   const live = await lockLiveRequests(tx, inArray(requests.id, committed));
 
-  for (const request of live) {
-    if (request.status === 'open') await withdrawQuote(tx, partnerId, request);
-  }
+  const open = live.filter(({ status }) => status === 'open');
+  await withdrawQuotes(tx, partnerId, open);
   // One that was matched while this waited for its lock went to another partner.
   return live.filter((request) => request.chosenPartnerId === partnerId);
 }

@@ -5,7 +5,7 @@ import {
   type PartnerRow,
   type VerificationStatus,
 } from '@moving-quotes/core';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { charactersOf, partners, searchable } from '../../db/schema';
 import type { Scope } from '../context';
@@ -20,12 +20,11 @@ export const partnerRowColumns = {
   ratingCount: partners.ratingCount,
 };
 
-function matching(typed: string): SQL | undefined {
+function matching(typed: string): SQL {
+  const digits = ungrouped(typed);
+  if (/^\d{10}$/.test(digits)) return eq(partners.bizRegNo, digits);
   const [name, part] = [searchable(partners.businessName), searchable(plainTyping(typed))];
-  return or(
-    sql`(${charactersOf(name)} @> ${charactersOf(part)} and strpos(${name}, ${part}) > 0)`,
-    eq(partners.bizRegNo, ungrouped(typed)),
-  );
+  return sql`${charactersOf(name)} @> ${charactersOf(part)} and strpos(${name}, ${part}) > 0`;
 }
 
 export function listPartners(

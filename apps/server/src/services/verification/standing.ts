@@ -1,5 +1,5 @@
 import { gateFor, provinceOf, regionFit, type MoveType } from '@moving-quotes/core';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, arrayOverlaps, eq, isNull, type SQL } from 'drizzle-orm';
 import { arg, prepared } from '../../db/hot-statements';
 import { partners } from '../../db/schema';
 import { refuse, refuseIf } from '../../errors';
@@ -41,8 +41,8 @@ export function partnersServing(request: Route): SQL | undefined {
   return and(
     eq(partners.verification, 'approved'),
     isNull(partners.deletedAt),
-    sql`${partners.moveTypes} ? ${request.moveType}`,
-    sql`${partners.regions} ?| ${sql.param(codes)}::text[]`,
+    arrayContains(partners.moveTypes, [request.moveType]),
+    arrayOverlaps(partners.regions, codes),
   );
 }
 
