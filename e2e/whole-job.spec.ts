@@ -14,7 +14,7 @@ const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click(
 
 /** The feed is by soonest deadline, so the new move comes after the sample one. */
 async function quoteOnNewestMove(page: Page, price: string, leaveOut: string[] = []) {
-  await tab(page, 'Open requests');
+  await tab(page, 'Requests');
   await page.getByRole('button', { name: 'Refresh' }).click();
   await page.getByRole('button', { name: 'Gangnam-gu, Seoul → Mapo-gu, Seoul' }).click();
   await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();

@@ -8,7 +8,7 @@ export default function PartnerTabs(): ReactElement {
   return (
     <RoleTabs
       tabs={[
-        { name: 'index', label: t('tabs.feed'), icon: 'file-tray-full' },
+        { name: 'index', label: t('tabs.feedShort'), icon: 'file-tray-full' },
         { name: 'jobs', label: t('tabs.jobs'), icon: 'briefcase' },
         { name: 'verification', label: t('tabs.verification'), icon: 'shield-checkmark' },
         { name: 'settings', label: t('tabs.settings'), icon: 'settings' },

@@ -70,7 +70,7 @@ export const quotes = bilingual({
     },
     myReviews: 'My reviews',
     emptyJobs: 'Nothing here yet',
-    emptyJobsDetail: 'Quotes that you send from Open requests show here.',
+    emptyJobsDetail: 'Quotes that you send show here.',
   },
   ko: {
     gate: {
