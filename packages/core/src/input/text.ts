@@ -6,6 +6,8 @@ import { plainTyping } from './typing';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+// In UTF-16 units; the longest emoji takes 15. Marks can be piled on one letter without end.
+const LONGEST_CHARACTER = 16;
 
 /** Counts as a person does: a family emoji or a decomposed syllable is one character. */
 export function characterCount(text: string): number {
@@ -19,7 +21,9 @@ function freeText(maxLength: number, tooLong: ProblemCode): z.ZodString {
     .trim()
     .refine((text) => !UNSTORABLE.test(text), problem('forbidden_character'))
     .refine(
-      (text) => text.length <= maxLength || characterCount(text) <= maxLength,
+      (text) =>
+        text.length <= maxLength ||
+        (text.length <= maxLength * LONGEST_CHARACTER && characterCount(text) <= maxLength),
       problem(tooLong),
     );
 }

@@ -1,4 +1,4 @@
-import { catalog, type CatalogId } from '../catalog';
+import { catalog, catalogIds, type CatalogId } from '../catalog';
 import { limits } from '../limits';
 import type { ProblemCode } from '../problems';
 import type { MoveType } from '../vocabulary';
@@ -18,9 +18,9 @@ export function loadProblem(moveType: MoveType, lines: readonly Line[]): Problem
   if (total === 0) return 'no_items';
   if (total > limits.items) return 'too_many_items';
 
-  const quantityOf = ({ catalogId }: Line): number =>
-    itemCount(lines.filter((line) => line.catalogId === catalogId));
-  if (lines.some((line) => quantityOf(line) > limits.itemQuantity)) return 'quantity_range';
+  const quantityOf = (id: CatalogId): number =>
+    itemCount(lines.filter((line) => line.catalogId === id));
+  if (catalogIds.some((id) => quantityOf(id) > limits.itemQuantity)) return 'quantity_range';
 
   if (moveType === 'home') return undefined;
   if (total > limits.smallMoveItems) return 'small_move_items';
