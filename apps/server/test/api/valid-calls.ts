@@ -1,0 +1,94 @@
+import { requiredChecks, type EndpointName } from '@moving-quotes/core';
+import { uploadForm, type AnyCall } from '../support/api';
+import type { Builders } from '../support/builders';
+import { sampleImage, uniquePhone } from '../support/samples';
+
+/** One record of each kind, and a well-formed call to every route that names them. */
+export async function arrangeCalls(make: Builders) {
+  const [customer, partner, applicant, leaver] = await Promise.all([
+    make.customer(),
+    make.approvedPartner(),
+    make.applicant(),
+    make.customer(),
+  ]);
+  const photo = await make.upload(customer);
+  const open = await make.openRequest(customer, { photoUrls: [photo] });
+  const quote = await make.quote(partner, open);
+  const done = (await make.completedJob({ customer, partner })).request;
+  const reviewBody = { requestId: done.id, stars: 5, text: '친절하고 꼼꼼하게 옮겨 주셨어요.' };
+  const review = await customer.call('createReview', { body: reviewBody });
+  const reason = { reason: '확인이 필요해요.' };
+  await leaver.call('reportReview', { id: review.id, body: reason });
+  const report = (await (await make.operator()).call('listReviewReports')).items.at(-1)!;
+  const inquiry = await customer.call('createInquiry', { body: { body: '문의드려요.' } });
+  const deletion = await leaver.call('deleteAccount');
+  const { submissionId } = applicant.profile;
+  const terms = { priceKrw: 300_000, includes: ['packing'], note: '메모' };
+  const page = { query: { cursor: undefined } };
+
+  const calls: Record<EndpointName, AnyCall> = {
+    health: {},
+    startPhoneSignIn: { body: { phone: uniquePhone() } },
+    verifyPhoneSignIn: { body: { phone: uniquePhone(), code: '000000', linkToken: undefined } },
+    listSocialProviders: {},
+    startSocialSignIn: {},
+    verifySocialSignIn: { body: { provider: 'unknown', idToken: 'token' } },
+    signOut: {},
+    getMe: {},
+    updateMe: { body: { displayName: '이서준', role: undefined, notifications: { quotes: true } } },
+    registerDevice: { body: { token: 'ExponentPushToken[device]', language: 'ko' } },
+    deleteAccount: {},
+    createInquiry: { body: { body: '문의드려요.' } },
+    listInquiries: page,
+    createUpload: { body: uploadForm(await sampleImage()) },
+    getUpload: { id: photo.split('/').at(-1), query: { size: 'thumb' } },
+    searchPlaces: { query: { q: '강남구' } },
+    reverseGeocode: { query: { lat: 37.5, lon: 127.03 } },
+    measureRoute: { query: { from: '37.5,127.03', to: '37.56,126.9' } },
+    listRegions: {},
+    listOutlines: { query: { region: '11680' } },
+    submitVerification: { body: await make.application(partner) },
+    getVerification: {},
+    updateOffering: { body: { vehicleType: '5t', regions: ['11'], moveTypes: ['small'] } },
+    getPartner: { id: partner.id },
+    listPartnerReviews: { id: partner.id, ...page },
+    createReview: { body: reviewBody },
+    reportReview: { id: review.id, body: reason },
+    createRequest: {
+      body: make.requestBody({
+        photoUrls: [],
+        wants: ['packing'],
+        items: [{ catalogId: 'bed', qty: 1, note: '퀸' }],
+      }),
+    },
+    listRequests: page,
+    getRequest: { id: open.id },
+    chooseQuote: { id: open.id, body: { quoteId: quote.id, revision: 99 } },
+    cancelRequest: { id: done.id },
+    completeRequest: { id: done.id },
+    listReceivedQuotes: { id: open.id, query: { sort: 'rating', cursor: undefined } },
+    submitQuote: { id: open.id, body: terms },
+    updateQuote: { id: quote.id, body: { ...terms, status: undefined } },
+    listJobs: { query: { group: 'quoted', cursor: undefined } },
+    listVerificationQueue: page,
+    getSubmissionReview: { id: submissionId },
+    approveSubmission: { id: submissionId, body: { checks: requiredChecks } },
+    rejectSubmission: {
+      id: submissionId,
+      body: { ...reason, issues: [{ target: 'bizRegNo', code: 'other' }] },
+    },
+    listDecisions: page,
+    listPartners: { query: { q: '한결', verification: 'approved', cursor: undefined } },
+    getPartnerProfile: { id: applicant.id },
+    suspendPartner: { id: applicant.id, body: reason },
+    reinstatePartner: { id: applicant.id, body: reason },
+    listReviewReports: page,
+    dismissReport: { id: report.id },
+    hideReview: { id: review.id, body: reason },
+    listDeletions: { query: { status: 'pending', cursor: undefined } },
+    finishDeletion: { id: deletion.id },
+    listOpenInquiries: page,
+    answerInquiry: { id: inquiry.id, body: { reply: '답변드려요.' } },
+  };
+  return { customer, partner, calls };
+}
