@@ -16,8 +16,8 @@ export const format = bilingual({
     floor: 'Floor {{level}}',
     elevator: 'Elevator',
     noElevator: 'No elevator',
-    km: '{{km}} km',
-    approxKm: 'approx. {{km}} km',
+    km: '{{km}}\u00a0km',
+    approxKm: 'approx. {{km}}\u00a0km',
     sameDistrict: 'Same district',
   },
   ko: {
