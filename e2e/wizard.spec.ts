@@ -122,7 +122,7 @@ test('4. Small-move limit', async ({ make, openAs }) => {
   await button(page, 'Switch to Home').click();
   await next(page);
   await expect(heading(page, 'Review')).toBeVisible();
-  for (const kept of [/^Home$/, '26 items', '접이식 <b>의자</b>', /approx\. [\d.]+ km/])
+  for (const kept of [/^Home$/, '26 items', '접이식 <b>의자</b>', /approx\. [\d.]+\skm/])
     await expect(shown(page, kept)).toBeVisible();
   await expectAccessible(page);
 });
