@@ -17,6 +17,16 @@ const UNUSED = [
   { from: '/react-native-gesture-handler/', name: /^react-native-reanimated$/ },
   // The router's native toolbars and tabs, which bring a UI kit and another icon font.
   { from: '/expo-router/', name: /^(@expo\/ui\/jetpack-compose|expo-symbols)$/ },
+  // Its ready-made widgets; the app uses only gestures.
+  {
+    from: '/react-native-gesture-handler/src/index.ts',
+    name: /\/(Swipeable|DrawerLayout|Pressable|touchables)$/,
+  },
+  // Formatting while typing, and finding numbers in prose.
+  {
+    from: '/libphonenumber-js/core/',
+    name: /AsYouType|PhoneNumberMatcher|NumbersInText|\/legacy\//,
+  },
   // Browsers have plural rules of their own.
   { from: '/i18n/', name: /^intl-pluralrules$/, only: 'web' },
 ];

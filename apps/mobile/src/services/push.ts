@@ -8,6 +8,8 @@ export type Push = {
   canAsk: () => Promise<boolean>;
   /** The device's token, if the user allows push. It prompts only when `ask` is set. */
   token: (options: { channelName: string; ask: boolean }) => Promise<string | undefined>;
+  /** Stops pushes on the device itself, since a sign-out while offline never reaches the server. */
+  stop: () => Promise<void>;
   /** Reports taps, also the one that launched the app. Returns the way to stop. */
   onTap: (open: (target: PushTarget) => void) => () => void;
 };
@@ -42,6 +44,8 @@ export const push: Push = {
       ? (await Notifications.getExpoPushTokenAsync({ projectId: pushProjectId })).data
       : undefined;
   },
+
+  stop: () => Notifications.unregisterForNotificationsAsync(),
 
   onTap(open) {
     const handle = (response: Notifications.NotificationResponse | null): void => {

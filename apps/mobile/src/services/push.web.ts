@@ -4,5 +4,6 @@ import type { Push } from './push';
 export const push: Push = {
   canAsk: async () => false,
   token: async () => undefined,
+  stop: async () => undefined,
   onTap: () => () => undefined,
 };

@@ -1,6 +1,7 @@
 import { endpoints } from '@moving-quotes/core';
 
 import { send } from '@/services/http';
+import { push } from '@/services/push';
 import { uploadBody } from '@/services/uploadBody';
 import type { CallFailure } from '@/utils/failure';
 
@@ -14,6 +15,7 @@ export function signOut(): Thunk<void> {
   return (dispatch, getState) => {
     const token = getState().session.current?.token;
     dispatch(signedOut());
+    push.stop().catch(console.warn);
     void send(requestFor(endpoints.signOut), token);
   };
 }
