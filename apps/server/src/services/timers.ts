@@ -2,7 +2,6 @@ import { DAY, limits, statusAt } from '@moving-quotes/core';
 import { and, eq, isNull, lte, not, or } from 'drizzle-orm';
 import {
   deletions,
-  partners,
   requests,
   sentCodes,
   sessions,
@@ -14,16 +13,11 @@ import { finishDeletion } from './accounts/erasure';
 import { endSessions } from './accounts/sessions';
 import type { Context, Transaction } from './context';
 import { advanceRequest, lockStoredRequest } from './requests/lifecycle';
+import { lockCounts } from './verification/standing';
 
 /** Stores a lapsed request's new status. Its lock makes this happen, and be told, only once. */
 async function settleRequest(tx: Transaction, id: string, partnerId: string | null): Promise<void> {
-  if (partnerId) {
-    await tx.db
-      .select({ id: partners.userId })
-      .from(partners)
-      .where(eq(partners.userId, partnerId))
-      .for('no key update');
-  }
+  if (partnerId) await lockCounts(tx, partnerId);
   const request = await lockStoredRequest(tx, id);
   if (statusAt(request, tx.now()) === request.status) return;
   await advanceRequest(tx, request, { event: request.status === 'open' ? 'expire' : 'complete' });

@@ -1,6 +1,7 @@
 import { and, count, eq, isNull, type SQL } from 'drizzle-orm';
 import { partners, reviews } from '../../db/schema';
 import type { Scope, Transaction } from '../context';
+import { lockCounts } from '../verification/standing';
 
 export function visibleReviewsOf(partnerId: string): SQL | undefined {
   return and(eq(reviews.partnerId, partnerId), isNull(reviews.hiding));
@@ -18,13 +19,12 @@ export async function ratingBreakdown({ db }: Scope, partnerId: string): Promise
 
 /** Locks the partner before counting, so that of two reviews at once the second sees the first. */
 export async function refreshRating(tx: Transaction, partnerId: string): Promise<void> {
-  const byId = eq(partners.userId, partnerId);
-  await tx.db.select({ id: partners.userId }).from(partners).where(byId).for('no key update');
+  await lockCounts(tx, partnerId);
   const breakdown = await ratingBreakdown(tx, partnerId);
   const ratingCount = breakdown.reduce((sum, reviewCount) => sum + reviewCount);
   const stars = breakdown.reduce((sum, reviewCount, index) => sum + reviewCount * (index + 1), 0);
   await tx.db
     .update(partners)
     .set({ ratingCount, ratingAvg: ratingCount && stars / ratingCount })
-    .where(byId);
+    .where(eq(partners.userId, partnerId));
 }

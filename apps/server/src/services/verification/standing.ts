@@ -84,3 +84,12 @@ export async function findPartnerForUpdate(
 export async function lockPartner(tx: Transaction, id: string): Promise<PartnerRecord> {
   return (await findPartnerForUpdate(tx, id)) ?? refuse('not_found');
 }
+
+/** Locks the row that holds a partner's job and rating counts, which outlive their account. */
+export async function lockCounts({ db }: Transaction, id: string): Promise<void> {
+  await db
+    .select({ id: partners.userId })
+    .from(partners)
+    .where(eq(partners.userId, id))
+    .for('no key update');
+}
