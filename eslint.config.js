@@ -31,7 +31,12 @@ const importZones = [
   { target: CORE, from: 'apps', message: 'Core imports neither app.' },
   { target: SERVER, from: MOBILE, message: 'The apps share code through core only.' },
   { target: MOBILE, from: SERVER, message: 'The apps share code through core only.' },
-  ...downwardOnly(`${SERVER}/src`, [['routes'], ['services'], ['db', 'adapters', 'geo']]),
+  ...downwardOnly(`${SERVER}/src`, [
+    ['http', 'workers'],
+    ['routes'],
+    ['services'],
+    ['db', 'adapters', 'geo'],
+  ]),
   ...downwardOnly(MOBILE, [
     ['app'],
     ['src/components/business'],

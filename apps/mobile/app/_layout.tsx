@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BareStack, Screen } from '@/components/layout';
 import { Button, EmptyView } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { Startup } from '@/providers/Startup';
 import { shell } from '@/services/shell';
 

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 
 export default function Entrance(): ReactElement {
   const user = useUser();

@@ -1,7 +1,12 @@
-import { problems, type Failure, type FieldProblems, type ProblemCode } from '@moving-quotes/core';
+import {
+  problems,
+  type ErrorBody,
+  type FieldProblems,
+  type ProblemCode,
+} from '@moving-quotes/core';
 
 /** A call that the rules turn down. Throwing one rolls back the transaction around it. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(
     readonly code: ProblemCode,
     readonly fields?: FieldProblems,
@@ -13,7 +18,7 @@ export class Refusal extends Error {
     return problems[this.code][0];
   }
 
-  toFailure(): Failure {
+  toBody(): ErrorBody {
     const [field] = Object.keys(this.fields ?? {});
     const message = field ? `${field}: ${this.message}` : this.message;
     return { code: this.code, message, fields: this.fields };
@@ -21,7 +26,7 @@ export class Refusal extends Error {
 }
 
 export function refuse(code: ProblemCode, field?: string): never {
-  throw new Refusal(code, field === undefined ? undefined : { [field]: code });
+  throw new ApiError(code, field === undefined ? undefined : { [field]: code });
 }
 
 /** Refuses when a rule from core has found a problem. */
@@ -30,7 +35,7 @@ export function refuseIf(code: ProblemCode | undefined, field?: string): void {
 }
 
 /** The row that a lookup found. Missing and forbidden records look alike. */
-export function found<Row>(rows: Row[]): Row {
+export function firstOrNotFound<Row>(rows: Row[]): Row {
   return rows[0] ?? refuse('not_found');
 }
 

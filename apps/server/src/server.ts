@@ -4,7 +4,7 @@ import { addSampleData } from './demo/sample-data';
 import { SetupError } from './errors';
 import { buildApp } from './http/app';
 import { serveSockets } from './http/sockets';
-import { startJobs } from './jobs';
+import { startWorkers } from './workers/index';
 import { createLogger } from './logger';
 import { createContext, type Context } from './services/context';
 import type { Settings } from './settings';
@@ -12,7 +12,7 @@ import type { Settings } from './settings';
 export interface RunningServer {
   url: string;
   context: Context;
-  /** Finishes the calls and jobs in hand, then lets go of the port and the database. */
+  /** Finishes the calls and workers in hand, then lets go of the port and the database. */
   close(): Promise<void>;
 }
 
@@ -40,7 +40,7 @@ export async function startServer(
 
   const app = await buildApp(context);
   const io = serveSockets(app.server, context, database.pool);
-  const jobs = await startJobs(context, database);
+  const workers = await startWorkers(context, database);
 
   // A WebSocket, or a connection kept alive after its last call, would hold the HTTP server open.
   app.addHook('preClose', async () => {
@@ -49,7 +49,7 @@ export async function startServer(
   });
   const close = async (): Promise<void> => {
     await app.close();
-    await jobs.stop();
+    await workers.stop();
     await io.sockets.adapter.close();
     await database.close();
   };

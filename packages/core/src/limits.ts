@@ -39,4 +39,15 @@ export const limits = {
   uploadsPerDay: 100,
   unattachedUploadDays: 30,
   pageSize: 20,
+  noticeDays: 90,
+  pdfPages: 5,
+  recheckDays: 365,
+  minimumAge: 14,
+
+  requestsPerDay: 10,
+  editsPerDay: 300,
+  applicationsPerDay: 20,
+  inquiriesPerDay: 20,
+  reportsPerDay: 30,
+  socketsPerAccount: 20,
 } as const;

@@ -77,7 +77,7 @@ describe('lifecycles', () => {
     );
     expect(live).toEqual(['open', 'matched']);
     expect(statesBefore(requestLifecycle, 'choose')).toEqual(['open']);
-    expect(nextState(requestLifecycle, 'open', 'complete')).toBeUndefined();
+    expect(nextState(requestLifecycle, 'open', 'complete', 'partner')).toBeUndefined();
   });
 
   test('only a live quote wins, and only a withdrawn one comes back', () => {

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BareStack } from '@/components/layout';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 
 export default function SignInLayout(): ReactElement {
   const user = useUser();

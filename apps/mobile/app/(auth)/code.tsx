@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Button, CodeBoxes, Lead } from '@/components/ui';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useProblemText } from '@/i18n/useProblemText';
 import {
   attemptAdvanced,
@@ -15,7 +15,7 @@ import {
   useStoreSelector,
   useVerifyPhoneSignInMutation,
 } from '@/store';
-import { isPassing, type FailureCode } from '@/utils/failure';
+import { isTransient, type ErrorCode } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 
 const RESEND_SECONDS = 30;
@@ -53,11 +53,11 @@ function CodeEntry({ phone, linkToken }: { phone: string; linkToken?: string }):
   const problemText = useProblemText();
   const dispatch = useStoreDispatch();
   const [code, setCode] = useState('');
-  const [refusal, setRefusal] = useState<FailureCode>();
+  const [refusal, setRefusal] = useState<ErrorCode>();
   const verify = useWrite(useVerifyPhoneSignInMutation(), {
     onDone: (session) => dispatch(signedIn(session)),
     onFailed(failure) {
-      if (isPassing(failure)) return false;
+      if (isTransient(failure)) return false;
       // A lapsed social sign-in must not keep the number from signing in by itself.
       if (failure.code === 'social_token_refused')
         dispatch(attemptAdvanced({ linkToken: undefined }));

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Button, ChoiceCard, Column, FormTextField, Lead } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
-import { signOut, useStoreDispatch, useUpdateMeMutation } from '@/store';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { signOut, useStoreDispatch, useUpdateAccountMutation } from '@/store';
 
 const signUpSchema = userChangesSchema.pick({ role: true, displayName: true }).required();
 
@@ -22,7 +22,7 @@ export default function RolePick(): ReactElement {
   const form = useSchemaForm(signUpSchema, { defaultValues: { displayName: '' } });
   const { field: picked } = useController({ control: form.control, name: 'role' });
   // Once the user has a role, the guards lead on to its home.
-  const save = useWrite(useUpdateMeMutation(), { form });
+  const save = useWrite(useUpdateAccountMutation(), { form });
 
   return (
     <Screen

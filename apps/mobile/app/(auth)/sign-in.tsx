@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Button, FormTextField, IconTile, Lead, Notice } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSocialSignIn } from '@/hooks/useSocialSignIn';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useSocialSignIn } from '@/hooks/account/useSocialSignIn';
+import { useWrite } from '@/hooks/forms/useWrite';
 import {
   attemptAdvanced,
   useHealthQuery,

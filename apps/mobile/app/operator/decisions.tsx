@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groundsText, whenAndWho } from '@/components/business/verification/describe';
-import { eventLook } from '@/components/business/verification/standing';
+import { eventStyle } from '@/components/business/verification/statusStyle';
 import { ListScreen } from '@/components/layout';
 import { Card, EmptyView, ItemRow, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
@@ -21,7 +21,7 @@ function DecisionCard({ decision }: { decision: LoggedDecision }): ReactElement 
   return (
     <Card gap="sm" onPress={open}>
       <ItemRow
-        {...eventLook[event]}
+        {...eventStyle[event]}
         title={decision.businessName}
         detail={whenAndWho(decision, format)}
       />

@@ -11,7 +11,7 @@ import { DocumentFields } from '@/components/business/verification/DocumentField
 import { ServiceFields } from '@/components/business/verification/ServiceFields';
 import { goBack, MissingData, Screen, shownData } from '@/components/layout';
 import {
-  AskFirstButton,
+  ConfirmButton,
   Button,
   FieldMessage,
   IconButton,
@@ -19,9 +19,9 @@ import {
   Notice,
   StepProgress,
 } from '@/components/ui';
-import { useApplication } from '@/hooks/useApplication';
+import { useApplication } from '@/hooks/verification/useApplication';
 import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
-import { fieldsOfStep } from '@/utils/applicationForm';
+import { fieldsOfStep } from '@/hooks/verification/applicationForm';
 
 const STATUS = '/partner/verification';
 
@@ -104,7 +104,7 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
         )}
 
         {isLast && edited.length > 0 && (
-          <AskFirstButton
+          <ConfirmButton
             destructive
             variant="plainDanger"
             label={t('verification.discard')}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { RatingBreakdown } from '@/components/business/review/RatingBreakdown';
 import { ReviewsScreen } from '@/components/business/review/ReviewsScreen';
 import { shownData } from '@/components/layout';
-import { useReporting } from '@/hooks/useReporting';
-import { useUser } from '@/hooks/useUser';
+import { useReporting } from '@/hooks/review/useReporting';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetPartnerQuery, useListPartnerReviewsInfiniteQuery } from '@/store';
 
 export default function OwnReviews(): ReactElement {

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { ServiceFields } from '@/components/business/verification/ServiceFields';
 import { goBack, MissingData, Screen, shownData } from '@/components/layout';
 import { Button, Lead } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useGetVerificationQuery, useListRegionsQuery, useUpdateOfferingMutation } from '@/store';
-import { offeringOf } from '@/utils/applicationForm';
+import { offeringOf } from '@/hooks/verification/applicationForm';
 import { showToast } from '@/utils/toast';
 
 const STATUS = '/partner/verification';

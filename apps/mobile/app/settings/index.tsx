@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { NotificationToggles } from '@/components/business/settings/NotificationToggles';
 import { PushOffer } from '@/components/business/settings/PushOffer';
 import { Screen } from '@/components/layout';
-import { AskFirstButton, Button, Column, ItemRow, Segments, TitledGroup } from '@/components/ui';
-import { usePushOffer } from '@/hooks/usePush';
-import { useUser } from '@/hooks/useUser';
-import { useWrite } from '@/hooks/useWrite';
+import { ConfirmButton, Button, Column, ItemRow, Segments, TitledGroup } from '@/components/ui';
+import { usePushOffer } from '@/hooks/notices/usePush';
+import { useUser } from '@/hooks/account/useUser';
+import { useWrite } from '@/hooks/forms/useWrite';
 import {
   deviceChanged,
   signedOut,
@@ -17,7 +17,7 @@ import {
   useDeleteAccountMutation,
   useStoreDispatch,
   useStoreSelector,
-  useUpdateMeMutation,
+  useUpdateAccountMutation,
 } from '@/store';
 import { showToast } from '@/utils/toast';
 
@@ -27,7 +27,7 @@ const LANGUAGES = ['system', ...languages] as const;
 function AccountSettings({ user, role }: { user: User; role: Role }): ReactElement {
   const { t } = useTranslation();
   const pushOffer = usePushOffer();
-  const update = useWrite(useUpdateMeMutation());
+  const update = useWrite(useUpdateAccountMutation());
   return (
     <>
       <ItemRow
@@ -72,7 +72,7 @@ function DeviceSettings(): ReactElement {
   );
 }
 
-function WaysOut(): ReactElement {
+function ClosingActions(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const deletion = useWrite(useDeleteAccountMutation(), {
@@ -88,7 +88,7 @@ function WaysOut(): ReactElement {
         label={t('settings.signOut')}
         onPress={() => dispatch(signOut())}
       />
-      <AskFirstButton
+      <ConfirmButton
         destructive
         variant="plainDanger"
         label={t('settings.delete')}
@@ -115,7 +115,7 @@ export default function Settings(): ReactElement {
         detail={t('support.hours')}
         onPress={() => router.push('/settings/inquiries')}
       />
-      <WaysOut />
+      <ClosingActions />
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import { InquiryCard } from '@/components/business/support/InquiryCard';
 import { ListScreen } from '@/components/layout';
 import { Button, EmptyView, FormTextField, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useCreateInquiryMutation, useListInquiriesInfiniteQuery } from '@/store';
 import { showToast } from '@/utils/toast';
 

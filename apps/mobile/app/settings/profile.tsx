@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack, Screen } from '@/components/layout';
 import { Button, FactRow, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUser } from '@/hooks/useUser';
-import { useWrite } from '@/hooks/useWrite';
-import { useUpdateMeMutation } from '@/store';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useUser } from '@/hooks/account/useUser';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { useUpdateAccountMutation } from '@/store';
 
 export default function Profile(): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export default function Profile(): ReactElement {
   const form = useSchemaForm(userChangesSchema, {
     defaultValues: { displayName: user?.displayName },
   });
-  const update = useWrite(useUpdateMeMutation(), { form, onDone: () => goBack('/settings') });
+  const update = useWrite(useUpdateAccountMutation(), { form, onDone: () => goBack('/settings') });
   const save = form.handleSubmit((body) => update.run({ body }));
 
   return (

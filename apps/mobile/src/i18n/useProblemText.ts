@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { isFailureCode } from '@/utils/failure';
+import { isErrorCode } from '@/utils/apiError';
 
 /** Turns a problem code, such as a form error's message, into words. No code gives no words. */
 export function useProblemText(): (code: string | null | undefined) => string | undefined {
   const { t } = useTranslation();
-  return (code) => (code ? t(`problems.${isFailureCode(code) ? code : 'invalid'}`) : undefined);
+  return (code) => (code ? t(`problems.${isErrorCode(code) ? code : 'invalid'}`) : undefined);
 }

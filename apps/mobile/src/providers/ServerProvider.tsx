@@ -13,12 +13,12 @@ import { apiOrigin } from '@/config/settings';
 import { ClockOffsetContext } from '@/contexts/clock';
 import { OnlineContext } from '@/contexts/online';
 import { PhotoAccessContext } from '@/contexts/photoAccess';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { watchConnection } from '@/services/connection';
-import { useGetMeQuery, useStoreDispatch, useStoreSelector } from '@/store';
+import { useGetAccountQuery, useStoreDispatch, useStoreSelector } from '@/store';
 import { server } from '@/store/api/server';
 
-const NewsListener = lazy(() => import('./NewsListener'));
+const NoticeListener = lazy(() => import('./NoticeListener'));
 
 /** Keeps the app in step with the server, and tells components what they need to know about it. */
 export function ServerProvider({ children }: { children: ReactNode }): ReactElement {
@@ -28,7 +28,7 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
   const clockOffset = useStoreSelector((state) => state.device.clockOffset);
   const [online, setOnline] = useState(true);
 
-  useGetMeQuery(undefined, { skip: !token });
+  useGetAccountQuery(undefined, { skip: !token });
 
   useEffect(() => watchConnection(setOnline), []);
 
@@ -54,7 +54,7 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
       <ClockOffsetContext value={clockOffset}>
         <PhotoAccessContext value={photoAccess}>{children}</PhotoAccessContext>
       </ClockOffsetContext>
-      <Suspense>{user?.role && <NewsListener role={user.role} />}</Suspense>
+      <Suspense>{user?.role && <NoticeListener role={user.role} />}</Suspense>
     </OnlineContext>
   );
 }

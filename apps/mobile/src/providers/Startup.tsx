@@ -9,7 +9,7 @@ import { shell } from '@/services/shell';
 import { createStore } from '@/store/createStore';
 import { persist } from '@/store/persistence';
 
-import { LookProvider } from './LookProvider';
+import { AppearanceProvider } from './AppearanceProvider';
 import { ServerProvider } from './ServerProvider';
 
 void SplashScreen.preventAutoHideAsync();
@@ -36,12 +36,12 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
   if (!ready) return null;
   return (
     <Provider store={store}>
-      <LookProvider>
+      <AppearanceProvider>
         <ServerProvider>
           {children}
           <ToastOutlet />
         </ServerProvider>
-      </LookProvider>
+      </AppearanceProvider>
     </Provider>
   );
 }

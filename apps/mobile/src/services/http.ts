@@ -2,7 +2,7 @@ import type { Instant } from '@moving-quotes/core';
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { apiOrigin } from '@/config/settings';
-import { failureOf, type CallFailure } from '@/utils/failure';
+import { toApiError, type ApiError } from '@/utils/apiError';
 
 // Only XMLHttpRequest reports upload progress and takes a phone's file parts.
 const client = axios.create({
@@ -12,12 +12,12 @@ const client = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-export type Outcome = { data: unknown; error?: undefined } | { error: CallFailure };
+export type Outcome = { data: unknown; error?: undefined } | { error: ApiError };
 
-function failureFrom({ code, response }: AxiosError<object>): CallFailure {
+function failureFrom({ code, response }: AxiosError<object>): ApiError {
   if (!response) return { code: code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' };
   // A proxy that answers for a server that is down gives no code of ours.
-  return failureOf({ code: 'unavailable', ...response.data, status: response.status });
+  return toApiError({ code: 'unavailable', ...response.data, status: response.status });
 }
 
 /** A reply that may have come from a cache tells the time of long ago. */

@@ -1,7 +1,7 @@
 import type { Point } from '@moving-quotes/core';
 import * as Location from 'expo-location';
 
-const PATIENCE = 10_000;
+const TIMEOUT_MS = 10_000;
 
 export type LocationFailure = 'refused' | 'unknown';
 
@@ -15,7 +15,7 @@ async function askDevice(): Promise<Point | 'refused'> {
 /** The device's own call has no timeout and can hang, so this gives up on it. */
 export function findMe(): Promise<Point | LocationFailure> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve('unknown'), PATIENCE);
+    const timer = setTimeout(() => resolve('unknown'), TIMEOUT_MS);
     void askDevice()
       .then(resolve, () => resolve('unknown'))
       .finally(() => clearTimeout(timer));

@@ -4,7 +4,7 @@ import { Appearance } from 'react-native';
 
 /** The parts of the app that the platform draws or keeps. */
 export type Shell = {
-  dress: (look: {
+  applyTheme: (look: {
     appearance: 'system' | 'light' | 'dark';
     canvas: string;
     language: Language;
@@ -16,7 +16,7 @@ export type Shell = {
 };
 
 export const shell: Shell = {
-  dress({ appearance, canvas }) {
+  applyTheme({ appearance, canvas }) {
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
     void setBackgroundColorAsync(canvas);
   },

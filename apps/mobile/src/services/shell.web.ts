@@ -1,7 +1,7 @@
 import type { Shell } from './shell';
 
 export const shell: Shell = {
-  dress({ appearance, canvas, language, title }) {
+  applyTheme({ appearance, canvas, language, title }) {
     const page = document.documentElement;
     page.lang = language;
     page.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;

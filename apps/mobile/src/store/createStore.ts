@@ -37,8 +37,8 @@ reactions.startListening({
 
 // The session keeps its own copy of the user, so that the guards know the role with no network.
 for (const { matchFulfilled } of [
-  accountResource.endpoints.getMe,
-  accountResource.endpoints.updateMe,
+  accountResource.endpoints.getAccount,
+  accountResource.endpoints.updateAccount,
 ]) {
   reactions.startListening({
     predicate: (action) => matchFulfilled(action),

@@ -2,7 +2,7 @@ import { endpoints, type EndpointName } from '@moving-quotes/core';
 import { createSelector, type Middleware, type UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { isWithheld } from '@/utils/failure';
+import { isAccessDenied } from '@/utils/apiError';
 
 import { server } from './api/server';
 import type { SessionState } from './slices/session';
@@ -63,7 +63,7 @@ export const selectCache = createSelector(
         query?.endpointName &&
         KEPT[query.endpointName] &&
         query.data !== undefined &&
-        !isWithheld(query.error)
+        !isAccessDenied(query.error)
           ? [query]
           : [],
       )

@@ -3,7 +3,7 @@ import { endpoints } from '@moving-quotes/core';
 import { send } from '@/services/http';
 import { push } from '@/services/push';
 import { uploadBody } from '@/services/uploadBody';
-import type { CallFailure } from '@/utils/failure';
+import type { ApiError } from '@/utils/apiError';
 
 import { callServer } from './api/callServer';
 import { requestFor } from './api/define';
@@ -24,7 +24,7 @@ export function signOut(): Thunk<void> {
 export function uploadPhoto(
   uri: string,
   onProgress: (share: number) => void,
-): Thunk<Promise<{ url: string } | { failure: CallFailure }>> {
+): Thunk<Promise<{ url: string } | { failure: ApiError }>> {
   return async (dispatch, getState) => {
     const outcome = await callServer(
       {

@@ -19,6 +19,6 @@ export interface Database {
 }
 
 /** Makes transactions that name the same thing take turns. */
-export async function takeTurn(db: Db, name: string): Promise<void> {
+export async function advisoryLock(db: Db, name: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext(${name}))`);
 }

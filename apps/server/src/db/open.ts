@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Logger } from 'pino';
-import { found } from '../errors';
+import { firstOrNotFound } from '../errors';
 import type { Mode, StorageSettings } from '../settings';
 import type { Database, Db } from './database';
 import { openPostgres } from './postgres';
@@ -17,5 +17,5 @@ export async function openDatabase(settings: StorageSettings, log: Logger): Prom
 export async function claimDatabase(db: Db, mode: Mode): Promise<typeof installation.$inferSelect> {
   const hashKey = randomBytes(32).toString('base64url');
   await db.insert(installation).values({ mode, hashKey }).onConflictDoNothing();
-  return found(await db.select().from(installation));
+  return firstOrNotFound(await db.select().from(installation));
 }

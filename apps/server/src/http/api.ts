@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import {
   endpoints,
-  failureSchema,
+  errorBodySchema,
   givenIdSchema,
   type Endpoint,
   type EndpointName,
@@ -11,7 +11,8 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { handlers } from '../routes';
 import type { Context } from '../services/context';
-import { validatorCompiler } from './failures';
+import { clientAddress } from './client-address';
+import { validatorCompiler } from './error-handler';
 import { createGuard } from './guard';
 
 const idParams = z.object({ id: givenIdSchema });
@@ -34,7 +35,7 @@ function schemaOf(
     ...(path.includes(':id') && { params: idParams }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...(reply && { 200: reply }), default: failureSchema },
+    response: { ...(reply && { 200: reply }), default: errorBodySchema },
   };
 }
 
@@ -64,7 +65,16 @@ export async function serveApi(app: FastifyInstance, context: Context): Promise<
       handler: async (request, reply) => {
         const { caller, params, query, body } = request;
         return (
-          (await handle({ context, caller, id: params.id, query, body, request, reply })) ?? {}
+          (await handle({
+            context,
+            caller,
+            id: params.id,
+            query,
+            body,
+            request,
+            reply,
+            clientAddress: () => clientAddress(request),
+          })) ?? {}
         );
       },
     });

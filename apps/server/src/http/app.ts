@@ -4,7 +4,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import type { Context } from '../services/context';
 import { serveApi } from './api';
 import { trustedProxies } from './client-address';
-import { sendFailure } from './failures';
+import { sendError } from './error-handler';
 import { serveWebApp } from './web-app';
 
 const KILOBYTE = 1024;
@@ -18,9 +18,9 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     requestTimeout: 2 * MINUTE,
     // Fastify's own 503 has no `code`, so a call that arrives during shutdown is served instead.
     return503OnClosing: false,
-    frameworkErrors: sendFailure,
+    frameworkErrors: sendError,
   });
-  app.setErrorHandler(sendFailure);
+  app.setErrorHandler(sendError);
   app.removeContentTypeParser('text/plain');
 
   // The route's pattern stands in for the URL, whose query can hold an address.

@@ -50,6 +50,12 @@ function broadcast(io: Sockets, event: DomainEvent): void {
       });
       return;
     }
+    case 'notified':
+      io.to(event.userIds).emit('notice', { kind: event.kind, requestId: event.requestId });
+      return;
+    case 'queuesChanged':
+      io.to(OPERATORS).emit('queues:changed');
+      return;
     case 'sessionsEnded':
       io.in(event.sessionHashes).disconnectSockets(true);
   }

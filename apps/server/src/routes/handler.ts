@@ -11,6 +11,8 @@ export interface Call<E extends Endpoint> {
   id: string;
   query: z.output<E['query']>;
   body: z.output<E['body']>;
+  /** The network address that limits count by. */
+  clientAddress: () => string;
   request: FastifyRequest;
   reply: FastifyReply;
 }

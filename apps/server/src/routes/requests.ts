@@ -1,7 +1,7 @@
 import type { requestEndpoints } from '@moving-quotes/core';
 import { readCursor, wholePage } from '../db/paging';
 import { submitQuote, updateQuote } from '../services/quotes/bidding';
-import { listJobs } from '../services/quotes/jobs';
+import { listJobs } from '../services/quotes/own-quotes';
 import { listReceivedQuotes } from '../services/quotes/received';
 import { getCustomerRequest, listCustomerRequests } from '../services/requests/customer-view';
 import { listFeed } from '../services/requests/feed';

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { readPhoto } from '../adapters/images';
 import { refuse } from '../errors';
 import { readUpload } from '../services/upload-access';
-import { checkUploadAllowance, storeUpload } from '../services/uploads';
+import { checkUploadAllowance, storeUpload } from '../services/uploads/storage';
 import type { HandlersOf } from './handler';
 
 /** Spools the photo to disk, so that many large uploads at once do not fill the memory. */

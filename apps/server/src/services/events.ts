@@ -1,4 +1,5 @@
 import type {
+  NoticeKind,
   QuoteStatus,
   RequestStatus,
   SubmissionStatus,
@@ -37,6 +38,8 @@ export type DomainEvent =
     }
   | { type: 'chosenPartnerSuspended'; requestId: string; customerId: string }
   | { type: 'inquiryAnswered'; userId: string }
+  | { type: 'notified'; kind: NoticeKind; userIds: string[]; requestId?: string }
+  | { type: 'queuesChanged' }
   | { type: 'sessionsEnded'; sessionHashes: string[] };
 
 export type EventListener = (event: DomainEvent) => void;

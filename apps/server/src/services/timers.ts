@@ -13,7 +13,7 @@ import { finishDeletion } from './accounts/erasure';
 import { endSessions } from './accounts/sessions';
 import type { Context, Transaction } from './context';
 import { advanceRequest, lockStoredRequest } from './requests/lifecycle';
-import { lockCounts } from './verification/standing';
+import { lockCounts } from './partners/records';
 
 /** Stores a lapsed request's new status. Its lock makes this happen, and be told, only once. */
 async function settleRequest(tx: Transaction, id: string, partnerId: string | null): Promise<void> {

@@ -2,12 +2,12 @@ import { gateFor } from '@moving-quotes/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { StoredImage } from '../adapters/images';
 import { quotes, requests, submissions, uploads } from '../db/schema';
-import { found, refuse } from '../errors';
+import { firstOrNotFound, refuse } from '../errors';
 import type { Caller } from './accounts/sessions';
 import type { Scope } from './context';
 import { listingColumns } from './requests/listing';
 import { mayOpen, ownQuote } from './requests/partner-view';
-import { uploadUrl } from './uploads';
+import { uploadUrl } from './uploads/storage';
 
 /** An upload is open to its owner, and to those who may see a record that it is attached to. */
 async function mayRead(
@@ -40,9 +40,10 @@ export async function readUpload(
   size: keyof StoredImage,
 ): Promise<Buffer> {
   const byId = eq(uploads.id, id);
-  const { ownerId } = found(
+  const { ownerId } = firstOrNotFound(
     await scope.db.select({ ownerId: uploads.ownerId }).from(uploads).where(byId),
   );
   if (!(await mayRead(scope, caller, ownerId, uploadUrl(id)))) refuse('not_found');
-  return found(await scope.db.select({ image: uploads[size] }).from(uploads).where(byId)).image;
+  return firstOrNotFound(await scope.db.select({ image: uploads[size] }).from(uploads).where(byId))
+    .image;
 }

@@ -39,6 +39,8 @@ const table: Record<EndpointName, string> = {
   updateMe:              signedIn,
   createInquiry:         signedIn,
   listInquiries:         signedIn,
+  listNotices:           signedIn,
+  markNoticesRead:       '401 404 404 404 404 404 404 404 404 404 404',
   createUpload:          signedIn,
   searchPlaces:          signedIn,
   reverseGeocode:        signedIn,

@@ -40,6 +40,8 @@ export async function arrangeCalls(make: Builders) {
     deleteAccount: {},
     createInquiry: { body: { body: '문의드려요.' } },
     listInquiries: page,
+    listNotices: page,
+    markNoticesRead: { id: open.id },
     createUpload: { body: uploadForm(await sampleImage()) },
     getUpload: { id: photo.split('/').at(-1), query: { size: 'thumb' } },
     searchPlaces: { query: { q: '강남구' } },

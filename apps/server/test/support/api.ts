@@ -4,7 +4,7 @@ import {
   type CallOf,
   type Endpoint,
   type EndpointName,
-  type Failure,
+  type ErrorBody,
   type ReplyOf,
 } from '@moving-quotes/core';
 
@@ -27,7 +27,7 @@ export interface Outcome<Body> {
   status: number;
   headers: Headers;
   /** The reply or the failure, whichever came. A photo comes as a Buffer. */
-  body: Body & Partial<Failure>;
+  body: Body & Partial<ErrorBody>;
 }
 
 export type Api = ReturnType<typeof apiClient>;

@@ -12,7 +12,6 @@ import {
   userSchema,
 } from '../wire/account';
 import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
-import { inquirySchema, newInquirySchema } from '../wire/inquiry';
 import type { Endpoints } from './endpoint';
 
 export const accountEndpoints = {
@@ -98,20 +97,21 @@ export const accountEndpoints = {
     access: 'signedIn',
     reply: deletionRequestSchema,
   },
-  createInquiry: {
-    method: 'POST',
-    path: '/inquiries',
-    summary: 'Write to customer service',
-    access: 'signedIn',
-    body: newInquirySchema,
-    reply: inquirySchema,
-  },
-  listInquiries: {
+  listDeletions: {
     method: 'GET',
-    path: '/inquiries',
-    summary: 'Your inquiries and their replies, newest first',
-    access: 'signedIn',
-    query: pageQuerySchema,
-    reply: pageOf(inquirySchema),
+    path: '/admin/deletions',
+    summary: 'Deletion requests of one status, oldest first',
+    access: ['operator'],
+    query: pageQuerySchema.extend({
+      status: deletionRequestSchema.shape.status.default('pending'),
+    }),
+    reply: pageOf(deletionRequestSchema),
+  },
+  finishDeletion: {
+    method: 'POST',
+    path: '/admin/deletions/:id/finish',
+    summary: "Erase a deleted account's personal data now",
+    access: ['operator'],
+    reply: deletionRequestSchema,
   },
 } as const satisfies Endpoints;

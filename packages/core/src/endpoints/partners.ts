@@ -1,30 +1,17 @@
-import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
+import { z } from 'zod';
+import { addressText } from '../input/text';
+import { verificationStatuses } from '../vocabulary';
+import { pageOf, pageQuerySchema } from '../wire/common';
 import { publicPartnerSchema } from '../wire/partner';
-import { newReviewSchema, reviewSchema } from '../wire/review';
 import {
-  applicationSchema,
   offeringSchema,
   partnerProfileSchema,
+  partnerRowSchema,
   reasonSchema,
 } from '../wire/verification';
 import type { Endpoints } from './endpoint';
 
 export const partnerEndpoints = {
-  submitVerification: {
-    method: 'POST',
-    path: '/partners/verification',
-    summary: 'Apply for verification, or send a correction or change',
-    access: ['partner'],
-    body: applicationSchema,
-    reply: partnerProfileSchema,
-  },
-  getVerification: {
-    method: 'GET',
-    path: '/partners/verification',
-    summary: 'Your profile, newest submission and history; 404 before applying',
-    access: ['partner'],
-    reply: partnerProfileSchema,
-  },
   updateOffering: {
     method: 'PATCH',
     path: '/partners/me',
@@ -40,28 +27,38 @@ export const partnerEndpoints = {
     access: 'signedIn',
     reply: publicPartnerSchema,
   },
-  listPartnerReviews: {
+  listPartners: {
     method: 'GET',
-    path: '/partners/:id/reviews',
-    summary: "A partner's visible reviews, newest first",
-    access: 'signedIn',
-    query: pageQuerySchema,
-    reply: pageOf(reviewSchema),
+    path: '/admin/partners',
+    summary: 'Partners, newest first; `q` finds a business name or registration number',
+    access: ['operator'],
+    query: pageQuerySchema.extend({
+      q: addressText.optional(),
+      verification: z.enum(verificationStatuses).optional(),
+    }),
+    reply: pageOf(partnerRowSchema),
   },
-  createReview: {
-    method: 'POST',
-    path: '/reviews',
-    summary: 'Review a completed move',
-    access: ['customer'],
-    body: newReviewSchema,
-    reply: reviewSchema,
+  getPartnerProfile: {
+    method: 'GET',
+    path: '/admin/partners/:id',
+    summary: "A partner's profile and history",
+    access: ['operator'],
+    reply: partnerProfileSchema,
   },
-  reportReview: {
+  suspendPartner: {
     method: 'POST',
-    path: '/reviews/:id/report',
-    summary: 'Report a review to the operators',
-    access: 'signedIn',
+    path: '/admin/partners/:id/suspend',
+    summary: 'Suspend a partner and withdraw their live quotes',
+    access: ['operator'],
     body: reasonSchema,
-    reply: emptySchema,
+    reply: partnerProfileSchema,
+  },
+  reinstatePartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/reinstate',
+    summary: 'Return a suspended partner to their earlier state',
+    access: ['operator'],
+    body: reasonSchema,
+    reply: partnerProfileSchema,
   },
 } as const satisfies Endpoints;

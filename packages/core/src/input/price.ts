@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupDigits } from '../digits';
 import { limits } from '../limits';
 import { problem } from '../problems';
 import { plainTyping, typedField } from './typing';
@@ -37,9 +38,8 @@ export function readPrice(typed: string): number | undefined {
 export function priceInWords(priceKrw: number): string {
   const man = Math.floor(priceKrw / 10_000);
   const rest = priceKrw % 10_000;
-  const grouped = (amount: number): string => amount.toLocaleString('en-US');
-  if (man === 0) return `${grouped(rest)}원`;
-  return `${grouped(man)}만 ${rest === 0 ? '' : grouped(rest)}원`;
+  if (man === 0) return `${groupDigits(rest)}원`;
+  return `${groupDigits(man)}만 ${rest === 0 ? '' : groupDigits(rest)}원`;
 }
 
 export const priceSchema = z

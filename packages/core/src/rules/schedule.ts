@@ -2,7 +2,7 @@ import { addDays, DAY, HOUR, koreanDay, startOfDay, type Day, type Instant } fro
 import { limits } from '../limits';
 import type { ProblemCode } from '../problems';
 import type { RequestStatus } from '../vocabulary';
-import { nextState, requestLifecycle } from './lifecycles';
+import { nextState, requestLifecycle } from '../lifecycles';
 
 /** Quoting ends 48 hours after posting, or at 18:00 on the eve of the move if that is sooner. */
 export function quoteDeadline(moveDate: Day, postedAt: Instant): Instant {
@@ -31,14 +31,18 @@ export interface Timed {
 /** A deadline holds from its instant on, whether or not a timer has stored its effect yet. */
 export function statusAt({ status, lapsesAt }: Timed, now: Instant): RequestStatus {
   if (lapsesAt === null || now < lapsesAt) return status;
-  return nextState(requestLifecycle, status, status === 'open' ? 'expire' : 'complete') ?? status;
+  return (
+    nextState(requestLifecycle, status, status === 'open' ? 'expire' : 'complete', 'system') ??
+    status
+  );
 }
 
 export function cancelProblem(
   request: { status: RequestStatus; moveDate: Day; partnerSuspended: boolean },
   now: Instant,
 ): ProblemCode | undefined {
-  if (!nextState(requestLifecycle, request.status, 'cancel')) return `request_${request.status}`;
+  if (!nextState(requestLifecycle, request.status, 'cancel', 'customer'))
+    return `request_${request.status}`;
   const isInTime = now < startOfDay(request.moveDate) || request.partnerSuspended;
   return isInTime ? undefined : 'cancel_too_late';
 }

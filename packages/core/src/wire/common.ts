@@ -34,9 +34,9 @@ export function setOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
   return z.array(item).overwrite((values) => [...new Set(values)]);
 }
 
-export const failureSchema = z.object({
+export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
-export type Failure = z.infer<typeof failureSchema>;
+export type ErrorBody = z.infer<typeof errorBodySchema>;

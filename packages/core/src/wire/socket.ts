@@ -1,3 +1,4 @@
+import type { NoticeKind } from '../notices';
 import type {
   QuoteStatus,
   RequestStatus,
@@ -29,4 +30,8 @@ export interface SocketEvents {
     status: VerificationStatus;
     submissionStatus?: SubmissionStatus;
   }) => void;
+  /** A notice was stored in this user's inbox. The other events only say that data has changed. */
+  notice: (notice: { kind: NoticeKind; requestId?: string }) => void;
+  /** To the operators. */
+  'queues:changed': () => void;
 }

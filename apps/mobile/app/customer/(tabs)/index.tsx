@@ -14,11 +14,11 @@ import { StartCard } from '@/components/business/wizard/StartCard';
 import { ListScreen } from '@/components/layout';
 import { EmptyView, TitledGroup } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useIsAtOpenCap } from '@/hooks/useIsAtOpenCap';
-import { useMoveDraft } from '@/hooks/useMoveDraft';
-import { usePushOffer } from '@/hooks/usePush';
+import { useIsAtOpenCap } from '@/hooks/wizard/useIsAtOpenCap';
+import { useMoveDraft } from '@/hooks/wizard/useMoveDraft';
+import { usePushOffer } from '@/hooks/notices/usePush';
 import { useListRequestsInfiniteQuery } from '@/store';
-import { firstUnfinishedStep, pathOfStep } from '@/utils/moveSteps';
+import { firstUnfinishedStep, pathOfStep } from '@/hooks/wizard/moveSteps';
 
 export default function Home(): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from '@/components/business/wizard/StepScreen';
-import { StopFields } from '@/components/business/wizard/StopFields';
+import { StopFields } from '@/components/business/address/StopFields';
 import { Button } from '@/components/ui';
-import { useStopEditor } from '@/hooks/useStopEditor';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { useStopEditor } from '@/hooks/address/useStopEditor';
+import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { stopProblems } from '@/utils/moveSteps';
+import { stopProblems } from '@/hooks/wizard/moveSteps';
 
 export default function AddressesStep(): ReactElement {
   const { t } = useTranslation();

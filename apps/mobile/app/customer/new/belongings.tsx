@@ -7,10 +7,10 @@ import { MovePhotos } from '@/components/business/wizard/MovePhotos';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { WantedServices } from '@/components/business/wizard/WantedServices';
 import { Button, Row, Text } from '@/components/ui';
-import { usePhotoUploads } from '@/hooks/usePhotoUploads';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { withItem } from '@/utils/moveDraft';
+import { withItem } from '@/hooks/wizard/moveDraft';
 
 export default function BelongingsStep(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { MoveCalendar } from '@/components/business/wizard/MoveCalendar';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { Button, Segments, TitledGroup } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
 
 export default function DateStep(): ReactElement {

@@ -7,9 +7,9 @@ import { OpenCapNotice } from '@/components/business/wizard/OpenCapNotice';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { MissingData } from '@/components/layout';
 import { Button, ChoiceCard, Column } from '@/components/ui';
-import { useIsAtOpenCap } from '@/hooks/useIsAtOpenCap';
-import { useRepost } from '@/hooks/useRepost';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { useIsAtOpenCap } from '@/hooks/wizard/useIsAtOpenCap';
+import { useRepost } from '@/hooks/wizard/useRepost';
+import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useListRequestsInfiniteQuery } from '@/store';
 
 const ICONS = { small: 'cube', home: 'home' } as const;

@@ -8,11 +8,11 @@ import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { Button, Notice, Row } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { usePostMove } from '@/hooks/usePostMove';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { usePostMove } from '@/hooks/wizard/usePostMove';
+import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useFormat } from '@/i18n/useFormat';
 import { useMeasureRouteQuery } from '@/store';
-import { pathOfStep, requestFrom } from '@/utils/moveSteps';
+import { pathOfStep, requestFrom } from '@/hooks/wizard/moveSteps';
 
 const EDITABLE = ['addresses', 'date', 'belongings'] as const;
 

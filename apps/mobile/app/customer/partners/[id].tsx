@@ -8,7 +8,7 @@ import { RatingBreakdown } from '@/components/business/review/RatingBreakdown';
 import { ReviewsScreen } from '@/components/business/review/ReviewsScreen';
 import { MissingData, Screen, shownData } from '@/components/layout';
 import { TitledGroup } from '@/components/ui';
-import { useReporting } from '@/hooks/useReporting';
+import { useReporting } from '@/hooks/review/useReporting';
 import {
   useGetPartnerQuery,
   useListPartnerReviewsInfiniteQuery,

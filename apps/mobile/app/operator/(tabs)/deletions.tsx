@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/layout';
-import { AskFirstButton, Card, EmptyView, FactRow, ItemRow, Segments } from '@/components/ui';
-import { useWrite } from '@/hooks/useWrite';
+import { ConfirmButton, Card, EmptyView, FactRow, ItemRow, Segments } from '@/components/ui';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useFormat } from '@/i18n/useFormat';
 import { useFinishDeletionMutation, useListDeletionsInfiniteQuery } from '@/store';
 
@@ -27,7 +27,7 @@ function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement
       {deletion.status === 'pending' && (
         <>
           <FactRow label={t('support.deletion.due')} value={format.date(deletion.dueAt)} />
-          <AskFirstButton
+          <ConfirmButton
             compact
             destructive
             variant="secondary"

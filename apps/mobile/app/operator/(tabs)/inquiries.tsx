@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { InquiryCard } from '@/components/business/support/InquiryCard';
 import { ListScreen } from '@/components/layout';
 import { Button, Confirmation, EmptyView, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useAnswerInquiryMutation, useListOpenInquiriesInfiniteQuery } from '@/store';
 
 function ReplyDialog({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/layout';
 import {
-  AskFirstButton,
+  ConfirmButton,
   Button,
   Card,
   EmptyView,
@@ -13,7 +13,7 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useFormat } from '@/i18n/useFormat';
 import {
   useDismissReportMutation,
@@ -53,7 +53,7 @@ function ReportCard({ report }: { report: ReviewReport }): ReactElement {
           busy={dismiss.busy}
           onPress={() => dismiss.run({ id })}
         />
-        <AskFirstButton
+        <ConfirmButton
           grow
           compact
           destructive

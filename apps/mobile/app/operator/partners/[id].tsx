@@ -12,8 +12,8 @@ import {
 import { History } from '@/components/business/verification/History';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, Confirmation, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import {
   useGetPartnerProfileQuery,
   useListRegionsQuery,
@@ -22,9 +22,9 @@ import {
 } from '@/store';
 import { showToast } from '@/utils/toast';
 
-type Ruling = 'suspend' | 'reinstate';
+type Sanction = 'suspend' | 'reinstate';
 
-function RulingButton({ id, ruling }: { id: string; ruling: Ruling }): ReactElement {
+function SanctionButton({ id, ruling }: { id: string; ruling: Sanction }): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
@@ -84,7 +84,7 @@ export default function PartnerRecord(): ReactElement {
       title={t('operator.partner')}
       back="/operator/partners"
       onRefresh={query.refetch}
-      footer={status && <RulingButton key={ruling} id={id} ruling={ruling} />}
+      footer={status && <SanctionButton key={ruling} id={id} ruling={ruling} />}
     >
       <QueryView query={query}>
         {(profile) => (

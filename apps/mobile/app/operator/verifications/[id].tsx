@@ -19,8 +19,8 @@ import { ServiceFacts } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { MissingData, Screen, shownData, SplitScreen, useIsWide } from '@/components/layout';
 import { Button, FieldMessage, IconButton, Row } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import {
   useApproveSubmissionMutation,
   useGetSubmissionReviewQuery,

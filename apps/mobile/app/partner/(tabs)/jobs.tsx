@@ -9,7 +9,7 @@ import { QuoteChip } from '@/components/business/quoting/QuoteChip';
 import { RequestCard } from '@/components/business/request/RequestCard';
 import { ListScreen } from '@/components/layout';
 import { Column, EmptyView, IconButton, Segments, Text } from '@/components/ui';
-import { useCompleteJob } from '@/hooks/useCompleteJob';
+import { useCompleteJob } from '@/hooks/quoting/useCompleteJob';
 import { useListJobsInfiniteQuery } from '@/store';
 
 const TABS = ['all', ...jobGroups] as const;

@@ -11,11 +11,14 @@ import {
 } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { Invitation } from '@/components/business/verification/Invitation';
-import { standingOf, type Standing } from '@/components/business/verification/standing';
-import { StandingCard } from '@/components/business/verification/StandingCard';
+import {
+  displayStatusOf,
+  type DisplayStatus,
+} from '@/components/business/verification/statusStyle';
+import { VerificationStatusCard } from '@/components/business/verification/VerificationStatusCard';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button } from '@/components/ui';
-import { usePushOffer } from '@/hooks/usePush';
+import { usePushOffer } from '@/hooks/notices/usePush';
 import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
 
 const NEXT_STEP = {
@@ -26,13 +29,13 @@ const NEXT_STEP = {
   rejected: { action: 'fix', href: '/partner/apply' },
   changeRejected: { action: 'fix', href: '/partner/apply' },
   suspended: { action: 'contact', href: '/settings/inquiries' },
-} as const satisfies Record<Standing | 'none', { action: string; href: Href }>;
+} as const satisfies Record<DisplayStatus | 'none', { action: string; href: Href }>;
 
 function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
   const pushOffer = usePushOffer();
-  const standing = standingOf(profile);
+  const standing = displayStatusOf(profile);
   const hasChange = standing === 'changePending' || standing === 'changeRejected';
 
   const editButton = (part: 'business' | 'service' | 'documents'): ReactElement | false =>
@@ -50,7 +53,7 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
 
   return (
     <>
-      <StandingCard profile={profile} />
+      <VerificationStatusCard profile={profile} />
       {pushOffer && <PushOffer {...pushOffer} />}
       <History profile={profile} />
       <ServiceFacts
@@ -73,7 +76,7 @@ export default function Verification(): ReactElement {
   const { t } = useTranslation();
   const query = useGetVerificationQuery();
   const shown = shownData(query);
-  const next = shown !== undefined && NEXT_STEP[shown ? standingOf(shown) : 'none'];
+  const next = shown !== undefined && NEXT_STEP[shown ? displayStatusOf(shown) : 'none'];
 
   return (
     <Screen

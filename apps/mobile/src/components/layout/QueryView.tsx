@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, FailureView, LoadingCards } from '@/components/ui';
-import { failureOf, isWithheld } from '@/utils/failure';
+import { EmptyView, ErrorView, LoadingCards } from '@/components/ui';
+import { toApiError, isAccessDenied } from '@/utils/apiError';
 
 export type QueryState<Data> = {
   currentData?: Data;
@@ -13,19 +13,19 @@ export type QueryState<Data> = {
 
 /** Cached data beats an error, unless the error is that this account may no longer see it. */
 export function shownData<Data>({ currentData, error }: QueryState<Data>): Data | undefined {
-  return isWithheld(error) ? undefined : currentData;
+  return isAccessDenied(error) ? undefined : currentData;
 }
 
 /** What stands in for data that is not there: its outline, or why it is missing. */
 export function MissingData({ query }: { query: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (!query.error) return <LoadingCards />;
-  const message = t(`problems.${failureOf(query.error).code}`);
-  if (isWithheld(query.error)) return <EmptyView icon="lock-closed-outline" title={message} />;
+  const message = t(`problems.${toApiError(query.error).code}`);
+  if (isAccessDenied(query.error)) return <EmptyView icon="lock-closed-outline" title={message} />;
   return query.isFetching ? (
     <LoadingCards />
   ) : (
-    <FailureView message={message} onRetry={query.refetch} />
+    <ErrorView message={message} onRetry={query.refetch} />
   );
 }
 

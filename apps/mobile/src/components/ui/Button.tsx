@@ -20,7 +20,7 @@ import { Text } from './Text';
 
 type Variant = 'primary' | 'secondary' | 'plain' | 'danger' | 'plainDanger';
 
-const LOOKS: Record<Variant, { ink: Ink; fill?: keyof Palette }> = {
+const STYLES: Record<Variant, { ink: Ink; fill?: keyof Palette }> = {
   primary: { ink: 'onBrand', fill: 'brand' },
   secondary: { ink: 'brand', fill: 'brandTint' },
   plain: { ink: 'brand' },
@@ -60,7 +60,7 @@ export function Button({
   const palette = usePalette();
   const online = useOnline();
   const unavailable = disabled || (needsNetwork && !online);
-  const { ink, fill } = LOOKS[variant];
+  const { ink, fill } = STYLES[variant];
   return (
     <TouchableRipple
       borderless

@@ -1,6 +1,6 @@
 export { Divider } from 'react-native-paper';
 
-export { AskFirstButton } from './AskFirstButton';
+export { ConfirmButton } from './ConfirmButton';
 export { Button } from './Button';
 export { Caption } from './Caption';
 export { Card } from './Card';
@@ -12,7 +12,7 @@ export { Confirmation } from './Confirmation';
 export { EmptyView } from './EmptyView';
 export { Expander } from './Expander';
 export { FactRow } from './FactRow';
-export { FailureView } from './FailureView';
+export { ErrorView } from './ErrorView';
 export { FieldMessage } from './FieldMessage';
 export { FormTextField } from './FormTextField';
 export { Icon, paperIcon, type IconName } from './Icon';

@@ -5,16 +5,16 @@ import { server } from './server';
 
 export const accountResource = server.injectEndpoints({
   endpoints: (build) => ({
-    getMe: read(build, endpoints.getMe, ['Me']),
-    updateMe: write(build, endpoints.updateMe),
+    getAccount: read(build, endpoints.getMe, ['Me']),
+    updateAccount: write(build, endpoints.updateMe),
     registerDevice: write(build, endpoints.registerDevice),
     deleteAccount: write(build, endpoints.deleteAccount),
   }),
 });
 
 export const {
-  useGetMeQuery,
-  useUpdateMeMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
   useRegisterDeviceMutation,
   useDeleteAccountMutation,
 } = accountResource;

@@ -6,14 +6,14 @@ import { aroundRequest, one } from './tags';
 
 export const {
   useListPartnerReviewsInfiniteQuery,
-  useCreateReviewMutation,
+  usePostReviewMutation,
   useReportReviewMutation,
 } = server.injectEndpoints({
   endpoints: (build) => ({
     listPartnerReviews: readPages(build, endpoints.listPartnerReviews, ({ id }) => [
       one('Review', id),
     ]),
-    createReview: write(build, endpoints.createReview, ({ body }) => [
+    postReview: write(build, endpoints.createReview, ({ body }) => [
       ...aroundRequest(body.requestId),
       'Review',
       'Partner',

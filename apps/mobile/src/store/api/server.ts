@@ -1,12 +1,12 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
-import type { CallFailure } from '@/utils/failure';
+import type { ApiError } from '@/utils/apiError';
 
 import { callServer } from './callServer';
 import { tagTypes } from './tags';
 
-export type ServerQuery = BaseQueryFn<AxiosRequestConfig, unknown, CallFailure>;
+export type ServerQuery = BaseQueryFn<AxiosRequestConfig, unknown, ApiError>;
 
 const baseQuery: ServerQuery = callServer;
 

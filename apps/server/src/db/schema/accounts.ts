@@ -1,7 +1,6 @@
 import type { Language, Notifications, Role } from '@moving-quotes/core';
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
   index,
   integer,
   jsonb,
@@ -11,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { bytes, idColumn, instant, seqColumn } from './columns';
+import { idColumn, instant, seqColumn } from './columns';
 
 export const users = pgTable(
   'users',
@@ -109,47 +108,6 @@ export const socialTickets = pgTable('social_tickets', {
   identity: jsonb().$type<{ provider: string; subject: string }>(),
   expiresAt: instant().notNull(),
 });
-
-export const uploads = pgTable(
-  'uploads',
-  {
-    ...idColumn,
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    full: bytes().notNull(),
-    thumb: bytes().notNull(),
-    attached: boolean().notNull().default(false),
-    createdAt: instant().notNull(),
-  },
-  (table) => [
-    index('uploads_owner').on(table.ownerId, table.createdAt),
-    index('uploads_unattached')
-      .on(table.createdAt)
-      .where(sql`not attached`),
-  ],
-);
-
-export const inquiries = pgTable(
-  'inquiries',
-  {
-    ...idColumn,
-    ...seqColumn,
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    body: text().notNull(),
-    reply: text(),
-    createdAt: instant().notNull(),
-    answeredAt: instant(),
-  },
-  (table) => [
-    index('inquiries_user').on(table.userId, table.seq),
-    index('inquiries_open')
-      .on(table.seq)
-      .where(sql`answered_at is null`),
-  ],
-);
 
 export const deletions = pgTable(
   'deletions',

@@ -10,12 +10,12 @@ import {
   sessions,
   users,
 } from '../../db/schema';
-import { found } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Scope, Transaction } from '../context';
 import { withdrawFromMarket } from '../quotes/commitments';
 import { advanceRequest, lockLiveRequests } from '../requests/lifecycle';
 import { replacePendingSubmission } from '../verification/applications';
-import { findPartnerForUpdate } from '../verification/standing';
+import { findPartnerForUpdate } from '../partners/records';
 import { iso } from '../wire-time';
 import { endSessions } from './sessions';
 import { lockUser } from './users';
@@ -63,7 +63,9 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<De
 
   const dueAt = requestedAt + limits.erasureDays * DAY;
   return deletionView(
-    found(await tx.db.insert(deletions).values({ userId, role, requestedAt, dueAt }).returning()),
+    firstOrNotFound(
+      await tx.db.insert(deletions).values({ userId, role, requestedAt, dueAt }).returning(),
+    ),
   );
 }
 

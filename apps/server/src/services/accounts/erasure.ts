@@ -13,7 +13,7 @@ import {
   users,
   verificationLog,
 } from '../../db/schema';
-import { found } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Transaction } from '../context';
 import { deletionView } from './deletion';
 
@@ -60,7 +60,7 @@ async function eraseRequests(db: Db, customerId: string): Promise<void> {
 
 /** Erases a deleted account's personal data. Its reviews stay, as those of a former user. */
 export async function finishDeletion({ db }: Transaction, id: string): Promise<DeletionRequest> {
-  const deletion = found(
+  const deletion = firstOrNotFound(
     await db.update(deletions).set({ status: 'done' }).where(eq(deletions.id, id)).returning(),
   );
   const { userId } = deletion;

@@ -3,7 +3,7 @@ import { limits, MINUTE, type PhoneVerify, type Session } from '@moving-quotes/c
 import { eq } from 'drizzle-orm';
 import { sendSms } from '../../adapters/sms';
 import { signInCodes } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Context, Transaction } from '../context';
 import { startSession } from './sessions';
 import { spendSms } from './sms-budget';
@@ -22,7 +22,7 @@ function randomCode(): string {
 /** Makes calls about one number take turns, and refuses them while it is locked out. */
 async function lockNumber({ db, now, hash }: Transaction, phone: string): Promise<CodeRow> {
   const phoneHash = hash(phone);
-  const row = found(
+  const row = firstOrNotFound(
     await db
       .insert(signInCodes)
       .values({ phoneHash, issuedAt: now() })

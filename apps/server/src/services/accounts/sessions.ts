@@ -4,7 +4,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { batched, listArg, packedIfJoined } from '../../db/hot-statements';
 import { partners, sessions, users } from '../../db/schema';
 import type { Scope, Transaction } from '../context';
-import { standingColumns, type Standing } from '../verification/standing';
+import { bidderColumns, type Bidder } from '../partners/records';
 import { userView, type UserRow } from './users';
 
 /** Who is calling. It is read afresh on every call, so changes hold on all servers at once. */
@@ -13,7 +13,7 @@ export interface Caller {
   role: Role | null;
   sessionHash: string;
   /** Null for all but partners who have applied. */
-  partner: Standing | null;
+  partner: Bidder | null;
 }
 
 const findSession = batched((db) =>
@@ -23,7 +23,7 @@ const findSession = batched((db) =>
       expiresAt: sessions.expiresAt,
       id: users.id,
       role: users.role,
-      partner: packedIfJoined(partners.userId, standingColumns),
+      partner: packedIfJoined(partners.userId, bidderColumns),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

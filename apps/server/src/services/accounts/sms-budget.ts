@@ -1,8 +1,8 @@
 import { DAY, HOUR } from '@moving-quotes/core';
 import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { takeTurn } from '../../db/database';
+import { advisoryLock } from '../../db/database';
 import { sentCodes } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Transaction } from '../context';
 
 const CAPS = { numberHour: 5, numberDay: 10, addressHour: 20, addressDay: 60 };
@@ -23,8 +23,8 @@ export async function spendSms(
   const isUnder = (cap: number, ...conditions: SQL[]): SQL =>
     sql`${count()} filter (where ${and(sql`true`, ...conditions)}) < ${cap}`;
 
-  await takeTurn(db, 'sms');
-  const { isAllowed } = found(
+  await advisoryLock(db, 'sms');
+  const { isAllowed } = firstOrNotFound(
     await db
       .select({
         isAllowed: sql<boolean>`${and(

@@ -2,7 +2,7 @@ import { FORMER_USER, type User, type UserChanges } from '@moving-quotes/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema';
-import { found, refuse, SetupError } from '../../errors';
+import { firstOrNotFound, refuse, SetupError } from '../../errors';
 import type { Scope, Transaction } from '../context';
 import { iso } from '../wire-time';
 
@@ -40,7 +40,7 @@ export async function accountOf(
   { db, now }: Pick<Scope, 'db' | 'now'>,
   phone: string,
 ): Promise<UserRow> {
-  return found(
+  return firstOrNotFound(
     await db
       .insert(users)
       .values({ phone, createdAt: now() })
@@ -54,7 +54,7 @@ export async function accountOf(
 }
 
 export async function getUser({ db }: Scope, id: string): Promise<User> {
-  return userView(found(await db.select().from(users).where(eq(users.id, id))));
+  return userView(firstOrNotFound(await db.select().from(users).where(eq(users.id, id))));
 }
 
 export async function updateUser(tx: Transaction, id: string, changes: UserChanges): Promise<User> {
@@ -74,5 +74,5 @@ export async function addOperator(db: Db, phone: string, displayName?: string): 
   }
   const name = displayName ?? (user.displayName || `Operator ${phone.slice(-4)}`);
   const promotion = db.update(users).set({ role: 'operator', displayName: name });
-  return found(await promotion.where(eq(users.id, user.id)).returning());
+  return firstOrNotFound(await promotion.where(eq(users.id, user.id)).returning());
 }

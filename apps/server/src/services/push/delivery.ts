@@ -11,7 +11,7 @@ export type Delivery = Notice & { token: string };
 type Recipient = Pick<typeof devices.$inferSelect, 'token' | 'language'>;
 
 /** The devices that want each notice now: still that user's, and with its toggle on. */
-export async function addressed<Item extends Notice>(
+export async function withDevices<Item extends Notice>(
   { db }: Scope,
   notices: Item[],
 ): Promise<{ notice: Item; device: Recipient }[]> {
@@ -45,7 +45,7 @@ export async function deliver(
   context: Context,
   deliveries: Delivery[],
 ): Promise<{ tickets: Tickets; postponed: Delivery[] }> {
-  const messages = (await addressed(context, deliveries))
+  const messages = (await withDevices(context, deliveries))
     .filter(({ notice, device }) => notice.token === device.token)
     .map(({ notice, device }) => ({
       to: device.token,

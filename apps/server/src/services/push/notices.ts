@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { partners, requests } from '../../db/schema';
 import type { Scope } from '../context';
 import type { DomainEvent } from '../events';
-import { partnersServing } from '../verification/standing';
+import { partnersServing } from '../partners/records';
 
 /** A push shows on a locked screen, so none names a person, place or price. */
 export const headlines = {
@@ -122,6 +122,8 @@ export async function noticesOf(scope: Scope, event: DomainEvent): Promise<Notic
         : tell([event.partnerId], event.event, { opens: 'verification' });
     case 'inquiryAnswered':
       return tell([event.userId], 'answered', { opens: 'inquiries' });
+    case 'notified':
+    case 'queuesChanged':
     case 'sessionsEnded':
       return [];
   }

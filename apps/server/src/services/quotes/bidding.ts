@@ -10,10 +10,10 @@ import { and, eq, inArray, sql, type SQL, type WithSubquery } from 'drizzle-orm'
 import type { Db } from '../../db/database';
 import { arg, prepared } from '../../db/hot-statements';
 import { quotes, requests } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Transaction } from '../context';
 import { lockRequest, type RequestState } from '../requests/lifecycle';
-import { holdStanding, requireApproved, serves } from '../verification/standing';
+import { lockBidder, requireApproved, serves } from '../partners/records';
 import { findQuote, quoteView, type QuoteRecord } from './view';
 
 const nextRevision = sql`${quotes.revision} + 1`;
@@ -72,7 +72,7 @@ export async function submitQuote(
   requestId: string,
   terms: QuoteTerms,
 ): Promise<Quote> {
-  const partner = requireApproved(await holdStanding(tx, partnerId));
+  const partner = requireApproved(await lockBidder(tx, partnerId));
   const request = await lockRequest(tx, requestId);
   if (!serves(partner, request)) refuse('not_found');
   if (request.status !== 'open') refuse(`request_${request.status}`);
@@ -102,7 +102,7 @@ export async function withdrawQuotes(
     .where(and(inArray(quotes.requestId, ids), eq(quotes.partnerId, partnerId)))
     .returning();
   return open.map((request) => {
-    const quote = found(withdrawn.filter(({ requestId }) => requestId === request.id));
+    const quote = firstOrNotFound(withdrawn.filter(({ requestId }) => requestId === request.id));
     return announce(tx, 'quoteChanged', quote, request);
   });
 }
@@ -113,22 +113,22 @@ export async function updateQuote(
   id: string,
   { status, ...terms }: QuoteChanges,
 ): Promise<Quote> {
-  requireApproved(await holdStanding(tx, partnerId));
+  requireApproved(await lockBidder(tx, partnerId));
   const { requestId, partnerId: ownerId } = await findQuote(tx, id);
   if (ownerId !== partnerId) refuse('not_found');
   const request = await lockRequest(tx, requestId);
   if (request.status !== 'open') refuse(`request_${request.status}`);
 
   const event = status ? 'withdraw' : 'edit';
-  if (!nextState(quoteLifecycle, (await findQuote(tx, id)).status, event))
+  if (!nextState(quoteLifecycle, (await findQuote(tx, id)).status, event, 'partner'))
     refuse('quote_withdrawn');
-  if (event === 'withdraw') return found(await withdrawQuotes(tx, partnerId, [request]));
+  if (event === 'withdraw') return firstOrNotFound(await withdrawQuotes(tx, partnerId, [request]));
 
   const edit = tx.db.update(quotes).set({ ...terms, revision: nextRevision, updatedAt: tx.now() });
   return announce(
     tx,
     'quoteChanged',
-    found(await edit.where(eq(quotes.id, id)).returning()),
+    firstOrNotFound(await edit.where(eq(quotes.id, id)).returning()),
     request,
   );
 }

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { quotes, requests } from '../../db/schema';
 import type { Transaction } from '../context';
+import { notify } from '../notices/notify';
 import { lockLiveRequests, type RequestState } from '../requests/lifecycle';
 import { withdrawQuotes } from './bidding';
 
@@ -22,4 +23,16 @@ export async function withdrawFromMarket(
   await withdrawQuotes(tx, partnerId, open);
   // One that was matched while this waited for its lock went to another partner.
   return live.filter((request) => request.chosenPartnerId === partnerId);
+}
+
+export async function suspendCommitments(tx: Transaction, partnerId: string): Promise<void> {
+  for (const { id: requestId, customerId } of await withdrawFromMarket(tx, partnerId)) {
+    tx.raise({ type: 'chosenPartnerSuspended', requestId, customerId });
+    await notify(tx, 'partnerSuspended', [customerId], requestId);
+  }
+}
+
+export async function resumeCommitments(tx: Transaction, partnerId: string): Promise<void> {
+  for (const job of await lockLiveRequests(tx, eq(requests.chosenPartnerId, partnerId)))
+    await notify(tx, 'partnerReinstated', [job.customerId], job.id);
 }

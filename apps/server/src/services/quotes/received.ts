@@ -10,7 +10,7 @@ import { batched, listArg, packed } from '../../db/hot-statements';
 import { partners, quotes, requests } from '../../db/schema';
 import { refuse } from '../../errors';
 import type { Scope } from '../context';
-import { summaryColumns, summaryView } from '../verification/summary';
+import { summaryColumns, summaryView } from '../partners/summary';
 import { quoteView } from './view';
 
 const findWithOffers = batched((db) => {

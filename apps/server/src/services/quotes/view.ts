@@ -1,14 +1,14 @@
 import type { Quote, RequestStatus } from '@moving-quotes/core';
 import { eq } from 'drizzle-orm';
 import { quotes } from '../../db/schema';
-import { found } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
 import { iso } from '../wire-time';
 
 export type QuoteRecord = typeof quotes.$inferSelect;
 
 export async function findQuote({ db }: Scope, id: string): Promise<QuoteRecord> {
-  return found(await db.select().from(quotes).where(eq(quotes.id, id)));
+  return firstOrNotFound(await db.select().from(quotes).where(eq(quotes.id, id)));
 }
 
 /** A quote is lost from its request's deadline on, before the timer has stored that. */

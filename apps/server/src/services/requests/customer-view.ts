@@ -9,9 +9,9 @@ import {
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { pageBySeq, type Sortable } from '../../db/paging';
 import { partners, quotes, requests, reviews } from '../../db/schema';
-import { found } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
-import { partnersServing } from '../verification/standing';
+import { partnersServing } from '../partners/records';
 import { listingView } from './listing';
 
 type Row = typeof requests.$inferSelect & {
@@ -66,7 +66,7 @@ export async function getCustomerRequest(
   customerId: string,
   id: string,
 ): Promise<MoveRequest> {
-  const row = found(await selectOwn(scope, customerId, eq(requests.id, id)));
+  const row = firstOrNotFound(await selectOwn(scope, customerId, eq(requests.id, id)));
   const view = customerView(row, scope.now());
   if (view.status !== 'open' || view.quoteCount > 0) return view;
   const matching = await scope.db

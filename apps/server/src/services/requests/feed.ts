@@ -6,7 +6,7 @@ import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { provinceIn, quotes, requests } from '../../db/schema';
 import type { Caller } from '../accounts/sessions';
 import type { Scope } from '../context';
-import { requireFeedAccess } from '../verification/standing';
+import { requireFeedAccess } from '../partners/records';
 import { listingColumns } from './listing';
 import { ownQuote, partnerView, type PartnerRequestRow } from './partner-view';
 

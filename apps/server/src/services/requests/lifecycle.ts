@@ -11,7 +11,7 @@ import {
 import { and, asc, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { arg, prepared } from '../../db/hot-statements';
 import { partners, quotes, requests } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Transaction } from '../context';
 
 const stateColumns = {
@@ -53,7 +53,7 @@ const selectForUpdate = prepared((db) =>
 
 /** Locks a request, with the status that is stored for it. Only the timer wants that one. */
 export async function lockStoredRequest({ db }: Transaction, id: string): Promise<RequestState> {
-  return found(await selectForUpdate(db).execute({ id }));
+  return firstOrNotFound(await selectForUpdate(db).execute({ id }));
 }
 
 /** Locks a request, with the status that holds once the lock is won. */
@@ -105,7 +105,12 @@ export async function advanceRequest(
   const { db, now } = tx;
   const { id: requestId, customerId } = request;
   const status =
-    nextState(requestLifecycle, request.status, step.event) ?? refuse(`request_${request.status}`);
+    nextState(
+      requestLifecycle,
+      request.status,
+      step.event,
+      step.event === 'expire' || step.event === 'complete' ? 'system' : 'customer',
+    ) ?? refuse(`request_${request.status}`);
   const changes: Partial<typeof requests.$inferInsert> = { status, lapsesAt: null };
   const loserIds = await loseQuotes(tx, requestId, step);
   let winnerId: string | undefined;

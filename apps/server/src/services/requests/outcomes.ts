@@ -8,7 +8,7 @@ import {
 import { refuse, refuseIf } from '../../errors';
 import type { Transaction } from '../context';
 import { findQuote } from '../quotes/view';
-import { findPartnerForUpdate, holdStanding, requireApproved } from '../verification/standing';
+import { findPartnerForUpdate, lockBidder, requireApproved } from '../partners/records';
 import { getCustomerRequest } from './customer-view';
 import { advanceRequest, lockRequest, type RequestState } from './lifecycle';
 import { getPartnerRequest } from './partner-view';
@@ -30,7 +30,7 @@ export async function chooseQuote(
 ): Promise<MoveRequest> {
   const { partnerId, requestId } = await findQuote(tx, choice.quoteId);
   if (requestId !== id) refuse('not_found');
-  const partner = await holdStanding(tx, partnerId);
+  const partner = await lockBidder(tx, partnerId);
   const request = await lockOwnRequest(tx, customerId, id);
   // Only now that the request is locked can the quote no longer change.
   const quote = await findQuote(tx, choice.quoteId);
@@ -39,7 +39,8 @@ export async function chooseQuote(
   if (!isRepeat) {
     if (request.status !== 'open') refuse(`request_${request.status}`);
     const canWin =
-      nextState(quoteLifecycle, quote.status, 'win') && partner?.verification === 'approved';
+      nextState(quoteLifecycle, quote.status, 'win', 'customer') &&
+      partner?.verification === 'approved';
     if (!canWin) refuse('quote_withdrawn');
     if (quote.revision !== choice.revision) refuse('quote_changed');
     await advanceRequest(tx, request, { event: 'choose', quote, actorId: customerId });

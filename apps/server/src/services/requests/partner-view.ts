@@ -13,11 +13,11 @@ import {
 } from '@moving-quotes/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { quotes, requests, users, type Ends, type Street } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Caller } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { quoteView, type QuoteRecord } from '../quotes/view';
-import { requireFeedAccess, serves, type Standing } from '../verification/standing';
+import { requireFeedAccess, serves, type Bidder } from '../partners/records';
 import { listingColumns, listingView, type Listing } from './listing';
 
 /** Selected beside a listing wherever the partner may have won it. Needs `users` joined. */
@@ -46,7 +46,7 @@ export function ownQuote(partnerId: string | SQL): SQL | undefined {
   return and(eq(quotes.requestId, requests.id), eq(quotes.partnerId, partnerId));
 }
 
-function takesQuoteFrom(partner: Standing, request: Listing, status: RequestStatus): boolean {
+function takesQuoteFrom(partner: Bidder, request: Listing, status: RequestStatus): boolean {
   return (
     status === 'open' && request.quoteCount < limits.quotesPerRequest && serves(partner, request)
   );
@@ -54,7 +54,7 @@ function takesQuoteFrom(partner: Standing, request: Listing, status: RequestStat
 
 /** A partner opens what is in their feed, and whatever they have quoted on. */
 export function mayOpen(
-  partner: Standing,
+  partner: Bidder,
   request: Listing,
   hasQuoted: boolean,
   now: Instant,
@@ -63,7 +63,7 @@ export function mayOpen(
 }
 
 function actionsFor(
-  partner: Standing,
+  partner: Bidder,
   { request, quote }: PartnerRequestRow,
   status: RequestStatus,
 ): RequestAction[] {
@@ -75,7 +75,7 @@ function actionsFor(
 
 /** The one place that lets a customer's name, phone and street through to a partner. */
 function revealedContact(
-  partner: Standing,
+  partner: Bidder,
   { request, quote, contact }: PartnerRequestRow,
   now: Instant,
 ): (Contact & { phone: string }) | undefined {
@@ -88,7 +88,7 @@ function revealedContact(
     : undefined;
 }
 
-export function partnerView(partner: Standing, row: PartnerRequestRow, now: Instant): MoveRequest {
+export function partnerView(partner: Bidder, row: PartnerRequestRow, now: Instant): MoveRequest {
   const { request, quote } = row;
   const status = statusAt(request, now);
   const contact = revealedContact(partner, row, now);
@@ -115,7 +115,7 @@ export async function getPartnerRequest(
   id: string,
 ): Promise<MoveRequest> {
   const partner = requireFeedAccess(caller.partner);
-  const row = found(
+  const row = firstOrNotFound(
     await db
       .select({ request: listingColumns, quote: quotes, contact: contactColumns })
       .from(requests)

@@ -8,11 +8,11 @@ import {
 } from '@moving-quotes/core';
 import { and, eq, gt } from 'drizzle-orm';
 import { requests, type Access, type Street } from '../../db/schema';
-import { found, refuse, refuseIf } from '../../errors';
+import { firstOrNotFound, refuse, refuseIf } from '../../errors';
 import { districtAt, measureDistance } from '../../geo';
 import { lockUser } from '../accounts/users';
 import type { Context, Transaction } from '../context';
-import { attachUploads } from '../uploads';
+import { attachUploads } from '../uploads/storage';
 import { getCustomerRequest } from './customer-view';
 
 function locate(
@@ -81,7 +81,7 @@ export async function postRequest(
     await attachUploads(tx, customerId, photoUrls, (index) => `photoUrls.${index}`);
 
     const deadline = quoteDeadline(moveDate, createdAt);
-    const { id } = found(
+    const { id } = firstOrNotFound(
       await tx.db
         .insert(requests)
         .values({

@@ -2,11 +2,11 @@ import type { Page, ReviewReport } from '@moving-quotes/core';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { partners, reviewReports, reviews, users } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope, Transaction } from '../context';
-import { shownBusinessName } from '../verification/summary';
+import { shownBusinessName } from '../partners/summary';
 import { iso } from '../wire-time';
-import { refreshRating } from './ratings';
+import { refreshRating } from '../partners/ratings';
 import { authorColumns, byAuthor, reviewView } from './reviews';
 
 export async function reportReview(
@@ -14,7 +14,7 @@ export async function reportReview(
   report: { reviewId: string; reporterId: string; reason: string },
 ): Promise<void> {
   // The shared lock keeps a report from landing on a review that is being hidden.
-  found(
+  firstOrNotFound(
     await db
       .select({ id: reviews.id })
       .from(reviews)
@@ -56,7 +56,7 @@ export function listReports({ db }: Scope, cursor?: string): Promise<Page<Review
 }
 
 export async function dismissReport({ db, now }: Scope, id: string): Promise<void> {
-  found(
+  firstOrNotFound(
     await db
       .update(reviewReports)
       .set({ closedAt: now() })
@@ -72,7 +72,7 @@ export async function hideReview(
 ): Promise<void> {
   const { db, now } = tx;
   const hiding = { ...ruling, at: iso(now()) };
-  const { partnerId } = found(
+  const { partnerId } = firstOrNotFound(
     await db.update(reviews).set({ hiding }).where(eq(reviews.id, id)).returning(),
   );
   await refreshRating(tx, partnerId);

@@ -2,11 +2,11 @@ import { FORMER_USER, statusAt, type NewReview, type Page, type Review } from '@
 import { and, eq } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { requests, reviews, users } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import { lockUser, type UserRow } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
 import { iso } from '../wire-time';
-import { refreshRating, visibleReviewsOf } from './ratings';
+import { refreshRating, visibleReviewsOf } from '../partners/ratings';
 
 export const authorColumns = { displayName: users.displayName, deletedAt: users.deletedAt };
 export const byAuthor = eq(users.id, reviews.customerId);
@@ -37,7 +37,7 @@ export async function createReview(
   review: NewReview,
 ): Promise<Review> {
   const author = await lockUser(tx, customerId);
-  const request = found(
+  const request = firstOrNotFound(
     await tx.db
       .select()
       .from(requests)

@@ -6,14 +6,14 @@ import {
 } from '@moving-quotes/core';
 import { and, eq } from 'drizzle-orm';
 import { partners, submissions } from '../../db/schema';
-import { found, refuse, refuseIf } from '../../errors';
+import { firstOrNotFound, refuse, refuseIf } from '../../errors';
 import { findRegion } from '../../geo';
 import { lockUser } from '../accounts/users';
 import type { Transaction } from '../context';
-import { attachUploads } from '../uploads';
+import { attachUploads } from '../uploads/storage';
 import { recordStep } from './history';
 import { getOwnProfile, type SubmissionRecord } from './profiles';
-import { findPartnerForUpdate, lockPartner, type PartnerRecord } from './standing';
+import { findPartnerForUpdate, lockPartner, type PartnerRecord } from '../partners/records';
 import { statusAfter } from './transitions';
 
 function checkRegions(codes: string[] = []): void {
@@ -51,7 +51,7 @@ export async function submitApplication(
     });
 
   await replacePendingSubmission(tx, partnerId);
-  const { id: submissionId } = found(
+  const { id: submissionId } = firstOrNotFound(
     await tx.db
       .insert(submissions)
       .values({ partnerId, application, kind: kindOf(partner), submittedAt: tx.now() })

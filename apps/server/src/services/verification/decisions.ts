@@ -6,14 +6,14 @@ import {
   type VerificationStatus,
 } from '@moving-quotes/core';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
-import { takeTurn } from '../../db/database';
+import { advisoryLock } from '../../db/database';
 import { partners, submissions } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Transaction } from '../context';
 import { recordStep } from './history';
 import type { SubmissionRecord } from './profiles';
 import { listQueue } from './queue';
-import { lockPartner } from './standing';
+import { lockPartner } from '../partners/records';
 import { statusAfter } from './transitions';
 
 interface Decision {
@@ -29,7 +29,7 @@ async function decide(
 ): Promise<SubmissionRecord & { verification: VerificationStatus }> {
   const byId = eq(submissions.id, submissionId);
   const read = async (): Promise<SubmissionRecord> =>
-    found(await tx.db.select().from(submissions).where(byId));
+    firstOrNotFound(await tx.db.select().from(submissions).where(byId));
 
   const partner = await lockPartner(tx, (await read()).partnerId);
   const submission = await read();
@@ -49,7 +49,7 @@ async function checkNumberIsFree(
   partnerId: string,
   bizRegNo: string,
 ): Promise<void> {
-  await takeTurn(db, 'approval');
+  await advisoryLock(db, 'approval');
   const holders = await db.$count(
     partners,
     and(

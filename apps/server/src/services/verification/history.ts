@@ -12,7 +12,7 @@ import { partners, users, verificationLog } from '../../db/schema';
 import { shownName } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
 import { iso } from '../wire-time';
-import { shownBusinessName } from './summary';
+import { shownBusinessName } from '../partners/summary';
 
 type Entry = Omit<typeof verificationLog.$inferInsert, 'at'>;
 

@@ -3,18 +3,15 @@ import {
   matchScore,
   wholeYearsBetween,
   type PartnerProfile,
-  type PublicPartner,
   type Submission,
 } from '@moving-quotes/core';
 import { desc, eq } from 'drizzle-orm';
 import { partners, submissions } from '../../db/schema';
-import { found, refuse } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
-import { ratingBreakdown } from '../reviews/ratings';
 import { iso, isoOrNull } from '../wire-time';
 import { historyOf } from './history';
-import { isPartner } from './standing';
-import { summaryView } from './summary';
+import { isPartner } from '../partners/records';
 
 export type SubmissionRecord = typeof submissions.$inferSelect;
 
@@ -25,7 +22,7 @@ export function submissionView(row: SubmissionRecord): Submission {
 
 /** The whole profile, for operators. */
 export async function getProfile(scope: Scope, partnerId: string): Promise<PartnerProfile> {
-  const { partners: partner, submissions: newest } = found(
+  const { partners: partner, submissions: newest } = firstOrNotFound(
     await scope.db
       .select()
       .from(partners)
@@ -56,20 +53,4 @@ export async function getProfile(scope: Scope, partnerId: string): Promise<Partn
 export async function getOwnProfile(scope: Scope, partnerId: string): Promise<PartnerProfile> {
   const profile = await getProfile(scope, partnerId);
   return { ...profile, history: profile.history.map(({ operator, ...entry }) => entry) };
-}
-
-/** Only what an operator has approved is public, so an applicant has no public profile. */
-export async function getPublicProfile(scope: Scope, partnerId: string): Promise<PublicPartner> {
-  const partner = found(await scope.db.select().from(partners).where(isPartner(partnerId)));
-  const { businessPhone, regions, moveTypes, checks, insuredUntil } = partner;
-  return {
-    ...summaryView(partner, koreanDay(scope.now())),
-    businessPhone,
-    regions,
-    moveTypes,
-    checks,
-    insuredUntil,
-    verifiedAt: iso(partner.verifiedAt ?? refuse('not_found')),
-    ratingBreakdown: await ratingBreakdown(scope, partnerId),
-  };
 }

@@ -8,9 +8,9 @@ import {
 import { and, desc, eq, getTableColumns, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { flaggedNumbers, partners, submissions } from '../../db/schema';
-import { found } from '../../errors';
+import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
-import { partnerRowColumns } from './directory';
+import { partnerRowColumns } from '../partners/directory';
 import { getProfile, submissionView, type SubmissionRecord } from './profiles';
 
 const MOST_DUPLICATES_SHOWN = 20;
@@ -86,7 +86,9 @@ function duplicatesOf(
 
 export async function getSubmissionReview(scope: Scope, id: string): Promise<SubmissionReview> {
   const { db, hash } = scope;
-  const submission = found(await db.select().from(submissions).where(eq(submissions.id, id)));
+  const submission = firstOrNotFound(
+    await db.select().from(submissions).where(eq(submissions.id, id)),
+  );
   const [partner, changes, duplicates, flags] = await Promise.all([
     getProfile(scope, submission.partnerId),
     changesIn(scope, submission),

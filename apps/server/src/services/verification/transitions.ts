@@ -6,7 +6,7 @@ import {
   type VerificationStatus,
 } from '@moving-quotes/core';
 import { refuse } from '../../errors';
-import type { PartnerRecord } from './standing';
+import type { PartnerRecord } from '../partners/records';
 
 /** The status that an event gives a partner, or the given refusal if the lifecycle forbids it. */
 export function statusAfter(
@@ -14,6 +14,11 @@ export function statusAfter(
   event: VerificationEvent,
   otherwise: ProblemCode,
 ): VerificationStatus {
-  const next = nextState(verificationLifecycle, partner?.verification ?? null, event);
+  const next = nextState(
+    verificationLifecycle,
+    partner?.verification ?? null,
+    event,
+    event === 'submit' ? 'partner' : 'operator',
+  );
   return (next === 'earlier' ? partner?.suspension?.earlier : next) ?? refuse(otherwise);
 }

@@ -7,7 +7,7 @@ import { ComparisonTable } from '@/components/business/comparison/ComparisonTabl
 import { SortControl } from '@/components/business/comparison/SortControl';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Column, EmptyView, Text } from '@/components/ui';
-import { useComparison } from '@/hooks/useComparison';
+import { useComparison } from '@/hooks/comparison/useComparison';
 
 export default function Compare(): ReactElement {
   const { t } = useTranslation();

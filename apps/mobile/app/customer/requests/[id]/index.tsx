@@ -13,8 +13,8 @@ import { PhoneActions } from '@/components/business/contact/PhoneActions';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, TitledGroup } from '@/components/ui';
-import { useComparison } from '@/hooks/useComparison';
-import { useWrite } from '@/hooks/useWrite';
+import { useComparison } from '@/hooks/comparison/useComparison';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useCancelRequestMutation, useGetPartnerQuery } from '@/store';
 
 function useMainAction(request: MoveRequest | undefined, sort: QuoteSort): ReactElement | null {

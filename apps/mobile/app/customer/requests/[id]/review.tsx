@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ReviewFields } from '@/components/business/review/ReviewFields';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, EmptyView, Lead, Notice } from '@/components/ui';
-import { useReviewForm } from '@/hooks/useReviewForm';
+import { useReviewForm } from '@/hooks/review/useReviewForm';
 import { useFormat } from '@/i18n/useFormat';
 import { useGetRequestQuery } from '@/store';
 import { showToast } from '@/utils/toast';

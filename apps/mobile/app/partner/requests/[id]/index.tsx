@@ -11,7 +11,7 @@ import { Countdown } from '@/components/business/request/Countdown';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, Notice, Row, Text } from '@/components/ui';
-import { useCompleteJob } from '@/hooks/useCompleteJob';
+import { useCompleteJob } from '@/hooks/quoting/useCompleteJob';
 import { useGetRequestQuery, useGetVerificationQuery } from '@/store';
 
 function MainAction({ request: { id, actions } }: { request: MoveRequest }): ReactElement {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QuoteFields, quoteFormSchema } from '@/components/business/quoting/QuoteFields';
 import { goBack, MissingData, Screen, shownData } from '@/components/layout';
-import { AskFirstButton, Button, Lead } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useWrite } from '@/hooks/useWrite';
+import { ConfirmButton, Button, Lead } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { useFormat } from '@/i18n/useFormat';
 import { useGetRequestQuery, useSubmitQuoteMutation, useUpdateQuoteMutation } from '@/store';
 import { showToast } from '@/utils/toast';
@@ -55,7 +55,7 @@ function QuoteEditor({ request, back }: { request: MoveRequest; back: Href }): R
       />
       <QuoteFields control={form.control} wants={wants} />
       {liveQuote && (
-        <AskFirstButton
+        <ConfirmButton
           destructive
           variant="plainDanger"
           label={t('quotes.withdraw')}

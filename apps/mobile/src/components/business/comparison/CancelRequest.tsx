@@ -2,7 +2,7 @@ import type { MoveRequest } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskFirstButton, Notice } from '@/components/ui';
+import { ConfirmButton, Notice } from '@/components/ui';
 
 type Props = { request: MoveRequest; write: { run: () => void; busy: boolean } };
 
@@ -13,7 +13,7 @@ export function CancelRequest({ request, write }: Props): ReactElement | null {
   if (!request.actions.includes('cancel'))
     return isBooked ? <Notice message={t('problems.cancel_too_late')} /> : null;
   return (
-    <AskFirstButton
+    <ConfirmButton
       destructive
       variant="plainDanger"
       label={t('comparison.cancel')}

@@ -13,7 +13,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
-import type { QuoteChoice } from '@/hooks/useQuoteChoice';
+import type { QuoteChoice } from '@/hooks/comparison/useQuoteChoice';
 import { useFormat } from '@/i18n/useFormat';
 
 import { QuoteCoverage } from './QuoteCoverage';

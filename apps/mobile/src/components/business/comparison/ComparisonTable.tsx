@@ -10,7 +10,7 @@ import { partnerName } from '../partner/partnerName';
 import { RatingLine } from '../partner/RatingLine';
 import { ChooseButton } from './ChooseButton';
 import { PartnerLink } from './PartnerLink';
-import { PriceStanding } from './PriceStanding';
+import { PriceGap } from './PriceGap';
 
 /** From here on, a price in large figures would not fit a phone's column. */
 const LONG_PRICE = 1_000_000;
@@ -88,7 +88,7 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
         <>
           <Text variant={priceStyle}>{format.won(quote.priceKrw)}</Text>
           {quotes.length > 1 && (
-            <PriceStanding appraisal={appraise(quote, quotes, wants)} align="center" />
+            <PriceGap appraisal={appraise(quote, quotes, wants)} align="center" />
           )}
         </>
       ),

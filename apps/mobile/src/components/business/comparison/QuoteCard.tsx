@@ -9,7 +9,7 @@ import { partnerName } from '../partner/partnerName';
 import { RatingLine } from '../partner/RatingLine';
 import { TrustChips } from '../partner/TrustChips';
 import { PartnerLink } from './PartnerLink';
-import { PriceStanding } from './PriceStanding';
+import { PriceGap } from './PriceGap';
 import { QuoteCoverage } from './QuoteCoverage';
 
 type Props = {
@@ -45,7 +45,7 @@ export function QuoteCard({ quote, wants, appraisal, children }: Props): ReactEl
         <Text variant="figureLarge" ink={lossReason ? 'secondary' : 'text'}>
           {format.won(quote.priceKrw)}
         </Text>
-        {appraisal && <PriceStanding appraisal={appraisal} />}
+        {appraisal && <PriceGap appraisal={appraisal} />}
       </Row>
       <Divider />
       {lossReason ? (

@@ -8,7 +8,7 @@ import type { comparison } from '@/i18n/texts/comparison';
 import { useFormat } from '@/i18n/useFormat';
 
 import { Countdown } from '../request/Countdown';
-import { requestLook } from '../request/requestLook';
+import { requestStyle } from '../request/requestStyle';
 
 type Stage = keyof typeof comparison.en.stage;
 
@@ -36,7 +36,7 @@ export function StatusCard({ request, onDeadline }: Props): ReactElement {
   const { status, quoteDeadline } = request;
   const stage = stageOf(request);
   const { icon, tone } =
-    stage === 'suspended' ? ({ icon: 'warning', tone: 'danger' } as const) : requestLook[status];
+    stage === 'suspended' ? ({ icon: 'warning', tone: 'danger' } as const) : requestStyle[status];
 
   return (
     <Card muted testID="request-status">

@@ -23,7 +23,7 @@ import {
 } from '@/components/ui';
 import { corners, usePalette } from '@/design-system';
 
-import { InsuranceChip } from '../verification/StandingCard';
+import { InsuranceChip } from '../verification/VerificationStatusCard';
 
 type SheetProps = {
   document: PartnerDocument; /** Such as 1/3, which tells that more documents follow. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Lead, Notice, Row } from '@/components/ui';
 
-import { InsuranceChip } from '../verification/StandingCard';
+import { InsuranceChip } from '../verification/VerificationStatusCard';
 import { VerificationChip } from '../verification/VerificationChip';
 
 export function PartnerHeader({ profile }: { profile: PartnerProfile }): ReactElement {

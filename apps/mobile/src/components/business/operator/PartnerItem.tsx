@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 
 import { ItemRow } from '@/components/ui';
 
-import { statusLook } from '../verification/standing';
+import { statusStyle } from '../verification/statusStyle';
 import { VerificationChip } from '../verification/VerificationChip';
 
 export function PartnerItem({ partner }: { partner: PartnerRow }): ReactElement {
   return (
     <ItemRow
-      {...statusLook[partner.verification]}
+      {...statusStyle[partner.verification]}
       title={partner.businessName}
       detail={formatRegistrationNumber(partner.bizRegNo)}
       trailing={<VerificationChip status={partner.verification} />}

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Button, ChoiceChip, Expander, FormTextField, Sheet, TitledGroup } from '@/components/ui';
-import { fieldsOfStep } from '@/utils/applicationForm';
+import { fieldsOfStep } from '@/hooks/verification/applicationForm';
 
 import { faultsText } from '../verification/describe';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskFirstButton } from '@/components/ui';
+import { ConfirmButton } from '@/components/ui';
 
 export function CompleteButton({
   write,
@@ -10,7 +10,7 @@ export function CompleteButton({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <AskFirstButton
+    <ConfirmButton
       label={t('quotes.complete')}
       question={t('quotes.completeQuestion')}
       message={t('quotes.completeDetail')}

@@ -6,7 +6,7 @@ import { Card, Column, IconTile, Row, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { Countdown } from './Countdown';
-import { requestLook } from './requestLook';
+import { requestStyle } from './requestStyle';
 
 type Props = {
   request: MoveRequest;
@@ -21,7 +21,7 @@ export function RequestCard({ request, onPress, chips, children }: Props): React
   const { t } = useTranslation();
   const format = useFormat();
   const { status, quoteCount } = request;
-  const { icon, tone } = requestLook[status];
+  const { icon, tone } = requestStyle[status];
   const priceKrw = request.myQuote?.priceKrw ?? request.priceKrw;
   const isLowest = status === 'open' && !request.myQuote && quoteCount > 1;
   const facts = [

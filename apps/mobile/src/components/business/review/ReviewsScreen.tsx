@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/layout';
 import { Confirmation, EmptyView, FormTextField } from '@/components/ui';
-import type { Reporting } from '@/hooks/useReporting';
+import type { Reporting } from '@/hooks/review/useReporting';
 
 import { ReviewEntry } from './ReviewEntry';
 

@@ -9,7 +9,7 @@ import {
   applicationFormSchema,
   type ApplicationStep,
   type ApplicationValues,
-} from '@/utils/applicationForm';
+} from '@/hooks/verification/applicationForm';
 
 import type { FaultOf } from './BusinessFields';
 import { BusinessFacts, DocumentFacts, ServiceFacts } from './Facts';

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type TextField } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 import { useProblemText } from '@/i18n/useProblemText';
-import type { ApplicationValues } from '@/utils/applicationForm';
+import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
 const REGISTRATION_DIGITS = 10;
 

@@ -11,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, FormTextField, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useFormat } from '@/i18n/useFormat';
-import type { ApplicationValues } from '@/utils/applicationForm';
+import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
 import type { FaultOf } from './BusinessFields';
 import { DocumentSlot } from './DocumentSlot';

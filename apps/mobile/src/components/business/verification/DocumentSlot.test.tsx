@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import '@/i18n';
-import { valuesOf } from '@/utils/applicationForm';
+import { valuesOf } from '@/hooks/verification/applicationForm';
 
 import { DocumentSlot } from './DocumentSlot';
 

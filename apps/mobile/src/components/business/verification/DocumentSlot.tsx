@@ -15,9 +15,9 @@ import {
   StatusChip,
   Text,
 } from '@/components/ui';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useProblemText } from '@/i18n/useProblemText';
-import type { ApplicationValues } from '@/utils/applicationForm';
+import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
 type Props = {
   kind: DocumentKind;

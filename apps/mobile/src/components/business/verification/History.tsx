@@ -6,13 +6,13 @@ import { Timeline, TitledGroup, type TimelineEntry } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { groundsText, whenAndWho } from './describe';
-import { eventLook } from './standing';
+import { eventStyle } from './statusStyle';
 
 export function History({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const entries = profile.history.map((entry): TimelineEntry => ({
-    ...eventLook[entry.event],
+    ...eventStyle[entry.event],
     title: t(`terms.verificationEvent.${entry.event}`),
     when: whenAndWho(entry, format),
     detail: groundsText(entry, t),

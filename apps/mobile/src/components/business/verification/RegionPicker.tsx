@@ -13,7 +13,13 @@ import {
   TextField,
 } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
-import { districtsOf, isProvince, isServed, searchRegions, toggleRegion } from '@/utils/regions';
+import {
+  districtsOf,
+  isProvince,
+  isServed,
+  searchRegions,
+  toggleRegion,
+} from '@/hooks/verification/regions';
 
 /** Under its province's heading, a district needs no "서울 " before it or ", Seoul" after. */
 const PROVINCE_PART = /^[가-힣]+ |, [^,]+$/;

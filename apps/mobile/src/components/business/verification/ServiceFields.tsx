@@ -7,7 +7,7 @@ import { QueryView, type QueryState } from '@/components/layout';
 import { Button, CheckRow, ChoiceChip, Column, FieldMessage, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 import { useProblemText } from '@/i18n/useProblemText';
-import type { ApplicationValues } from '@/utils/applicationForm';
+import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 import { toggled } from '@/utils/toggled';
 
 import type { FaultOf } from './BusinessFields';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/ui';
 
-import { statusLook } from './standing';
+import { statusStyle } from './statusStyle';
 
 export function VerificationChip({ status }: { status: VerificationStatus }): ReactElement {
   const { t } = useTranslation();
   return (
-    <StatusChip label={t(`terms.verificationStatus.${status}`)} tone={statusLook[status].tone} />
+    <StatusChip label={t(`terms.verificationStatus.${status}`)} tone={statusStyle[status].tone} />
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ItemRow, Row, StepProgress } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
-import type { MoveDraft } from '@/utils/moveDraft';
-import { steps, type Step } from '@/utils/moveSteps';
+import type { MoveDraft } from '@/hooks/wizard/moveDraft';
+import { steps, type Step } from '@/hooks/wizard/moveSteps';
 
 type Props = { draft: MoveDraft; step: Step; onContinue: () => void; onDiscard: () => void };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddPhotoTile, Notice, PhotoTile, Row, TitledGroup } from '@/components/ui';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
 
 type Props = { urls: string[]; uploads: PhotoUploads; onRemove: (url: string) => void };
 

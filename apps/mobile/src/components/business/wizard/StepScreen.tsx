@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Lead, Notice, StepProgress } from '@/components/ui';
-import type { WizardStep } from '@/hooks/useWizardStep';
+import type { WizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { pathOfStep, steps } from '@/utils/moveSteps';
+import { pathOfStep, steps } from '@/hooks/wizard/moveSteps';
 
 type Props = {
   wizard: Pick<WizardStep, 'step' | 'detour' | 'refusal' | 'back'>;

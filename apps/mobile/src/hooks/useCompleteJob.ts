@@ -1,8 +1,0 @@
-import { useCompleteRequestMutation } from '@/store';
-
-import { useWrite } from './useWrite';
-
-export function useCompleteJob(id: string): { run: () => void; busy: boolean } {
-  const { run, busy } = useWrite(useCompleteRequestMutation());
-  return { run: () => run({ id }), busy };
-}

@@ -1,0 +1,44 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useNow } from '@/contexts/clock';
+import { useGetRequestQuery } from '@/store';
+import { draftFrom } from './moveDraft';
+
+import type { MoveDraftStore } from './useMoveDraft';
+
+type Repost = {
+  /** Given while the earlier request is loading, or if it could not be loaded. */
+  awaited?: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  /** Given while the customer must say whether it replaces another draft. */
+  question?: { onDiscard: () => void; onKeep: () => void };
+};
+
+/** Fills the draft in from the request that `?from=` names. */
+export function useRepost({ draft, isStarted, replace }: MoveDraftStore): Repost {
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const now = useNow();
+  const isWanted = Boolean(from) && draft.repostOf !== from;
+  const query = useGetRequestQuery(from && isWanted ? { id: from } : skipToken);
+  const earlier = isWanted ? query.currentData : undefined;
+
+  const leaveBe = (): void => router.setParams({ from: undefined });
+
+  function fillIn(): void {
+    if (earlier) replace(draftFrom(earlier, now));
+    leaveBe();
+  }
+
+  const fillInUnasked = useEffectEvent(fillIn);
+  // A draft that came from this same request is carried on, edits and all.
+  const needsNoQuestion = isWanted ? earlier !== undefined && !isStarted : Boolean(from);
+  useEffect(() => {
+    if (needsNoQuestion) fillInUnasked();
+  }, [needsNoQuestion]);
+
+  return {
+    awaited: isWanted && !earlier ? query : undefined,
+    question: earlier && isStarted ? { onDiscard: fillIn, onKeep: leaveBe } : undefined,
+  };
+}

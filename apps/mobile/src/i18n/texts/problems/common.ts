@@ -1,0 +1,26 @@
+import { limits, type commonProblems } from '@moving-quotes/core';
+
+export const common: Record<keyof typeof commonProblems, string> = {
+  required: '꼭 입력해 주세요.',
+  invalid: '올바르지 않은 값이에요.',
+  malformed_request: '요청을 읽지 못했어요.',
+  malformed_cursor: '목록을 이어서 불러오지 못했어요.',
+  forbidden_character: '저장할 수 없는 문자가 들어 있어요.',
+  name_too_long: `${limits.nameLength}자 이내로 입력해 주세요.`,
+  address_too_long: `${limits.addressLength}자 이내로 입력해 주세요.`,
+  note_too_long: `${limits.noteLength}자 이내로 입력해 주세요.`,
+  date_format: '2019-03-05처럼 실제 날짜를 연, 월, 일 순서로 입력해 주세요.',
+  signed_out: '다시 로그인해 주세요.',
+  wrong_role: '이 계정으로는 할 수 없어요.',
+  not_found: '찾을 수 없거나 더 이상 볼 수 없어요.',
+  body_too_large: `한 번에 ${limits.bodyKilobytes}KB까지 보낼 수 있어요.`,
+  unsupported_media_type: '지원하지 않는 형식의 요청이에요.',
+  too_many_requests: `견적 요청은 하루에 ${limits.requestsPerDay}건까지 올릴 수 있어요.`,
+  too_many_edits: `수정은 하루에 ${limits.editsPerDay}번까지 할 수 있어요.`,
+  too_many_applications: `인증 신청은 하루에 ${limits.applicationsPerDay}번까지 보낼 수 있어요.`,
+  too_many_inquiries: `문의는 하루에 ${limits.inquiriesPerDay}건까지 보낼 수 있어요.`,
+  too_many_reports: `후기 신고는 하루에 ${limits.reportsPerDay}건까지 할 수 있어요.`,
+  rate_limited: '요청이 너무 많아요. 1분 뒤에 다시 시도해 주세요.',
+  internal_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
+  unavailable: '서비스를 잠시 이용할 수 없어요. 조금 뒤에 다시 시도해 주세요.',
+};

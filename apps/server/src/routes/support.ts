@@ -1,0 +1,17 @@
+import type { supportEndpoints } from '@moving-quotes/core';
+import {
+  answerInquiry,
+  createInquiry,
+  listInquiries,
+  listOpenInquiries,
+} from '../services/support/inquiries';
+import type { HandlersOf } from './handler';
+
+export const supportHandlers: HandlersOf<typeof supportEndpoints> = {
+  createInquiry: ({ context, caller, body }) =>
+    context.transaction((tx) => createInquiry(tx, caller.id, body.body)),
+  listInquiries: ({ context, caller, query }) => listInquiries(context, caller.id, query.cursor),
+  listOpenInquiries: ({ context, query }) => listOpenInquiries(context, query.cursor),
+  answerInquiry: ({ context, id, body }) =>
+    context.transaction((tx) => answerInquiry(tx, id, body.reply)),
+};

@@ -1,0 +1,33 @@
+import PgBoss from 'pg-boss';
+import type { Database } from '../db/database';
+import { createPushQueues, startPush } from './push';
+import type { Context } from '../services/context';
+import { runDueWork } from '../services/timers';
+
+const TIMERS = 'timers';
+const EVERY_MINUTE = '* * * * *';
+
+/** Starts the background work. pg-boss gives each job to one of the servers on the database. */
+export async function startWorkers(
+  context: Context,
+  database: Database,
+): Promise<{ stop: () => Promise<void> }> {
+  const boss = new PgBoss({ db: database });
+  boss.on('error', (err) => context.log.warn({ err }, 'job queue failed'));
+
+  await database.exclusively(async () => {
+    await boss.start();
+    // "short" keeps one tick waiting at most, however long the servers were down.
+    await boss.createQueue(TIMERS, { name: TIMERS, policy: 'short' });
+    await boss.schedule(TIMERS, EVERY_MINUTE);
+    await createPushQueues(boss);
+  });
+
+  const queueGatheredPushes = await startPush(context, boss);
+  await boss.send(TIMERS, {});
+  await boss.work(TIMERS, () =>
+    runDueWork(context).catch((err: unknown) => context.log.error({ err }, 'timers failed')),
+  );
+
+  return { stop: () => queueGatheredPushes().then(() => boss.stop()) };
+}

@@ -1,0 +1,4 @@
+export * from './quote';
+export * from './request';
+export * from './table';
+export * from './verification';

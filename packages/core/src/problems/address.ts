@@ -1,0 +1,10 @@
+import { limits } from '../limits';
+import type { ProblemTable } from './table';
+
+export const addressProblems = {
+  floor_range: [
+    400,
+    `Enter a floor from B${-limits.lowestFloor} to ${limits.highestFloor}, not 0.`,
+  ],
+  outside_korea: [400, 'The pin is not inside a Korean district.'],
+} as const satisfies ProblemTable;
