@@ -16,5 +16,6 @@ CREATE TABLE "daily_usage" (
 	CONSTRAINT "daily_usage_user_id_action_pk" PRIMARY KEY("user_id","action")
 );
 --> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "consented_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notices_inbox" ON "notices" USING btree ("user_id","seq");

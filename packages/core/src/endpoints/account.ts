@@ -77,7 +77,7 @@ export const accountEndpoints = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Pick a role once, or change the name or notification toggles',
+    summary: 'Pick a role once, give consent, or change the name or notification toggles',
     access: 'signedIn',
     body: userChangesSchema,
     reply: userSchema,

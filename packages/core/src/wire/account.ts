@@ -20,15 +20,27 @@ export const userSchema = z.object({
   displayName: z.string(),
   phone: z.string(),
   notifications: notificationsSchema,
+  consentedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
   deletedAt: z.null(),
 });
 export type User = z.infer<typeof userSchema>;
 
+/** Consent is given whole or not at all, since the service needs each part. */
+export const consentSchema = z.object({
+  ofAge: z.literal(true),
+  terms: z.literal(true),
+  privacy: z.literal(true),
+});
+export type Consent = z.infer<typeof consentSchema>;
+
+export const FULL_CONSENT: Consent = { ofAge: true, terms: true, privacy: true };
+
 export const userChangesSchema = z.object({
   role: z.enum(['customer', 'partner']).optional(),
   displayName: nameText.optional(),
   notifications: notificationsSchema.partial().optional(),
+  consent: consentSchema.optional(),
 });
 export type UserChanges = z.infer<typeof userChangesSchema>;
 

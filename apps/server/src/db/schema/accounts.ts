@@ -24,6 +24,8 @@ export const users = pgTable(
       .$type<Notifications>()
       .notNull()
       .default({ quotes: true, status: true, requests: true }),
+    /** When they accepted the terms and the use of their data, and said that they are of age. */
+    consentedAt: instant(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },

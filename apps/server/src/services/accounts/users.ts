@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import { users } from '../../db/schema';
 import { firstOrNotFound, refuse, SetupError } from '../../errors';
 import type { Scope, Transaction } from '../context';
-import { iso } from '../wire-time';
+import { iso, isoOrNull } from '../wire-time';
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -20,6 +20,7 @@ export function userView(user: UserRow): User {
     displayName,
     phone,
     notifications,
+    consentedAt: isoOrNull(user.consentedAt),
     createdAt: iso(user.createdAt),
     deletedAt: null,
   };
@@ -57,11 +58,19 @@ export async function getUser({ db }: Scope, id: string): Promise<User> {
   return userView(firstOrNotFound(await db.select().from(users).where(eq(users.id, id))));
 }
 
-export async function updateUser(tx: Transaction, id: string, changes: UserChanges): Promise<User> {
+export async function updateUser(
+  tx: Transaction,
+  id: string,
+  { consent, ...changes }: UserChanges,
+): Promise<User> {
   const user = await lockUser(tx, id);
   if (user.role && changes.role && changes.role !== user.role)
     refuse('role_already_chosen', 'role');
-  const values = { ...changes, notifications: { ...user.notifications, ...changes.notifications } };
+  const values = {
+    ...changes,
+    notifications: { ...user.notifications, ...changes.notifications },
+    consentedAt: user.consentedAt ?? (consent ? tx.now() : null),
+  };
   await tx.db.update(users).set(values).where(eq(users.id, id));
   return userView({ ...user, ...values });
 }

@@ -5,6 +5,7 @@ import { inquiries, users } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import { lockUser, shownName } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
+import { notify } from '../notices/notify';
 import { iso, isoOrNull } from '../wire-time';
 
 const isOpen = isNull(inquiries.answeredAt);
@@ -78,6 +79,7 @@ export async function answerInquiry(tx: Transaction, id: string, reply: string):
   if (inquiry.answeredAt !== null) refuse('already_answered');
   const answer = { reply, answeredAt: tx.now() };
   await tx.db.update(inquiries).set(answer).where(eq(inquiries.id, id));
-  tx.raise({ type: 'inquiryAnswered', userId: inquiry.userId });
+  await notify(tx, 'answered', [inquiry.userId]);
+  tx.raise({ type: 'queuesChanged' });
   return inquiryView({ ...inquiry, ...answer });
 }
