@@ -1,4 +1,4 @@
-// Metro bundles this in place of Paper's index, which would bring every component along.
+// The web build has this in place of Paper's index, which would bring every component along.
 export { default as Divider } from 'react-native-paper/lib/module/components/Divider';
 export { default as TextInput } from 'react-native-paper/lib/module/components/TextInput/TextInput';
 export { default as TouchableRipple } from 'react-native-paper/lib/module/components/TouchableRipple/TouchableRipple';
