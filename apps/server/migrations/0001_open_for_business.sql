@@ -17,5 +17,15 @@ CREATE TABLE "daily_usage" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "consented_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "partners" ADD COLUMN "remind_on" date;--> statement-breakpoint
+ALTER TABLE "partners" ADD COLUMN "former_number_hash" text;--> statement-breakpoint
+ALTER TABLE "submissions" ADD COLUMN "superseded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "submissions" ADD COLUMN "digests" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "submissions" ADD COLUMN "fingerprints" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "verification_log" ADD COLUMN "business_name" text;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "notices_inbox" ON "notices" USING btree ("user_id","seq");
+CREATE INDEX "notices_inbox" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "partners_former_number" ON "partners" USING btree ("former_number_hash") WHERE former_number_hash is not null;--> statement-breakpoint
+CREATE INDEX "partners_checked" ON "partners" USING btree ("verified_at") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "partners_insured" ON "partners" USING btree ("insured_until") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "partners_to_remind" ON "partners" USING btree ("remind_on") WHERE verification = 'approved' and deleted_at is null;

@@ -1,6 +1,7 @@
 import type {
   Application,
   ApprovalCheck,
+  DocumentKind,
   Issue,
   MoveType,
   QueueEntry,
@@ -11,6 +12,7 @@ import type {
 } from '@moving-quotes/core';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -34,6 +36,8 @@ export function charactersOf(text: SQL): SQL {
   return sql`string_to_array(${text}, null)`;
 }
 
+const IN_BUSINESS = sql`verification = 'approved' and deleted_at is null`;
+
 /** The profile in force: the approved one, or until a first approval the newest application. */
 export const partners = pgTable(
   'partners',
@@ -52,10 +56,15 @@ export const partners = pgTable(
     regions: text().array().notNull(),
 
     verification: text().$type<VerificationStatus>().notNull(),
-    suspension: jsonb().$type<{ reason: string; earlier: VerificationStatus }>(),
+    suspension: jsonb().$type<{ reason: string; earlier: VerificationStatus; revoked?: true }>(),
+    /** When the business was last checked. Null until it is approved, and once that is revoked. */
     verifiedAt: instant(),
     checks: jsonb().$type<ApprovalCheck[]>().notNull().default([]),
     insuredUntil: date(),
+    /** The day of the next notice about the end of the insurance. */
+    remindOn: date(),
+    /** The keyed hash of a registration number held until revocation or erasure. */
+    formerNumberHash: text(),
 
     jobsCompleted: integer().notNull().default(0),
     ratingAvg: doublePrecision().notNull().default(0),
@@ -71,6 +80,12 @@ export const partners = pgTable(
     index('partners_newest').on(table.seq),
     index('partners_by_status').on(table.verification, table.seq),
     index('partners_name').using('gin', charactersOf(searchable(table.businessName))),
+    index('partners_former_number')
+      .on(table.formerNumberHash)
+      .where(sql`former_number_hash is not null`),
+    index('partners_checked').on(table.verifiedAt).where(IN_BUSINESS),
+    index('partners_insured').on(table.insuredUntil).where(IN_BUSINESS),
+    index('partners_to_remind').on(table.remindOn).where(IN_BUSINESS),
     index('partners_regions').using('gin', table.regions),
   ],
 );
@@ -86,6 +101,12 @@ export const submissions = pgTable(
     application: jsonb().$type<Application>().notNull(),
     kind: text().$type<QueueEntry['kind']>().notNull(),
     status: text().$type<SubmissionStatus>().notNull().default('pending'),
+    /** False for at most two of a partner's: the approved one, and the newest since. */
+    superseded: boolean().notNull().default(false),
+    /** The SHA-256 of each document's image. */
+    digests: jsonb().$type<Partial<Record<DocumentKind, string>>>().notNull().default({}),
+    /** What no two businesses should share, each as `kind:value`. */
+    fingerprints: text().array().notNull().default([]),
     submittedAt: instant().notNull(),
   },
   (table) => [
@@ -112,6 +133,8 @@ export const verificationLog = pgTable(
     /** No foreign key: the log outlives the erased submissions of a deleted account. */
     submissionId: uuid(),
     event: text().$type<VerificationEvent>().notNull(),
+    /** The name in force once this step was taken. */
+    businessName: text(),
     operatorId: uuid().references(() => users.id),
     reason: text(),
     issues: jsonb().$type<Issue[]>().notNull().default([]),

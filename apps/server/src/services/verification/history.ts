@@ -1,6 +1,7 @@
 import type {
   HistoryEntry,
   LoggedDecision,
+  NoticeKind,
   Page,
   SubmissionStatus,
   VerificationEvent,
@@ -11,6 +12,7 @@ import { pageBySeq } from '../../db/paging';
 import { partners, users, verificationLog } from '../../db/schema';
 import { shownName } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
+import { notify } from '../notices/notify';
 import { iso } from '../wire-time';
 import { shownBusinessName } from '../partners/summary';
 
@@ -23,6 +25,13 @@ const submissionStatusAfter: Partial<Record<VerificationEvent, SubmissionStatus>
   submit: 'pending',
   approve: 'approved',
   reject: 'rejected',
+};
+
+const noticeOf: Partial<Record<VerificationEvent, NoticeKind>> = {
+  approve: 'approved',
+  reject: 'rejected',
+  suspend: 'suspended',
+  reinstate: 'reinstated',
 };
 
 function entryView(
@@ -41,6 +50,9 @@ export async function recordStep(
 ): Promise<void> {
   const { event, partnerId } = entry;
   await tx.db.insert(verificationLog).values({ ...entry, at: tx.now() });
+  const notice = noticeOf[event];
+  if (notice) await notify(tx, notice, [partnerId]);
+  tx.raise({ type: 'queuesChanged' });
   tx.raise({
     type: 'verificationChanged',
     event,
