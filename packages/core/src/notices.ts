@@ -105,6 +105,11 @@ const entries = {
     ko: '적재물 보험이 곧 끝나요. 갱신한 증권을 올려 주세요.',
     en: 'Your cargo insurance ends soon. Send the renewed policy.',
   },
+  insuranceEnded: {
+    ...verification,
+    ko: '‘보험 가입’ 배지가 내려갔어요. 유효한 증권을 올리면 다시 받을 수 있어요.',
+    en: 'Your “Insured” badge is gone. Send a valid policy to get it back.',
+  },
 
   answered: {
     toggle: 'status',

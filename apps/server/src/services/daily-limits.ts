@@ -8,6 +8,7 @@ const dailyLimits = {
   request: [limits.requestsPerDay, 'too_many_requests'],
   edit: [limits.editsPerDay, 'too_many_edits'],
   application: [limits.applicationsPerDay, 'too_many_applications'],
+  upload: [limits.uploadsPerDay, 'too_many_uploads'],
   inquiry: [limits.inquiriesPerDay, 'too_many_inquiries'],
   report: [limits.reportsPerDay, 'too_many_reports'],
 } as const satisfies Record<string, [most: number, ProblemCode]>;
