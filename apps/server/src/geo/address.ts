@@ -1,18 +1,18 @@
 import { cleanAddress, joinStreet, lettersOf, type Letters } from './address-text';
-import type { District } from './districts';
+import { renamed, type District } from './districts';
 import { readChain, type Mention } from './mentions';
 
 export interface Address {
-  /** Likeliest first. */
+  /** Likeliest first, and under the newer name if that was typed. */
   districts: District[];
+  /** True when a province is named, and nothing smaller. */
+  provincial: boolean;
   /** What was typed besides the province and district. */
   street: string;
 }
 
 /** Places are named within this many letters; the bound keeps a pasted page cheap. */
 const LETTERS_READ = 200;
-/** With a street but no district, a province's districts are offered only when they are this few. */
-const FEW_DISTRICTS = 6;
 const STREET_NAMED_LIKE_DISTRICT = /^종로 ?\d/;
 
 function findChains(letters: Letters): Mention[][] {
@@ -76,6 +76,10 @@ export function parseAddress(query: string): Address {
   }
 
   const street = streetAround(mentions, text, letters);
-  const tooVague = isProvincial(mentions) && street !== '' && districts.length > FEW_DISTRICTS;
-  return { districts: tooVague ? [] : districts, street };
+  const newerUnit = mentions.findLast(({ name }) => name.newerUnit)?.name.newerUnit;
+  return {
+    districts: districts.map((district) => renamed(district, newerUnit)),
+    provincial: mentions.length > 0 && isProvincial(mentions),
+    street: `${street}구` === newerUnit ? '' : street,
+  };
 }

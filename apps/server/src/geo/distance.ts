@@ -1,6 +1,9 @@
 import type { Distance, Point } from '@moving-quotes/core';
 import { distance } from '@turf/distance';
 import { z } from 'zod';
+import { islandAt } from './islands';
+import { separation } from './separation';
+import { isDistrictCenter } from './shapes';
 
 const DETOUR_FACTOR = 1.3;
 const SHORTEST_KM = 0.1;
@@ -14,6 +17,10 @@ const replySchema = z.object({
   routes: z.tuple([routeSchema], z.unknown()),
 });
 
+function straightKm(from: Point, to: Point): number {
+  return distance([from.lon, from.lat], [to.lon, to.lat]);
+}
+
 async function roadKm(from: Point, to: Point, osrmUrl: string): Promise<number | undefined> {
   const path = `route/v1/driving/${from.lon},${from.lat};${to.lon},${to.lat}`;
   try {
@@ -26,17 +33,46 @@ async function roadKm(from: Point, to: Point, osrmUrl: string): Promise<number |
   }
 }
 
-/** By road when OSRM gives a route, else estimated. Only two pins on one point are 0 km apart. */
+async function betweenPins(
+  from: Point,
+  to: Point,
+  osrmUrl: string | undefined,
+): Promise<Pick<Distance, 'distanceKm' | 'approx'>> {
+  if (from.lat === to.lat && from.lon === to.lon) return { distanceKm: 0, approx: true };
+  const byRoad = osrmUrl ? await roadKm(from, to, osrmUrl) : undefined;
+  const km = byRoad ?? straightKm(from, to) * DETOUR_FACTOR;
+  return {
+    distanceKm: Math.max(SHORTEST_KM, Math.round(km * 10) / 10),
+    approx: byRoad === undefined,
+  };
+}
+
+/** No road is shorter than the straight line between the districts' nearest edges. */
+function rangeAround(from: Point, to: Point, distanceKm: number): [number, number] | null {
+  if (!isDistrictCenter(from) && !isDistrictCenter(to)) return null;
+  const { nearestKm, farthestKm } = separation(from, to);
+  // A road that must go round a bay or a mountain does so from anywhere in the district.
+  const extraDetourKm = Math.max(0, distanceKm - straightKm(from, to) * DETOUR_FACTOR);
+  return [
+    Math.floor(Math.min(nearestKm, distanceKm)),
+    Math.ceil(farthestKm * DETOUR_FACTOR + extraDetourKm),
+  ];
+}
+
+/**
+ * By road when OSRM gives a route, else estimated. A pin at a district's centre stands for anywhere
+ * in that district, so it brings a range.
+ */
 export async function measureDistance(
   from: Point,
   to: Point,
   osrmUrl: string | undefined,
-): Promise<Distance> {
-  if (from.lat === to.lat && from.lon === to.lon) return { distanceKm: 0, approx: true };
-  const byRoad = osrmUrl ? await roadKm(from, to, osrmUrl) : undefined;
-  const km = byRoad ?? distance([from.lon, from.lat], [to.lon, to.lat]) * DETOUR_FACTOR;
+): Promise<Required<Distance>> {
+  const { distanceKm, approx } = await betweenPins(from, to, osrmUrl);
   return {
-    distanceKm: Math.max(SHORTEST_KM, Math.round(km * 10) / 10),
-    approx: byRoad === undefined,
+    distanceKm,
+    approx,
+    distanceRangeKm: rangeAround(from, to, distanceKm),
+    crossesSea: islandAt(from) !== islandAt(to),
   };
 }

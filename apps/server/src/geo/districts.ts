@@ -3,6 +3,8 @@ import boundaries from './boundaries.json' with { type: 'json' };
 import { provinces, type Province } from './provinces';
 import { romanizeUnit } from './romanize';
 
+const SEJONG = '36';
+
 export interface Box {
   west: number;
   south: number;
@@ -23,23 +25,53 @@ export interface District {
   polygons: string[][];
 }
 
-function districtsOf(province: Province): District[] {
-  const members = boundaries.filter(({ code }) => code.startsWith(province.code));
+/** Districts made in 2026, after the boundary data, with the codes of the polygons that hold them. */
+export const NEWER_UNITS: Record<string, string[]> = {
+  제물포구: ['28140', '28110'],
+  영종구: ['28110'],
+  서해구: ['28260'],
+  검단구: ['28260'],
+  만세구: ['41590'],
+  효행구: ['41590'],
+  병점구: ['41590'],
+  동탄구: ['41590'],
+};
+
+type Names = Pick<District, 'region' | 'units' | 'fullName'>;
+
+function namesOf(code: string, units: string[], province: Province): Names {
+  const name = units.join(' ');
+  const nameEn = units.map(romanizeUnit).reverse().join(', ');
   // 세종 is its own only district, so its name is not said twice.
-  const standsAlone = members.length === 1;
-  return members.map(({ code, name, ...shape }) => {
-    const units = name.split(' ');
-    const nameEn = units.map(romanizeUnit).reverse().join(', ');
-    return {
+  if (province.code === SEJONG)
+    return { units, fullName: province.name, region: { code, name, nameEn } };
+  return {
+    units,
+    fullName: `${province.name} ${name}`,
+    region: {
+      code,
+      name: `${province.shortName} ${name}`,
+      nameEn: `${nameEn}, ${province.nameEn}`,
+    },
+  };
+}
+
+function districtsOf(province: Province): District[] {
+  return boundaries
+    .filter(({ code }) => code.startsWith(province.code))
+    .map(({ code, name, ...shape }) => ({
       ...shape,
       province,
-      units,
-      fullName: standsAlone ? province.name : `${province.name} ${name}`,
-      region: standsAlone
-        ? { code, name, nameEn }
-        : { code, name: `${province.shortName} ${name}`, nameEn: `${nameEn}, ${province.nameEn}` },
-    };
-  });
+      ...namesOf(code, name.split(' '), province),
+    }));
+}
+
+/** The district under a newer name, if that name lies in it. The code and shape stay. */
+export function renamed(district: District, newerUnit: string | undefined): District {
+  const { region, units, province } = district;
+  if (!newerUnit || !NEWER_UNITS[newerUnit]?.includes(region.code)) return district;
+  const city = units.filter((unit) => unit.endsWith('시'));
+  return { ...district, ...namesOf(region.code, [...city, newerUnit], province) };
 }
 
 function provinceRegion({ code, name, nameEn, part }: Province): Region {

@@ -1,5 +1,5 @@
 import { disassemble } from 'es-hangul';
-import { districts, type District } from './districts';
+import { districts, NEWER_UNITS, type District } from './districts';
 import { provinces } from './provinces';
 import { romanizeUnit } from './romanize';
 
@@ -12,14 +12,12 @@ export interface Name {
   provincial: boolean;
   /** Says more than the district's name does, so the label keeps it. */
   staysInLabel: boolean;
+  /** The district that it names, if that is newer than the boundary data. */
+  newerUnit?: string;
 }
 
-/** Newer and former names, with the codes (or starts of codes) of the polygons that they cover. */
-const OTHER_UNITS: Record<string, string[]> = {
-  제물포구: ['28140', '28110'],
-  영종구: ['28110'],
-  서해구: ['28260'],
-  검단구: ['28260'],
+/** Former names, with the codes (or starts of codes) of the polygons that they cover. */
+const FORMER_UNITS: Record<string, string[]> = {
   남구: ['28177'],
   일산구: ['41285', '41287'],
   청원군: ['4311'],
@@ -29,12 +27,10 @@ const OTHER_UNITS: Record<string, string[]> = {
   북제주군: ['50110'],
   남제주군: ['50130'],
 };
-const HWASEONG = { code: '41590', units: ['만세구', '효행구', '병점구', '동탄구'] };
 
 /** Islands that people name in place of their district. */
 const ISLANDS: Record<string, string> = {
   강화도: '28710',
-  영종도: '28110',
   거제도: '48310',
   울릉도: '47940',
   독도: '47940',
@@ -67,18 +63,22 @@ function add(spelling: string, meant: District[], traits: Partial<Name>): void {
   names.set(key, { ...name, districts: [...new Set([...name.districts, ...meant])] });
 }
 
-function addUnit(unit: string, meant: District[], traits: Partial<Name> = {}): void {
+function addUnit(unit: string, meant: District[], newerUnit?: string): void {
   const stem = unit.slice(0, -1);
   const unitEn = romanizeUnit(unit);
   const stemEn = unitEn.replace(/-.*/, '');
   const formal = [unit, unitEn, `${stemEn} ${KIND_IN_ENGLISH[unit.slice(-1)]}`];
   // Most cities were once counties.
   if (unit.endsWith('시')) formal.push(`${stem}군`);
-  for (const spelling of formal) add(spelling, meant, { ...traits, formal: true });
+  for (const spelling of formal) add(spelling, meant, { newerUnit, formal: true });
   // The district office and its station are common landmarks.
-  for (const office of [`${unit}청`, `${unit}청역`]) add(office, meant, { staysInLabel: true });
+  for (const office of [`${unit}청`, `${unit}청역`])
+    add(office, meant, { newerUnit, staysInLabel: true });
   // The 중 of 중구 is no name by itself.
-  if (stem.length > 1) for (const spelling of [stem, stemEn]) add(spelling, meant, traits);
+  if (stem.length === 1) return;
+  // The newer districts are named after towns, whose names also start streets: 동탄 순환대로.
+  const staysInLabel = newerUnit !== undefined;
+  for (const spelling of [stem, stemEn]) add(spelling, meant, { newerUnit, staysInLabel });
 }
 
 function withCodes(starts: string[]): District[] {
@@ -86,9 +86,9 @@ function withCodes(starts: string[]): District[] {
 }
 
 for (const district of districts) for (const unit of district.units) addUnit(unit, [district]);
-for (const [unit, codes] of Object.entries(OTHER_UNITS)) addUnit(unit, withCodes(codes));
-for (const unit of HWASEONG.units)
-  addUnit(unit, withCodes([HWASEONG.code]), { staysInLabel: true });
+for (const [unit, codes] of Object.entries(FORMER_UNITS)) addUnit(unit, withCodes(codes));
+for (const [unit, codes] of Object.entries(NEWER_UNITS)) addUnit(unit, withCodes(codes), unit);
+add('영종도', withCodes(['28110']), { newerUnit: '영종구', staysInLabel: true });
 for (const [island, code] of Object.entries(ISLANDS)) {
   add(island, withCodes([code]), { staysInLabel: true });
 }
@@ -122,10 +122,12 @@ export function completeName(letters: string, known: District[] | undefined): Na
     .filter(({ strokes }) => strokes.startsWith(typed))
     .filter(({ name }) => !known?.every((each) => name.districts.includes(each)));
   if (matches.length === 0) return undefined;
+  const [newerUnit, ...otherUnits] = new Set(matches.map(({ name }) => name.newerUnit));
   return {
     districts: [...new Set(matches.flatMap(({ name }) => name.districts))],
     formal: false,
     provincial: matches.every(({ name }) => name.provincial),
     staysInLabel: false,
+    newerUnit: otherUnits.length === 0 ? newerUnit : undefined,
   };
 }

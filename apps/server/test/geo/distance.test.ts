@@ -7,7 +7,7 @@ import { measureDistance } from '../../src/geo';
 const from = { lat: 37.5, lon: 127 };
 const to = { lat: 37.51, lon: 127.01 };
 /** 1.42 km in a straight line, times 1.3. */
-const estimate = { distanceKm: 1.8, approx: true };
+const estimate = { distanceKm: 1.8, approx: true, distanceRangeKm: null, crossesSea: false };
 
 async function startOsrm(listener: RequestListener) {
   const server = createServer(listener).listen(0, '127.0.0.1');
@@ -25,7 +25,11 @@ it('asks OSRM in lon,lat order, near the pins only, and rounds its answer', asyn
     asked.push(request.url);
     response.end(route(1994.4));
   });
-  expect(await measureDistance(from, to, `${url}/`)).toEqual({ distanceKm: 2, approx: false });
+  expect(await measureDistance(from, to, `${url}/`)).toEqual({
+    ...estimate,
+    distanceKm: 2,
+    approx: false,
+  });
   expect(asked).toEqual([
     '/route/v1/driving/127,37.5;127.01,37.51?overview=false&generate_hints=false&radiuses=1000;1000',
   ]);

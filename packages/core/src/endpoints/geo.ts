@@ -40,8 +40,9 @@ export const geoEndpoints = {
   listRegions: {
     method: 'GET',
     path: '/geo/regions',
-    summary: 'Every province, each followed by its districts',
+    summary: 'Every province, each followed by its districts; or with `q`, those that it names',
     access: 'signedIn',
+    query: z.object({ q: addressText.optional() }),
     reply: pageOf(regionSchema),
   },
   listOutlines: {

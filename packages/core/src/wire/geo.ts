@@ -36,8 +36,18 @@ export const namedRegionShape = {
 export const placeSchema = pointSchema.extend({ label: z.string(), ...namedRegionShape });
 export type Place = z.infer<typeof placeSchema>;
 
-export const distanceSchema = z.object({ distanceKm: z.number(), approx: z.boolean() });
-export type Distance = z.infer<typeof distanceSchema>;
+export const distanceSchema = z.object({
+  /** Between the two pins. */
+  distanceKm: z.number(),
+  /** An estimate from the straight line, for want of a route. */
+  approx: z.boolean(),
+  /** Whole kilometres that hold the true distance. Null unless a pin is only its district's centre. */
+  distanceRangeKm: z.tuple([z.number(), z.number()]).nullable(),
+  /** The truck must take a ferry. */
+  crossesSea: z.boolean(),
+});
+type Measured = z.infer<typeof distanceSchema>;
+export type Distance = Pick<Measured, 'distanceKm' | 'approx'> & Partial<Measured>;
 
 export const outlineSchema = regionSchema.extend({
   center: pointSchema,
