@@ -10,6 +10,9 @@ export const tagTypes = [
   'Request',
   'Quotes',
   'Job',
+  'Notice',
+  'QueueCounts',
+  'Recheck',
 ] as const;
 
 type TagType = (typeof tagTypes)[number];
@@ -30,11 +33,23 @@ export function aroundRequest(id: string): Tag[] {
   return [one('Request', id), one('Quotes', id), listOf('Request'), listOf('Job')];
 }
 
-/** Everything that a partner's standing decides, for the partner and for operators. */
+/** Everything that a partner's verification decides, for the partner and for operators. */
 export const aroundVerification: Tag[] = [
   'Verification',
   'Submission',
   'Partner',
   'Request',
   'Job',
+  'QueueCounts',
+  'Recheck',
+];
+
+/** Everything that waits for an operator. */
+export const aroundQueues: Tag[] = [
+  listOf('Submission'),
+  'Recheck',
+  'Report',
+  'Deletion',
+  'Inquiry',
+  'QueueCounts',
 ];
