@@ -5,7 +5,9 @@ CREATE TABLE "notices" (
 	"kind" text NOT NULL,
 	"request_id" uuid,
 	"read" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"push_at" timestamp with time zone DEFAULT now(),
+	"push_attempts" smallint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "daily_usage" (
@@ -25,6 +27,8 @@ ALTER TABLE "submissions" ADD COLUMN "fingerprints" text[] DEFAULT '{}' NOT NULL
 ALTER TABLE "verification_log" ADD COLUMN "business_name" text;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notices_inbox" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "notices_outbox" ON "notices" USING btree ("push_at") WHERE push_at is not null;--> statement-breakpoint
+CREATE INDEX "notices_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "partners_former_number" ON "partners" USING btree ("former_number_hash") WHERE former_number_hash is not null;--> statement-breakpoint
 CREATE INDEX "partners_checked" ON "partners" USING btree ("verified_at") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "partners_insured" ON "partners" USING btree ("insured_until") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint

@@ -39,18 +39,17 @@ export async function startServer(
   if (mode === 'demo') await database.exclusively(() => addSampleData(context));
 
   const app = await buildApp(context);
-  const io = serveSockets(app.server, context, database.pool);
+  const sockets = serveSockets(app.server, context, database.pool);
   const workers = await startWorkers(context, database);
 
   // A WebSocket, or a connection kept alive after its last call, would hold the HTTP server open.
   app.addHook('preClose', async () => {
-    io.engine.close();
+    sockets.disconnectAll();
     app.server.keepAliveTimeout = 1;
   });
   const close = async (): Promise<void> => {
-    await app.close();
-    await workers.stop();
-    await io.sockets.adapter.close();
+    await Promise.all([app.close(), workers.stop()]);
+    await sockets.close();
     await database.close();
   };
 

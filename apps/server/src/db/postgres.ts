@@ -6,6 +6,7 @@ import { SetupError } from '../errors';
 import { rootCause } from '../logger';
 import { MIGRATIONS_FOLDER } from '../paths';
 import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
+import { watchForFreeze } from './watchdog';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -65,6 +66,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   await pool.query('select').catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
   });
+  const stopWatching = watchForFreeze(pool, log);
   await exclusively(() => migrate(db, { migrationsFolder: MIGRATIONS_FOLDER }));
 
   return {
@@ -73,6 +75,6 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     transaction,
     exclusively,
     executeSql: (text, values) => pool.query(text, values),
-    close: () => pool.end(),
+    close: () => pool.end().finally(stopWatching),
   };
 }

@@ -8,6 +8,7 @@ import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler 
 import type { z } from 'zod';
 import { isOutage } from '../db/postgres';
 import { ApiError } from '../errors';
+import { overlongListError } from './list-lengths';
 
 const MOST_FIELDS_NAMED = 20;
 
@@ -22,6 +23,8 @@ function validationError(issues: z.core.$ZodIssue[]): ApiError {
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (input) => {
+    const overlong = overlongListError(input);
+    if (overlong) return { error: overlong };
     const result = schema.safeParse(input, withProblemCodes);
     return result.success
       ? { value: result.data }

@@ -1,41 +1,48 @@
 import type { Server as HttpServer } from 'node:http';
-import type { SocketEvents } from '@moving-quotes/core';
+import { limits } from '@moving-quotes/core';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
-import { findCaller, type Caller } from '../services/accounts/sessions';
+import { findCaller } from '../services/accounts/sessions';
 import type { Context } from '../services/context';
 import type { DomainEvent } from '../services/events';
-import { createRelay } from './socket-relay';
+import { createRelayAdapter, relayInBatches, type Sockets } from './socket-relay';
 
-type Sockets = Server<
-  Record<string, never>,
-  SocketEvents,
-  Record<string, never>,
-  { caller: Caller }
->;
+export interface SocketServer {
+  disconnectAll(): void;
+  close(): Promise<void>;
+}
 
 const OPERATORS = 'operators';
+const NOBODY = 'nobody';
 // Clients only listen; the handshake is all that they send.
 const LARGEST_MESSAGE_BYTES = 4096;
+const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 /** Rooms are named by user id and by session hash. Messages hold ids and a status, no more. */
-function broadcast(io: Sockets, event: DomainEvent): void {
+function emitHere(io: Sockets, event: DomainEvent): void {
+  // Socket.IO reads an empty list of rooms as everyone.
+  const to = (rooms: string[]): Sockets['local'] => io.local.to(rooms.length > 0 ? rooms : NOBODY);
   switch (event.type) {
     case 'quoteSubmitted':
     case 'quoteChanged': {
       const { requestId, quoteId, status, customerId, partnerId } = event;
       const news = { requestId, quoteId, status };
-      if (event.type === 'quoteSubmitted') io.to(customerId).emit('quote:new', news);
-      else io.to([customerId, partnerId]).emit('quote:updated', news);
+      if (event.type === 'quoteSubmitted') to([customerId]).emit('quote:new', news);
+      else to([customerId, partnerId]).emit('quote:updated', news);
       return;
     }
     case 'requestChanged': {
-      const { requestId, status, customerId, winnerId = [], loserIds } = event;
-      io.to([customerId, winnerId, loserIds].flat()).emit('request:status', { requestId, status });
+      const { requestId, status, partnerSuspended, userIds = [] } = event;
+      const { customerId = [], winnerId = [], loserIds = [] } = event;
+      to([userIds, customerId, winnerId, loserIds].flat()).emit('request:status', {
+        requestId,
+        status,
+        partnerSuspended,
+      });
       return;
     }
     case 'chosenPartnerSuspended':
-      io.to(event.customerId).emit('request:status', {
+      to([event.customerId]).emit('request:status', {
         requestId: event.requestId,
         status: 'matched',
         partnerSuspended: true,
@@ -43,7 +50,7 @@ function broadcast(io: Sockets, event: DomainEvent): void {
       return;
     case 'verificationChanged': {
       const { partnerId, status, submissionStatus } = event;
-      io.to([partnerId, OPERATORS]).emit('verification:status', {
+      to([partnerId, OPERATORS]).emit('verification:status', {
         partnerId,
         status,
         submissionStatus,
@@ -51,26 +58,29 @@ function broadcast(io: Sockets, event: DomainEvent): void {
       return;
     }
     case 'notified':
-      io.to(event.userIds).emit('notice', { kind: event.kind, requestId: event.requestId });
+      to(event.userIds).emit('notice', { kind: event.kind, requestId: event.requestId });
       return;
     case 'queuesChanged':
-      io.to(OPERATORS).emit('queues:changed');
+      to([OPERATORS]).emit('queues:changed');
       return;
     case 'sessionsEnded':
-      io.in(event.sessionHashes).disconnectSockets(true);
+      to(event.sessionHashes).disconnectSockets(true);
   }
 }
 
 /** With a pool, events reach the sockets of every server on that database. */
-export function serveSockets(httpServer: HttpServer, context: Context, pool?: Pool): Sockets {
+export function serveSockets(httpServer: HttpServer, context: Context, pool?: Pool): SocketServer {
   const io: Sockets = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
     // A client that reconnects is authenticated afresh and refetches, so it has missed nothing.
     adapter:
       pool &&
-      createRelay(pool, context.log, () => io.sockets.sockets.forEach(({ conn }) => conn.close())),
+      createRelayAdapter(pool, context.log, () =>
+        io.sockets.sockets.forEach(({ conn }) => conn.close()),
+      ),
   });
 
   io.use((socket, next) => {
@@ -78,17 +88,29 @@ export function serveSockets(httpServer: HttpServer, context: Context, pool?: Po
     findCaller(context, typeof token === 'string' ? token : '').then(
       (caller) => {
         if (!caller) return next(new Error('signed_out'));
-        socket.data.caller = caller;
+        const { id, role, sessionHash } = caller;
+        const openSockets = io.sockets.adapter.rooms.get(id)?.size ?? 0;
+        if (openSockets >= limits.socketsPerAccount) return next(new Error('rate_limited'));
+        // Joining here, and not once connected, counts the handshakes that arrive together.
+        void socket.join(role === 'operator' ? [id, sessionHash, OPERATORS] : [id, sessionHash]);
         next();
       },
       () => next(new Error('unavailable')),
     );
   });
-  io.on('connection', (socket) => {
-    const { id, role, sessionHash } = socket.data.caller;
-    void socket.join(role === 'operator' ? [id, sessionHash, OPERATORS] : [id, sessionHash]);
+
+  const emit = (event: DomainEvent): void => emitHere(io, event);
+  const relay = pool && relayInBatches(io, emit);
+  context.listen((event) => {
+    emit(event);
+    relay?.send(event);
   });
 
-  context.listen((event) => broadcast(io, event));
-  return io;
+  return {
+    disconnectAll: () => io.engine.close(),
+    async close(): Promise<void> {
+      relay?.flush();
+      await io.sockets.adapter.close();
+    },
+  };
 }

@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Caller } from '../services/accounts/sessions';
 import type { Context } from '../services/context';
+import type { Encoded } from '../services/encoded';
 
 /** A call that has passed its endpoint's access rule and schemas. */
 export interface Call<E extends Endpoint> {
@@ -18,7 +19,8 @@ export interface Call<E extends Endpoint> {
 }
 
 /** An endpoint with nothing to say may return nothing, and answers `{}`. */
-type Answer<E extends Endpoint> = ReplyOf<E> extends Record<string, never> ? void : ReplyOf<E>;
+type Answer<E extends Endpoint> =
+  ReplyOf<E> extends Record<string, never> ? void : ReplyOf<E> | Encoded<ReplyOf<E>>;
 
 export type Handler<E extends Endpoint> = (call: Call<E>) => Answer<E> | Promise<Answer<E>>;
 

@@ -21,7 +21,8 @@ export interface Transaction extends Scope {
   raise(event: DomainEvent): void;
 }
 
-export interface Context extends Scope {
+/** Its own `raise` is heard at once, for a write that is one statement and needs no transaction. */
+export interface Context extends Transaction {
   settings: Settings;
   log: Logger;
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
@@ -39,13 +40,14 @@ export function createContext(parts: {
   const hash = (text: string): string =>
     createHmac('sha256', hashKey).update(text).digest('base64url');
   const listeners: EventListener[] = [];
+  const raise = (event: DomainEvent): void => listeners.forEach((listener) => listener(event));
 
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const events: DomainEvent[] = [];
     const result = await database.transaction((db) =>
       work({ db, now, hash, raise: (event) => events.push(event) }),
     );
-    for (const event of events) listeners.forEach((listener) => listener(event));
+    events.forEach(raise);
     return result;
   }
 
@@ -55,6 +57,7 @@ export function createContext(parts: {
     hash,
     settings,
     log,
+    raise,
     transaction,
     listen: (listener) => listeners.push(listener),
   };

@@ -14,10 +14,12 @@ export type DomainEvent =
       type: 'requestChanged';
       requestId: string;
       status: RequestStatus;
-      customerId: string;
+      userIds?: string[];
+      partnerSuspended?: true;
+      customerId?: string;
       winnerId?: string;
       /** Partners whose quotes this change made Lost. */
-      loserIds: string[];
+      loserIds?: string[];
       /** Who did it; absent when a deadline did. */
       actorId?: string;
     }
@@ -31,7 +33,7 @@ export type DomainEvent =
     }
   | {
       type: 'verificationChanged';
-      event: VerificationEvent;
+      event?: VerificationEvent;
       partnerId: string;
       status: VerificationStatus;
       submissionStatus?: SubmissionStatus;

@@ -1,6 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Database } from '../db/database';
-import { createPushQueues, startPush } from './push';
+import { createReceiptQueue, runPush } from './push';
 import type { Context } from '../services/context';
 import { runDueWork } from '../services/timers';
 
@@ -20,14 +20,21 @@ export async function startWorkers(
     // "short" keeps one tick waiting at most, however long the servers were down.
     await boss.createQueue(TIMERS, { name: TIMERS, policy: 'short' });
     await boss.schedule(TIMERS, EVERY_MINUTE);
-    await createPushQueues(boss);
+    await createReceiptQueue(boss);
   });
 
-  const queueGatheredPushes = await startPush(context, boss);
+  const stopping = new AbortController();
+  const pushing = runPush(context, boss, stopping.signal);
   await boss.send(TIMERS, {});
   await boss.work(TIMERS, () =>
     runDueWork(context).catch((err: unknown) => context.log.error({ err }, 'timers failed')),
   );
 
-  return { stop: () => queueGatheredPushes().then(() => boss.stop()) };
+  return {
+    async stop(): Promise<void> {
+      stopping.abort();
+      await pushing;
+      await boss.stop();
+    },
+  };
 }

@@ -1,60 +1,77 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
-import type { Tickets } from '../adapters/expo-push';
+import { createPushService } from '../adapters/expo-push';
 import type { Context } from '../services/context';
-import type { DomainEvent } from '../services/events';
-import { withDevices, checkReceipts, deliver, type Delivery } from '../services/push/delivery';
-import { noticesOf } from '../services/push/notices';
+import { checkReceipts, deliver, type Ticket } from '../services/push/delivery';
+import { BATCH_SIZE, claimDue, type Lane } from '../services/push/outbox';
 
-const SEND = 'push';
 const RECEIPTS = 'push-receipts';
-const MESSAGES_PER_CALL = 100;
-const GATHERING_MS = 250;
-// In seconds, as pg-boss counts. Expo's receipts are ready after about 15 minutes.
-const RECEIPT_DELAY = 15 * 60;
-const THROTTLE_DELAY = 60;
-const RETRIES = { retryLimit: 8, retryDelay: 2, retryBackoff: true, expireInSeconds: 120 };
-
-export async function createPushQueues(boss: PgBoss): Promise<void> {
-  for (const name of [SEND, RECEIPTS]) await boss.createQueue(name, { name, ...RETRIES });
-}
-
-async function enqueue(context: Context, boss: PgBoss, events: DomainEvent[]): Promise<void> {
-  const notices = [];
-  for (const event of events) notices.push(...(await noticesOf(context, event)));
-  const deliveries = (await withDevices(context, notices)).map(({ notice, device }) => ({
-    ...notice,
-    token: device.token,
-  }));
-  while (deliveries.length > 0)
-    await boss.send(SEND, { deliveries: deliveries.splice(0, MESSAGES_PER_CALL) });
-}
+/** Receipts take about 15 minutes, and up to twice that when Expo is busy. */
+const RECEIPT_DELAY_SECONDS = 30 * 60;
+const OUTAGE_PAUSE_MS = 2000;
 
 /**
- * Turns events into push jobs and works them off. Events gather briefly, so that a burst costs one
- * lookup and one job. Returns the way to queue those still gathering.
+ * Each lane has its own calls, so that no announcement holds up a personal notice. Announcements
+ * are paced too, as Expo takes 600 messages a second from a whole project.
  */
-export async function startPush(context: Context, boss: PgBoss): Promise<() => Promise<void>> {
-  const gathered: DomainEvent[] = [];
-  const flush = (): Promise<void> =>
-    enqueue(context, boss, gathered.splice(0)).catch((err: unknown) =>
-      context.log.error({ err }, 'push could not be queued'),
-    );
-  context.listen((event) => {
-    if (gathered.push(event) === 1) setTimeout(flush, GATHERING_MS).unref();
-  });
+const lanes: Record<Lane, { concurrentCalls: number; pauseMs: number; busyPauseMs: number }> = {
+  personal: { concurrentCalls: 4, pauseMs: 250, busyPauseMs: 0 },
+  bulk: { concurrentCalls: 2, pauseMs: 1000, busyPauseMs: 400 },
+};
 
-  await boss.work<{ deliveries: Delivery[] }>(SEND, { pollingIntervalSeconds: 1 }, async (jobs) => {
-    const { tickets, postponed } = await deliver(
-      context,
-      jobs.flatMap(({ data }) => data.deliveries),
-    );
-    if (Object.keys(tickets).length > 0)
-      await boss.send(RECEIPTS, tickets, { startAfter: RECEIPT_DELAY });
-    if (postponed.length > 0)
-      await boss.send(SEND, { deliveries: postponed }, { startAfter: THROTTLE_DELAY });
+export function createReceiptQueue(boss: PgBoss): Promise<void> {
+  return boss.createQueue(RECEIPTS, {
+    name: RECEIPTS,
+    retryLimit: 8,
+    retryDelay: 2,
+    retryBackoff: true,
+    expireInSeconds: 120,
   });
-  await boss.work<Tickets>(RECEIPTS, async (jobs) => {
-    for (const { data } of jobs) await checkReceipts(context, data);
+}
+
+/** Works off the outbox. Resolves once `signal` has aborted and the calls in hand have ended. */
+export async function runPush(context: Context, boss: PgBoss, signal: AbortSignal): Promise<void> {
+  const { log, settings } = context;
+  const expo = createPushService(settings.EXPO_ACCESS_TOKEN);
+
+  async function push(noticeIds: string[]): Promise<void> {
+    const tickets = await deliver(context, expo, noticeIds);
+    if (tickets.length > 0)
+      await boss.send(RECEIPTS, { tickets }, { startAfter: RECEIPT_DELAY_SECONDS });
+  }
+
+  async function runLane(lane: Lane): Promise<void> {
+    const { concurrentCalls, pauseMs, busyPauseMs } = lanes[lane];
+    const calls = new Set<Promise<unknown>>();
+
+    /** Returns how long to wait before the next batch. */
+    async function startBatch(): Promise<number> {
+      const noticeIds = await claimDue(context, lane);
+      if (noticeIds.length === 0) return pauseMs;
+      const call: Promise<unknown> = push(noticeIds)
+        .catch((err: unknown) => log.error({ err, count: noticeIds.length }, 'push failed'))
+        .finally(() => calls.delete(call));
+      calls.add(call);
+      return noticeIds.length === BATCH_SIZE ? busyPauseMs : pauseMs;
+    }
+
+    while (!signal.aborted) {
+      const waitMs = await startBatch().catch((err: unknown) => {
+        log.warn({ err }, 'push outbox could not be read');
+        return OUTAGE_PAUSE_MS;
+      });
+      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
+      if (calls.size >= concurrentCalls) await Promise.race(calls);
+    }
+    await Promise.all(calls);
+  }
+
+  await boss.work<{ tickets: Ticket[] }>(RECEIPTS, { batchSize: 30 }, async (jobs) => {
+    const tickets = jobs.flatMap(({ data }) => data.tickets);
+    await checkReceipts(context, expo, tickets).catch((err: unknown) => {
+      log.error({ err }, 'push receipts could not be read');
+      throw err;
+    });
   });
-  return flush;
+  await Promise.all([runLane('personal'), runLane('bulk')]);
 }

@@ -1,4 +1,5 @@
 import type { TestProject } from 'vitest/node';
+import { startExpo } from './expo-push';
 import { startPostgres } from './postgres';
 
 declare module 'vitest' {
@@ -11,5 +12,11 @@ declare module 'vitest' {
 export async function setup(project: TestProject): Promise<() => Promise<void>> {
   const postgres = await startPostgres();
   project.provide('postgresUrl', postgres.url);
-  return postgres.stop;
+  // No test may reach the real push service.
+  const expo = await startExpo();
+  Object.assign(process.env, expo.env);
+  return async () => {
+    expo.stop();
+    await postgres.stop();
+  };
 }

@@ -29,6 +29,8 @@ export interface Postgres {
   /** Stops at once with no checkpoint, as in a crash, until `resume`. */
   crash(): Promise<void>;
   resume(): Promise<void>;
+  /** Suspends every process of the cluster, leaving its connections open. Returns the way to thaw. */
+  freeze(): Promise<() => void>;
   /** Crashes and comes back on the same port. */
   restart(): Promise<void>;
   /** Stops the cluster and deletes its files. */
@@ -109,6 +111,17 @@ export async function startPostgres(options: PostgresOptions = {}): Promise<Post
   const crash = () => command('pg_ctl', 'stop', '--mode=immediate');
   await resume();
 
+  async function freeze(): Promise<() => void> {
+    const postmaster = parseInt(await readFile(path.join(env.PGDATA, 'postmaster.pid'), 'utf8'));
+    // The postmaster stops first, so that it starts no process after they are listed.
+    process.kill(postmaster, 'SIGSTOP');
+    const children = (await run('pgrep', ['-P', String(postmaster)])).stdout.trim().split('\n');
+    const signalAll = (signal: string) =>
+      void spawnSync('kill', [`-${signal}`, ...children, String(postmaster)]);
+    signalAll('STOP');
+    return () => signalAll('CONT');
+  }
+
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {
     url,
@@ -116,6 +129,7 @@ export async function startPostgres(options: PostgresOptions = {}): Promise<Post
     createDatabase: () => createDatabase(url),
     crash,
     resume,
+    freeze,
     restart: () => crash().then(resume),
     stop: async () => discard(),
   };

@@ -11,7 +11,7 @@ const SOURCE_CLI = [process.execPath, '--import=tsx', path.join(ROOT, 'apps/serv
 
 export interface CliOptions {
   args?: string[];
-  /** The server's settings. It inherits none from the shell that runs the tests. */
+  /** The server's settings. Of the shell's, it inherits only the push stand-in's address. */
   env?: Record<string, string>;
   /** The program and its first arguments; the source tree's CLI by default. */
   command?: string[];
@@ -31,11 +31,11 @@ export interface ServerProcess {
 
 /** Starts a command and waits for nothing. */
 export function launch({ args = ['demo'], env, command = SOURCE_CLI, cwd = ROOT }: CliOptions) {
-  const { PATH, HOME, TMPDIR, TZ } = process.env;
+  const { PATH, HOME, TMPDIR, TZ, EXPO_BASE_URL } = process.env;
   const [program, ...leadingArgs] = command;
   const child = spawn(program!, [...leadingArgs, ...args], {
     cwd,
-    env: { PATH, HOME, TMPDIR, TZ, PORT: '0', DATA_DIR: ':memory:', ...env },
+    env: { PATH, HOME, TMPDIR, TZ, EXPO_BASE_URL, PORT: '0', DATA_DIR: ':memory:', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
 

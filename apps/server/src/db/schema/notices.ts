@@ -1,7 +1,9 @@
 import type { NoticeKind } from '@moving-quotes/core';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instant, seqColumn } from './columns';
 
+/** Every user's inbox, and the outbox of pushes. */
 export const notices = pgTable(
   'notices',
   {
@@ -13,6 +15,15 @@ export const notices = pgTable(
     requestId: uuid(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** When its push is next due, by the database's clock. Null once none is owed. */
+    pushAt: instant().default(sql`now()`),
+    pushAttempts: smallint().notNull().default(0),
   },
-  (table) => [index('notices_inbox').on(table.userId, table.seq)],
+  (table) => [
+    index('notices_inbox').on(table.userId, table.seq),
+    index('notices_outbox')
+      .on(table.pushAt)
+      .where(sql`push_at is not null`),
+    index('notices_age').on(table.createdAt),
+  ],
 );

@@ -1,10 +1,13 @@
-import type { InboxNotice, Page } from '@moving-quotes/core';
-import { and, eq, lte, not } from 'drizzle-orm';
+import { DAY, limits, type InboxNotice, type Page } from '@moving-quotes/core';
+import { and, eq, lte, not, sql } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { notices } from '../../db/schema';
 import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
 import { iso } from '../wire-time';
+import { lockedInOrder } from './locking';
+
+const ERASED_PER_RUN = 50_000;
 
 export function listNotices(
   { db }: Scope,
@@ -40,5 +43,17 @@ export async function markReadThrough({ db }: Scope, userId: string, id: string)
   await db
     .update(notices)
     .set({ read: true })
-    .where(and(own, lte(notices.seq, seq), not(notices.read)));
+    .where(lockedInOrder(and(own, lte(notices.seq, seq), not(notices.read))));
+}
+
+/** Erases the notices that have passed their age, a bounded number in one run. */
+export async function eraseOldNotices({ db, now }: Scope): Promise<void> {
+  const old = db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(lte(notices.createdAt, now() - limits.noticeDays * DAY))
+    .orderBy(notices.createdAt)
+    .limit(ERASED_PER_RUN)
+    .for('update', { skipLocked: true });
+  await db.delete(notices).where(sql`${notices.id} = any(array(${old}))`);
 }

@@ -1,69 +1,73 @@
-import { PUSH_CHANNEL } from '@moving-quotes/core';
-import { eq, inArray, sql } from 'drizzle-orm';
-import { deadTokensAmong, sendPush, type Tickets } from '../../adapters/expo-push';
-import { devices, users } from '../../db/schema';
-import type { Context, Scope } from '../context';
-import { headlines, type Notice } from './notices';
+import { inArray } from 'drizzle-orm';
+import type { PushResult, PushService } from '../../adapters/expo-push';
+import { devices } from '../../db/schema';
+import type { Context } from '../context';
+import { pushesFor } from './messages';
+import { markPushed, retryLater } from './outbox';
 
-/** One notice for one device. */
-export type Delivery = Notice & { token: string };
-
-type Recipient = Pick<typeof devices.$inferSelect, 'token' | 'language'>;
-
-/** The devices that want each notice now: still that user's, and with its toggle on. */
-export async function withDevices<Item extends Notice>(
-  { db }: Scope,
-  notices: Item[],
-): Promise<{ notice: Item; device: Recipient }[]> {
-  if (notices.length === 0) return [];
-  const rows = await db
-    .select({
-      userId: users.id,
-      toggles: users.notifications,
-      token: devices.token,
-      language: devices.language,
-    })
-    .from(devices)
-    .innerJoin(users, eq(users.id, devices.userId))
-    .where(sql`${devices.userId} = any(${sql.param(notices.map(({ userId }) => userId))})`);
-  return notices.flatMap((notice) =>
-    rows
-      .filter(
-        ({ userId, toggles }) =>
-          userId === notice.userId && toggles[headlines[notice.headline].toggle],
-      )
-      .map((device) => ({ notice, device })),
-  );
+/** What became of one notice for one device. */
+export interface Ticket extends PushResult {
+  noticeId: string;
+  token: string;
 }
 
-async function dropDevices({ db }: Scope, tokens: string[]): Promise<void> {
-  await db.delete(devices).where(inArray(devices.token, tokens));
+/** Logs the errors by code, drops dead tokens, and sends again later what was throttled. */
+async function handleErrors(context: Context, tickets: Ticket[]): Promise<void> {
+  for (const code of new Set(tickets.flatMap(({ error }) => error ?? []))) {
+    const failed = tickets.filter(({ error }) => error === code);
+    const level = code === 'DeviceNotRegistered' ? 'info' : 'error';
+    context.log[level]({ code, count: failed.length }, 'push was refused');
+
+    const tokens = failed.map(({ token }) => token);
+    const noticeIds = failed.map(({ noticeId }) => noticeId);
+    if (code === 'DeviceNotRegistered')
+      await context.db.delete(devices).where(inArray(devices.token, tokens));
+    if (code === 'MessageRateExceeded') await retryLater(context, noticeIds);
+  }
 }
 
-/** Looks the devices up again, since one may have changed hands while its job waited. */
+async function send(context: Context, expo: PushService, noticeIds: string[]): Promise<Ticket[]> {
+  const pushes = await pushesFor(context, noticeIds);
+  if (pushes.length === 0) return [];
+  const results = await expo.send(pushes.map(({ message }) => message));
+  return pushes.map(({ noticeId, message }, index) => ({
+    noticeId,
+    token: message.to,
+    ...results[index],
+  }));
+}
+
+/**
+ * Pushes claimed notices, and returns the tickets that will get a receipt. A notice leaves the
+ * outbox only after Expo has answered, so a crash may repeat a push but never loses one.
+ */
 export async function deliver(
   context: Context,
-  deliveries: Delivery[],
-): Promise<{ tickets: Tickets; postponed: Delivery[] }> {
-  const messages = (await withDevices(context, deliveries))
-    .filter(({ notice, device }) => notice.token === device.token)
-    .map(({ notice, device }) => ({
-      to: device.token,
-      body: headlines[notice.headline][device.language],
-      data: notice.target,
-      channelId: PUSH_CHANNEL,
-      sound: 'default',
-    }));
-  if (messages.length === 0) return { tickets: {}, postponed: [] };
-
-  const { tickets, deadTokens, throttledTokens } = await sendPush(
-    context.settings.EXPO_ACCESS_TOKEN,
-    messages,
+  expo: PushService,
+  noticeIds: string[],
+): Promise<Ticket[]> {
+  const tickets = await send(context, expo, noticeIds).catch(async (error: unknown) => {
+    await retryLater(context, noticeIds);
+    throw error;
+  });
+  const isThrottled = (id: string): boolean =>
+    tickets.some(({ noticeId, error }) => noticeId === id && error === 'MessageRateExceeded');
+  await markPushed(
+    context,
+    noticeIds.filter((id) => !isThrottled(id)),
   );
-  await dropDevices(context, deadTokens);
-  return { tickets, postponed: deliveries.filter(({ token }) => throttledTokens.includes(token)) };
+  await handleErrors(context, tickets);
+  return tickets.filter(({ receiptId }) => receiptId);
 }
 
-export async function checkReceipts(context: Context, tickets: Tickets): Promise<void> {
-  await dropDevices(context, await deadTokensAmong(context.settings.EXPO_ACCESS_TOKEN, tickets));
+export async function checkReceipts(
+  context: Context,
+  expo: PushService,
+  tickets: Ticket[],
+): Promise<void> {
+  const errors = await expo.readReceipts(tickets.flatMap(({ receiptId }) => receiptId ?? []));
+  await handleErrors(
+    context,
+    tickets.map((ticket) => ({ ...ticket, error: errors.get(ticket.receiptId ?? '') })),
+  );
 }
