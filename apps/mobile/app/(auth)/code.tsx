@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { Button, CodeBoxes, Lead } from '@/components/ui';
+import { Button, CodeInput, Intro } from '@/components/ui';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { useProblemText } from '@/i18n/useProblemText';
 import {
@@ -38,11 +38,10 @@ function ResendButton({ phone }: { phone: string }): ReactElement {
 
   return (
     <Button
-      needsNetwork
       variant="plain"
       label={seconds > 0 ? t('auth.resendIn', { seconds }) : t('auth.resend')}
       disabled={seconds > 0}
-      busy={resend.busy}
+      write={resend}
       onPress={() => resend.run({ body: { phone } })}
     />
   );
@@ -84,19 +83,18 @@ function CodeEntry({ phone, linkToken }: { phone: string; linkToken?: string }):
       back="/sign-in"
       footer={
         <Button
-          needsNetwork
           label={t('auth.verify')}
-          busy={verify.busy}
+          write={verify}
           disabled={code.length < limits.codeDigits}
           onPress={() => submit(code)}
         />
       }
     >
-      <Lead
+      <Intro
         title={t('auth.codeTitle')}
         detail={t('auth.codeDetail', { phone: formatPhone(phone), minutes: limits.codeMinutes })}
       />
-      <CodeBoxes
+      <CodeInput
         label={t('auth.code')}
         length={limits.codeDigits}
         value={code}

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { Button, ChoiceCard, Column, FormTextField, Lead } from '@/components/ui';
+import { Button, ChoiceCard, Column, FormTextField, Intro } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { signOut, useStoreDispatch, useUpdateAccountMutation } from '@/store';
@@ -30,15 +30,14 @@ export default function RolePick(): ReactElement {
       back={() => dispatch(signOut())}
       footer={
         <Button
-          needsNetwork
           label={t('auth.start')}
-          busy={save.busy}
+          write={save}
           disabled={!picked.value}
           onPress={form.handleSubmit((body) => save.run({ body }))}
         />
       }
     >
-      <Lead title={t('auth.roleTitle')} detail={t('auth.roleDetail')} />
+      <Intro title={t('auth.roleTitle')} detail={t('auth.roleDetail')} />
       <Column role="radiogroup" aria-label={t('auth.roleTitle')}>
         {CHOICES.map(({ role, icon }) => (
           <ChoiceCard

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { Button, FormTextField, IconTile, Lead, Notice } from '@/components/ui';
+import { Button, FormTextField, IconTile, Intro, Notice } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSocialSignIn } from '@/hooks/account/useSocialSignIn';
 import { useWrite } from '@/hooks/forms/useWrite';
@@ -19,13 +19,12 @@ import {
 
 function SocialButton({ provider }: { provider: SocialProvider }): ReactElement {
   const { t } = useTranslation();
-  const { start, busy } = useSocialSignIn(provider);
+  const { start, write } = useSocialSignIn(provider);
   return (
     <Button
-      needsNetwork
       variant="secondary"
       label={t('auth.continueWith', { name: provider.name })}
-      busy={busy}
+      write={write}
       onPress={start}
     />
   );
@@ -51,10 +50,10 @@ export default function SignIn(): ReactElement {
   return (
     <Screen
       title={t('auth.signIn')}
-      footer={<Button needsNetwork label={t('auth.sendCode')} busy={start.busy} onPress={submit} />}
+      footer={<Button label={t('auth.sendCode')} write={start} onPress={submit} />}
     >
       <IconTile large solid icon="cube" />
-      <Lead title={t('auth.pitch')} detail={t('auth.pitchDetail')} />
+      <Intro title={t('auth.pitch')} detail={t('auth.pitchDetail')} />
       {expired && <Notice tone="warning" message={t('auth.expired')} />}
       {linkToken && <Notice tone="brand" message={t('auth.confirmPhone')} />}
       <FormTextField

@@ -15,7 +15,7 @@ import {
   Button,
   FieldMessage,
   IconButton,
-  Lead,
+  Intro,
   Notice,
   StepProgress,
 } from '@/components/ui';
@@ -70,13 +70,14 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
               label={t(isLast ? 'verification.send' : 'common.next')}
               needsNetwork={isLast}
               disabled={nothingNew}
+              write={application.submit}
               busy={application.busy}
               onPress={application.proceed}
             />
           </>
         }
       >
-        <Lead
+        <Intro
           title={t(`verification.step.${step}.title`)}
           detail={t(`verification.step.${step}.detail`)}
         />
@@ -110,13 +111,7 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
             label={t('verification.discard')}
             question={t('verification.discardQuestion')}
             message={t('verification.discardDetail')}
-            write={{
-              busy: false,
-              run: () => {
-                application.discard();
-                leave();
-              },
-            }}
+onConfirm={() => {application.discard(); leave();}}
           />
         )}
       </Screen>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ServiceFields } from '@/components/business/verification/ServiceFields';
 import { goBack, MissingData, Screen, shownData } from '@/components/layout';
-import { Button, Lead } from '@/components/ui';
+import { Button, Intro } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { useGetVerificationQuery, useListRegionsQuery, useUpdateOfferingMutation } from '@/store';
@@ -34,14 +34,13 @@ function ServiceForm({ profile }: { profile: PartnerProfile }): ReactElement {
         back={STATUS}
         footer={
           <Button
-            needsNetwork
             label={t('common.save')}
-            busy={save.busy}
+            write={save}
             onPress={form.handleSubmit((body) => save.run({ body }))}
           />
         }
       >
-        <Lead title={t('verification.step.service.title')} detail={t('verification.noReview')} />
+        <Intro title={t('verification.step.service.title')} detail={t('verification.noReview')} />
         <ServiceFields regions={regions} />
       </Screen>
     </FormProvider>

@@ -94,7 +94,7 @@ function ClosingActions(): ReactElement {
         label={t('settings.delete')}
         question={t('settings.deleteQuestion')}
         message={t('settings.deleteDetail')}
-        write={deletion}
+        write={deletion} onConfirm={() => deletion.run()}
       />
     </Column>
   );

@@ -31,9 +31,8 @@ function InquiryForm(): ReactElement {
       />
       <FormTextField multiline control={form.control} name="body" label={t('support.message')} />
       <Button
-        needsNetwork
         label={t('support.send')}
-        busy={create.busy}
+        write={create}
         onPress={form.handleSubmit((body) => create.run({ body }))}
       />
     </>

@@ -22,7 +22,7 @@ export default function Profile(): ReactElement {
     <Screen
       title={t('settings.profile')}
       back="/settings"
-      footer={<Button needsNetwork label={t('common.save')} busy={update.busy} onPress={save} />}
+      footer={<Button label={t('common.save')} write={update} onPress={save} />}
     >
       <FormTextField
         control={form.control}

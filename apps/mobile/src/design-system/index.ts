@@ -1,3 +1,4 @@
+export { animations, type Animation } from './animations';
 export { corners } from './corners';
 export { fonts } from './fonts';
 export { opacity } from './opacity';

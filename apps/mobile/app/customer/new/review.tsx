@@ -26,7 +26,7 @@ export default function ReviewStep(): ReactElement {
   const format = useFormat();
   const now = useNow();
   const wizard = useWizardStep('review');
-  const { post, busy } = usePostMove(wizard);
+  const { post, write } = usePostMove(wizard);
   const request = requestFrom(wizard.draft);
   const { origin, destination } = wizard.draft;
   const distance = useMeasureRouteQuery(request ? { query: routeOf(request) } : skipToken);
@@ -37,9 +37,8 @@ export default function ReviewStep(): ReactElement {
       footer={
         request && (
           <Button
-            needsNetwork
             label={t('wizard.submit')}
-            busy={busy}
+            write={write}
             onPress={() => post(request)}
           />
         )
@@ -63,8 +62,8 @@ export default function ReviewStep(): ReactElement {
                 variant="secondary"
                 icon="create-outline"
                 label={t(`wizard.steps.${step}.name`)}
-                spokenLabel={t('wizard.editStep', { name: t(`wizard.steps.${step}.name`) })}
-                disabled={busy}
+                accessibilityLabel={t('wizard.editStep', { name: t(`wizard.steps.${step}.name`) })}
+                disabled={write.busy}
                 onPress={() => router.dismissTo(pathOfStep(step))}
               />
             ))}

@@ -34,7 +34,7 @@ function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement
             label={t('support.deletion.erase')}
             question={t('support.deletion.question')}
             message={t('support.deletion.detail')}
-            write={{ busy: finish.busy, run: () => finish.run({ id }) }}
+            write={finish} onConfirm={() => finish.run({ id })}
           />
         </>
       )}

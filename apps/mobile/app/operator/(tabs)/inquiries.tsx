@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InquiryCard } from '@/components/business/support/InquiryCard';
 import { ListScreen } from '@/components/layout';
-import { Button, Confirmation, EmptyView, FormTextField } from '@/components/ui';
+import { Button, ConfirmationDialog, EmptyView, FormTextField } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { useAnswerInquiryMutation, useListOpenInquiriesInfiniteQuery } from '@/store';
@@ -20,17 +20,17 @@ function ReplyDialog({
   const form = useSchemaForm(inquiryReplySchema, { defaultValues: { reply: '' } });
   const answer = useWrite(useAnswerInquiryMutation(), { form, onDone: onClose });
   return (
-    <Confirmation
+    <ConfirmationDialog
       visible
       title={t('support.answer')}
       message={inquiry.body}
       confirmLabel={t('support.sendReply')}
-      busy={answer.busy}
+      write={answer}
       onCancel={onClose}
       onConfirm={form.handleSubmit((body) => answer.run({ id: inquiry.id, body }))}
     >
       <FormTextField multiline control={form.control} name="reply" label={t('support.reply')} />
-    </Confirmation>
+    </ConfirmationDialog>
   );
 }
 

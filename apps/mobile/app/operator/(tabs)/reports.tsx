@@ -47,10 +47,9 @@ function ReportCard({ report }: { report: ReviewReport }): ReactElement {
         <Button
           grow
           compact
-          needsNetwork
           variant="secondary"
           label={t('support.report.dismiss')}
-          busy={dismiss.busy}
+          write={dismiss}
           onPress={() => dismiss.run({ id })}
         />
         <ConfirmButton
@@ -61,7 +60,7 @@ function ReportCard({ report }: { report: ReviewReport }): ReactElement {
           label={t('support.report.hide')}
           question={t('support.report.question')}
           message={t('support.report.detail')}
-          write={{ busy: hide.busy, run: () => hide.run({ id: review.id, body: { reason } }) }}
+          write={hide} onConfirm={() => hide.run({ id: review.id, body: { reason } })}
         />
       </Row>
     </Card>

@@ -11,7 +11,7 @@ import {
 } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { QueryView, Screen, shownData } from '@/components/layout';
-import { Button, Confirmation, FormTextField } from '@/components/ui';
+import { Button, ConfirmationDialog, FormTextField } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import {
@@ -24,7 +24,7 @@ import { showToast } from '@/utils/toast';
 
 type Sanction = 'suspend' | 'reinstate';
 
-function SanctionButton({ id, ruling }: { id: string; ruling: Sanction }): ReactElement {
+function SanctionButton({ id, sanction }: { id: string; sanction: Sanction }): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
@@ -32,30 +32,30 @@ function SanctionButton({ id, ruling }: { id: string; ruling: Sanction }): React
     suspend: useSuspendPartnerMutation(),
     reinstate: useReinstatePartnerMutation(),
   };
-  const write = useWrite(mutations[ruling], {
+  const write = useWrite(mutations[sanction], {
     form,
     onDone: () => {
       setAsking(false);
-      showToast({ tone: 'success', message: t(`operator.${ruling}.done`) });
+      showToast({ tone: 'success', message: t(`operator.${sanction}.done`) });
     },
   });
-  const label = t(`operator.${ruling}.action`);
+  const label = t(`operator.${sanction}.action`);
 
   return (
     <>
       <Button
         needsNetwork
-        variant={ruling === 'suspend' ? 'plainDanger' : 'primary'}
+        variant={sanction === 'suspend' ? 'plainDanger' : 'primary'}
         label={label}
         onPress={() => setAsking(true)}
       />
-      <Confirmation
+      <ConfirmationDialog
         visible={asking}
-        destructive={ruling === 'suspend'}
-        title={t(`operator.${ruling}.question`)}
-        message={t(`operator.${ruling}.detail`)}
+        destructive={sanction === 'suspend'}
+        title={t(`operator.${sanction}.question`)}
+        message={t(`operator.${sanction}.detail`)}
         confirmLabel={label}
-        busy={write.busy}
+        write={write}
         onCancel={() => setAsking(false)}
         onConfirm={form.handleSubmit((body) => write.run({ id, body }))}
       >
@@ -66,7 +66,7 @@ function SanctionButton({ id, ruling }: { id: string; ruling: Sanction }): React
           label={t('operator.reason')}
           hint={t('operator.reasonHint')}
         />
-      </Confirmation>
+      </ConfirmationDialog>
     </>
   );
 }
@@ -77,14 +77,14 @@ export default function PartnerRecord(): ReactElement {
   const query = useGetPartnerProfileQuery({ id });
   const regions = useListRegionsQuery();
   const status = shownData(query)?.verification;
-  const ruling = status === 'suspended' ? 'reinstate' : 'suspend';
+  const sanction = status === 'suspended' ? 'reinstate' : 'suspend';
 
   return (
     <Screen
       title={t('operator.partner')}
       back="/operator/partners"
       onRefresh={query.refetch}
-      footer={status && <SanctionButton key={ruling} id={id} ruling={ruling} />}
+      footer={status && <SanctionButton key={sanction} id={id} sanction={sanction} />}
     >
       <QueryView query={query}>
         {(profile) => (

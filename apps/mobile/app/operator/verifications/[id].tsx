@@ -72,10 +72,9 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
         />
         <Button
           grow
-          needsNetwork
           label={t('operator.approve')}
           disabled={!mayApprove}
-          busy={approve.busy}
+          write={approve}
           onPress={() => approve.run({ id, body: { checks } })}
         />
       </Row>
@@ -107,7 +106,7 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
         <RejectSheet
           submission={submission}
           control={form.control}
-          busy={reject.busy}
+          write={reject}
           onReject={form.handleSubmit((body) => reject.run({ id, body }))}
           onClose={() => setRejecting(false)}
         />

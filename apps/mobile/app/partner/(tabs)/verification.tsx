@@ -44,7 +44,7 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
         compact
         variant="plain"
         label={t('common.edit')}
-        spokenLabel={t('verification.edit', { name: t(`verification.step.${part}.name`) })}
+        accessibilityLabel={t('verification.edit', { name: t(`verification.step.${part}.name`) })}
         onPress={() =>
           router.push(part === 'service' ? '/partner/service' : `/partner/apply?step=${part}`)
         }

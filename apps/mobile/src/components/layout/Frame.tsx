@@ -1,13 +1,15 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, IconButton } from '@/components/ui';
+import { Column, IconButton, TapGuard } from '@/components/ui';
 import { sizes, space, usePalette } from '@/design-system';
 
 import { OfflineStrip } from './OfflineStrip';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { ToastOutlet } from './ToastOutlet';
 import type { Refresh } from './useRefresh';
 
 export type FrameProps = TitleBarProps & {
@@ -45,6 +47,7 @@ export function Frame({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingBottom = use(AboveTabBarContext) ? 0 : insets.bottom;
+  const isFocused = useIsFocused();
   const column = centredColumn(wide);
 
   // A browser has no pull to refresh.
@@ -85,7 +88,9 @@ export function Frame({
             {pinned}
           </Column>
         ) : null}
-        <View style={styles.fill}>{children}</View>
+        <TapGuard watch={isFocused}>
+<View style={styles.fill}>{children}</View>
+{isFocused && <ToastOutlet />}
         {footer ? (
           <View style={[styles.footer, { borderColor: palette.line }]}>
             <Column gap="sm" padding="lg" style={column}>
@@ -93,6 +98,7 @@ export function Frame({
             </Column>
           </View>
         ) : null}
+</TapGuard>
       </KeyboardAvoidingView>
     </View>
   );

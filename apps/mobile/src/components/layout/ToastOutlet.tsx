@@ -1,14 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { Button, Icon, IconButton, Row, Text, type IconName } from '@/components/ui';
+import { Button, Icon, IconButton, Row, Text, useAnnouncement, type IconName } from '@/components/ui';
 import { corners, sizes, space, tones, usePalette, type Tone } from '@/design-system';
-import { hideToast, type ToastContent } from '@/utils/toast';
-
-import { TopLayer } from './TopLayer';
+import { dropFailureToast, hideToast, resumeToast, type ToastContent } from '@/utils/toast';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -18,15 +15,20 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
-function ToastCard({ message, tone = 'brand', action }: ToastContent): ReactElement {
+type CardProps = ToastContent & { onHeight: (height: number) => void };
+
+function ToastCard({ message, tone = 'brand', action, onHeight }: CardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { ink } = tones[tone];
+  useAnnouncement(message);
+  useEffect(() => (): void => onHeight(0), [onHeight]);
   return (
     <Row
       role="alert"
       gap="none"
       testID="toast"
+ onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + 2 * space.sm)}
       style={[styles.card, { backgroundColor: palette.surface, borderColor: palette[ink] }]}
     >
       <Icon name={ICONS[tone]} ink={ink} />
@@ -35,6 +37,7 @@ function ToastCard({ message, tone = 'brand', action }: ToastContent): ReactElem
       </Text>
       {action && (
         <Button
+ key={message}
           compact
           variant="secondary"
           label={action.label}
@@ -49,17 +52,22 @@ function ToastCard({ message, tone = 'brand', action }: ToastContent): ReactElem
   );
 }
 
-// The library only slides a hidden toast out of sight, where screen readers would still find it.
-const config: ToastConfig = {
-  app: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
-};
-
+/** Opens a gap for the toast above the screen's footer, so that it covers nothing. */
 export function ToastOutlet(): ReactElement {
-  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  // The library only slides a hidden toast out of sight, where screen readers would still find it.
+  const config = useMemo<ToastConfig>(
+    () => ({ app: ({ isVisible, props }): ReactNode => isVisible && <ToastCard {...props} onHeight={setHeight} /> }),
+    [],
+  );
+  useEffect(() => {
+    resumeToast();
+    return dropFailureToast;
+  }, []);
   return (
-    <TopLayer>
-      <Toast config={config} type="app" topOffset={insets.top + sizes.titleBar} />
-    </TopLayer>
+    <View style={{ height }}>
+      <Toast config={config} position="bottom" bottomOffset={space.sm} avoidKeyboard={false} />
+    </View>
   );
 }
 
@@ -71,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: corners.card,
-    boxShadow: '0 6px 20px rgba(7, 19, 22, 0.2)',
+    boxShadow: '0 2px 8px rgba(7, 19, 22, 0.16)',
   },
   message: { padding: space.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -16,7 +16,9 @@ import {
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Row } from './Stacks';
+import { useTapGuard } from './TapGuard';
 import { Text } from './Text';
+import type { WriteStatus } from './writeStatus';
 
 type Variant = 'primary' | 'secondary' | 'plain' | 'danger' | 'plainDanger';
 
@@ -37,12 +39,14 @@ type Props = {
   compact?: boolean;
   /** Shares the width of its row. */
   grow?: boolean;
+  /** The write that this button sends. It spins meanwhile, and a failure's Retry presses it again. */
+  write?: WriteStatus;
   busy?: boolean;
   disabled?: boolean;
-  /** Disables the button while offline. Set it on everything that writes. */
+  /** Disables the button while offline. A `write` implies it. */
   needsNetwork?: boolean;
   /** A fuller name for screen readers, where several buttons share one label. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
 };
 
 export function Button({
@@ -52,22 +56,25 @@ export function Button({
   icon,
   compact,
   grow,
-  busy = false,
+  write,
+  busy = write?.busy ?? false,
   disabled = false,
-  needsNetwork = false,
-  spokenLabel,
+  needsNetwork = Boolean(write),
+  accessibilityLabel,
 }: Props): ReactElement {
   const palette = usePalette();
   const online = useOnline();
   const unavailable = disabled || (needsNetwork && !online);
+  const isGuarded = useTapGuard(accessibilityLabel ?? label);
+  useImperativeHandle(write?.attach, () => ({ retry: unavailable ? undefined : onPress }));
   const { ink, fill } = STYLES[variant];
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={spokenLabel ?? label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
-      disabled={unavailable || busy}
+      disabled={unavailable || busy || isGuarded}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -26,7 +26,7 @@ export function EmptyView({
   return (
     <Column align="center" gap="lg" padding="xxl">
       <IconTile large icon={icon} tone={tone} />
-      <Column gap="xs">
+      <Column gap="xs" role={tone === 'danger' ? 'alert' : undefined}>
         <Text variant="heading" align="center">
           {title}
         </Text>

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = { error?: string; hint?: string; id?: string };
 
 /** The line under an input: its error if it has one, or else its hint. */
 export function FieldMessage({ error, hint, id }: Props): ReactElement | null {
+  useAnnouncement(error);
   if (error) {
     return (
       <Text id={id} role="alert" variant="small" ink="danger">

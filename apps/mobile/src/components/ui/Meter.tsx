@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { corners, space, usePalette, type Ink } from '@/design-system';
 
@@ -12,18 +13,15 @@ type Props = {
 
 export function Meter({ share, label, ink = 'brand' }: Props): ReactElement {
   const palette = usePalette();
-  const percent = Math.round(share * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: palette.line }]}
-    >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette[ink] }]} />
+    <View style={styles.track}>
+      <ProgressBar
+        progress={share}
+        color={palette[ink]}
+        aria-label={label}
+        aria-valuenow={Math.round(share * 100)}
+        style={[styles.track, { backgroundColor: palette.line }]}
+      />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { corners, space, tones, usePalette, type Tone } from '@/design-system';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -26,6 +27,7 @@ type Props = {
 export function Notice({ tone = 'neutral', title, message, icon, children }: Props): ReactElement {
   const palette = usePalette();
   const { ink, fill } = tones[tone];
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join(' '));
   return (
     <Column
       role={tone === 'danger' ? 'alert' : undefined}

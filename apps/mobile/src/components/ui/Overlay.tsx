@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type Dispatch, type SetStateAction, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -9,6 +10,20 @@ import {
 } from 'react-native';
 
 import { usePalette } from '@/design-system';
+
+import { useTapGuard } from './TapGuard';
+
+const HoldOpenContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** While `holds` is true, a tap outside the enclosing dialog or sheet does not close it. */
+export function useHoldOpen(holds: boolean): void {
+  const count = use(HoldOpenContext);
+  useEffect(() => {
+    if (!holds) return;
+    count?.((holders) => holders + 1);
+    return (): void => count?.((holders) => holders - 1);
+  }, [holds, count]);
+}
 
 type Props = {
   label: string;
@@ -21,6 +36,8 @@ type Props = {
 /** A modal layer over a scrim, which holds the focus and makes room for the keyboard. */
 export function Overlay({ label, onDismiss, style, children }: Props): ReactElement {
   const palette = usePalette();
+  const isGuarded = useTapGuard();
+  const [holders, setHolders] = useState(0);
   return (
     <Modal
       transparent
@@ -34,10 +51,10 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactElem
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={isGuarded || holders > 0 ? Keyboard.dismiss : onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         />
-        <View style={[styles.fill, styles.passThrough, style]}>{children}</View>
+        <View style={[styles.fill, styles.passThrough, style]}><HoldOpenContext value={setHolders}>{children}</HoldOpenContext></View>
       </KeyboardAvoidingView>
     </Modal>
   );

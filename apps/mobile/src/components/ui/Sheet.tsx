@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, sizes, space, usePalette } from '@/design-system';
 
 import { IconButton } from './IconButton';
+import { Motion } from './Motion';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
@@ -38,7 +39,8 @@ export function Sheet({
 
   return (
     <Overlay label={title} onDismiss={onClose} style={styles.atBottom}>
-      <View
+      <Motion
+ animation="slideUp"
         style={[
           styles.sheet,
           tall && styles.tall,
@@ -62,7 +64,7 @@ export function Sheet({
             {footer}
           </Column>
         ) : null}
-      </View>
+      </Motion>
     </Overlay>
   );
 }

@@ -1,10 +1,11 @@
 import { useId, type ComponentProps, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, type TextInput as NativeInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput as NativeInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { sizes, space, usePalette } from '@/design-system';
 
 import { FieldMessage } from './FieldMessage';
+import { useHoldOpen } from './Overlay';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
@@ -32,6 +33,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const messageId = useId();
+  // Paper needs a fixed height, so it is scaled with the text here.
+  const height = sizes.control * Math.max(1, useWindowDimensions().fontScale);
+  useHoldOpen(Boolean(input.multiline && input.value));
   return (
     <Column gap="sm">
       <Text variant="smallStrong">{label}</Text>
@@ -45,8 +49,8 @@ export function TextField({
             aria-describedby={error || hint ? messageId : undefined}
             error={Boolean(error)}
             placeholderTextColor={palette.outline}
-            style={[!input.multiline && styles.line, { backgroundColor: palette.surface }]}
-            contentStyle={input.multiline && styles.paragraph}
+            style={[!input.multiline && { height }, { backgroundColor: palette.surface }]}
+            contentStyle={input.multiline && [styles.paragraph, { minHeight: height * 2.5 }]}
             {...input}
           />
         </Column>
@@ -58,6 +62,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  line: { height: sizes.control },
-  paragraph: { minHeight: sizes.control * 2.5, paddingTop: space.md, paddingBottom: space.md },
+  paragraph: { paddingTop: space.md, paddingBottom: space.md },
 });

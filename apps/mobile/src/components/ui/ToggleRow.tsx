@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { corners, space, usePalette } from '@/design-system';
+import { space } from '@/design-system';
 
 import { Caption } from './Caption';
+import { Row } from './Stacks';
 import { Tappable } from './Tappable';
 
 type Props = {
@@ -14,34 +16,30 @@ type Props = {
   disabled?: boolean;
 };
 
-/** The whole row is the switch, so the knob is only drawn: a control inside a control confuses screen readers. */
+/** The caption takes taps too, but keyboards and screen readers meet only the switch. */
 export function ToggleRow({ label, detail, value, onChange, disabled }: Props): ReactElement {
-  const palette = usePalette();
   return (
-    <Tappable
-      role="switch"
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <Caption title={label} detail={detail} />
-      <View
-        style={[
-          styles.track,
-          value && styles.on,
-          { backgroundColor: value ? palette.brand : palette.outline },
-        ]}
+    <Row gap="md">
+      <Tappable
+        aria-hidden
+        role="none"
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.caption}
       >
-        <View style={[styles.knob, { backgroundColor: palette.onBrand }]} />
-      </View>
-    </Tappable>
+        <Caption title={label} detail={detail} />
+      </Tappable>
+      <Switch
+        aria-label={detail ? `${label}, ${detail}` : label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  track: { width: 48, padding: 3, borderRadius: corners.round },
-  on: { alignItems: 'flex-end' },
-  knob: { width: 22, height: 22, borderRadius: corners.round },
+  caption: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
 });

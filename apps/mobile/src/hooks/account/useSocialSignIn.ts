@@ -2,6 +2,7 @@ import type { SocialProvider } from '@moving-quotes/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WriteStatus } from '@/components/ui';
 import {
   attemptAdvanced,
   signedIn,
@@ -14,7 +15,7 @@ import { showToast } from '@/utils/toast';
 import { useWrite } from '../forms/useWrite';
 
 /** A known identity is signed in. A new one goes on to confirm a phone number. */
-export function useSocialSignIn(provider: SocialProvider): { start: () => void; busy: boolean } {
+export function useSocialSignIn(provider: SocialProvider): { start: () => void; write: WriteStatus } {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const [isAtProvider, setAtProvider] = useState(false);
@@ -39,5 +40,5 @@ export function useSocialSignIn(provider: SocialProvider): { start: () => void; 
   const begin = useWrite(useStartSocialSignInMutation(), {
     onDone: ({ nonce }) => void visitProvider(nonce),
   });
-  return { start: () => begin.run(), busy: begin.busy || isAtProvider || verify.busy };
+  return { start: () => begin.run(), write: { ...begin, busy: begin.busy || isAtProvider || verify.busy } };
 }

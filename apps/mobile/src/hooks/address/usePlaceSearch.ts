@@ -1,5 +1,5 @@
 import type { Place } from '@moving-quotes/core';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { useSearchPlacesQuery } from '@/store';
 import { toApiError, type ErrorCode } from '@/utils/apiError';
@@ -10,18 +10,14 @@ export type PlaceSearch = {
   /** Undefined until there is an answer. */
   places?: Place[];
   /** True while `places` still answers an earlier text, whose street would be cut short. */
-  isBehind: boolean;
+  isStale: boolean;
   failure?: ErrorCode;
   retry: () => void;
 };
 
 export function usePlaceSearch(typed: string): PlaceSearch {
   const text = typed.trim();
-  const [q, setQ] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(text), TYPING_PAUSE);
-    return (): void => clearTimeout(timer);
-  }, [text]);
+  const [q] = useDebounce(text, TYPING_PAUSE);
 
   const { data, currentData, error, isFetching, refetch } = useSearchPlacesQuery(
     { query: { q } },
@@ -30,7 +26,7 @@ export function usePlaceSearch(typed: string): PlaceSearch {
   const failure = text && error && !currentData && !isFetching ? toApiError(error).code : undefined;
   return {
     places: text && !failure ? data?.items : undefined,
-    isBehind: text !== '' && !failure && (q !== text || !currentData),
+    isStale: text !== '' && !failure && (q !== text || !currentData),
     failure,
     retry: () => void refetch(),
   };

@@ -1,8 +1,11 @@
 import type { ReceivedQuote } from '@moving-quotes/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { WriteStatus } from '@/components/ui';
 import { useChooseQuoteMutation } from '@/store';
 import { isTransient } from '@/utils/apiError';
+import { showToast } from '@/utils/toast';
 
 import { useWrite } from '../forms/useWrite';
 
@@ -14,7 +17,7 @@ type Terms = {
 };
 
 export type QuoteChoice = Terms & {
-  busy: boolean;
+  write: WriteStatus;
   open: (quote: ReceivedQuote) => void;
   confirm: () => void;
   close: () => void;
@@ -25,16 +28,21 @@ export type QuoteChoice = Terms & {
  * customer's thumb. Only a refusal brings in the new terms, to be confirmed in their turn.
  */
 export function useQuoteChoice(quotes: ReceivedQuote[]): QuoteChoice {
+  const { t } = useTranslation();
   const [{ quote, refused }, setTerms] = useState<Terms>({});
   const close = (): void => setTerms({});
 
-  const { run, busy } = useWrite(useChooseQuoteMutation(), {
+  const write = useWrite(useChooseQuoteMutation(), {
     onDone: close,
     onFailed(failure) {
-      const hasChanged = failure.code === 'quote_changed';
-      if (hasChanged) setTerms({ quote, refused: quote });
-      else if (!isTransient(failure)) close();
-      return hasChanged;
+      if (isTransient(failure)) return false;
+      if (failure.code === 'quote_changed') {
+        setTerms({ quote, refused: quote });
+      } else {
+        close();
+        showToast({ tone: 'danger', message: t(`problems.${failure.code}`) });
+      }
+      return true;
     },
   });
 
@@ -43,8 +51,8 @@ export function useQuoteChoice(quotes: ReceivedQuote[]): QuoteChoice {
     setTerms({ quote: newest, refused });
 
   function confirm(): void {
-    if (quote) run({ id: quote.requestId, body: { quoteId: quote.id, revision: quote.revision } });
+    if (quote) write.run({ id: quote.requestId, body: { quoteId: quote.id, revision: quote.revision } });
   }
 
-  return { quote, refused, busy, confirm, close, open: (seen) => setTerms({ quote: seen }) };
+  return { quote, refused, write, confirm, close, open: (seen) => setTerms({ quote: seen }) };
 }

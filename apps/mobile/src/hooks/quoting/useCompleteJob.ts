@@ -1,8 +1,8 @@
 import { useCompleteRequestMutation } from '@/store';
 
-import { useWrite } from '../forms/useWrite';
+import { useWrite, type Write } from '../forms/useWrite';
 
-export function useCompleteJob(id: string): { run: () => void; busy: boolean } {
-  const { run, busy } = useWrite(useCompleteRequestMutation());
-  return { run: () => run({ id }), busy };
+export function useCompleteJob(id: string): Write<void> {
+  const write = useWrite(useCompleteRequestMutation());
+  return { ...write, run: () => write.run({ id }) };
 }

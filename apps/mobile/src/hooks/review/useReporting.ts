@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { WriteStatus } from '@/components/ui';
 import { useReportReviewMutation } from '@/store';
 import { showToast } from '@/utils/toast';
 
@@ -11,7 +12,7 @@ import { useWrite } from '../forms/useWrite';
 
 export type Reporting = {
   isOpen: boolean;
-  busy: boolean;
+  write: WriteStatus;
   control: Control<{ reason: string }>;
   open: (reviewId: string) => void;
   send: () => void;
@@ -25,16 +26,16 @@ export function useReporting(): Reporting {
   const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
   const close = (): void => setTarget({ id, isOpen: false });
 
-  const { run, busy } = useWrite(useReportReviewMutation(), {
+  function thank(): void {
+    close();
+    form.reset();
+    showToast({ tone: 'success', message: t('reviews.reported') });
+  }
+
+  const write = useWrite(useReportReviewMutation(), {
     form,
-    onDone() {
-      close();
-      form.reset();
-      showToast({ tone: 'success', message: t('reviews.reported') });
-    },
-    onFailed({ code }) {
-      if (code === 'already_reported') close();
-    },
+    onDone: thank,
+    lostReply: { provenBy: ['already_reported'], onDone: thank },
   });
 
   function open(reviewId: string): void {
@@ -42,6 +43,6 @@ export function useReporting(): Reporting {
     setTarget({ id: reviewId, isOpen: true });
   }
 
-  const send = form.handleSubmit((body) => run({ id, body }));
-  return { isOpen, busy, control: form.control, open, send, close };
+  const send = form.handleSubmit((body) => write.run({ id, body }));
+  return { isOpen, write, control: form.control, open, send, close };
 }

@@ -1,44 +1,35 @@
 import { newReviewSchema, type NewReview } from '@moving-quotes/core';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import type { WriteStatus } from '@/components/ui';
 import { usePostReviewMutation } from '@/store';
 
-import { useDraft } from '../forms/useDraft';
-import { useSchemaForm } from '../forms/useSchemaForm';
+import { useDraftForm } from '../forms/useDraftForm';
 import { useWrite } from '../forms/useWrite';
 
-const draftSchema = z.object({ stars: z.number(), text: z.string() });
+const draftSchema = z.object({ requestId: z.string(), stars: z.number(), text: z.string() });
 
-type ReviewForm = { control: Control<NewReview>; post: () => void; busy: boolean };
+type ReviewForm = { control: Control<NewReview>; post: () => void; write: WriteStatus };
 
 /** A review of one move, kept as a draft on the device until it is posted. */
-export function useReviewForm(requestId: string, onPosted: () => void): ReviewForm {
+export function useReviewForm(requestId: string, isPosted: boolean, onPosted: () => void): ReviewForm {
   const kind = useMemo(
-    () => ({ name: `review:${requestId}`, version: 1, schema: draftSchema }),
+    () => ({ name: `review:${requestId}`, version: 1, schema: draftSchema, blank: { requestId, stars: 0, text: '' } }),
     [requestId],
   );
-  const { draft, save, discard } = useDraft(kind);
-  const form = useSchemaForm(newReviewSchema, {
-    defaultValues: { requestId, stars: 0, text: '', ...draft },
-  });
+  const { form, clear } = useDraftForm(newReviewSchema, kind);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values: { stars, text } }) => save({ stars, text }),
-      }),
-    [form, save],
-  );
+  function onDone(): void {
+    clear();
+    onPosted();
+  }
 
-  const { run, busy } = useWrite(usePostReviewMutation(), {
+  const write = useWrite(usePostReviewMutation(), {
     form,
-    onDone() {
-      discard();
-      onPosted();
-    },
+    onDone,
+    lostReply: { isDone: () => isPosted, provenBy: ['already_reviewed'], onDone },
   });
-  return { control: form.control, post: form.handleSubmit((body) => run({ body })), busy };
+  return { control: form.control, post: form.handleSubmit((body) => write.run({ body })), write };
 }

@@ -1,6 +1,7 @@
 import type { DocumentKind, PartnerProfile } from '@moving-quotes/core';
 import { useState } from 'react';
 
+import type { WriteStatus } from '@/components/ui';
 import { useSubmitVerificationMutation } from '@/store';
 import { documentsIn, fieldsOfStep } from './applicationForm';
 import type { ApiError } from '@/utils/apiError';
@@ -16,6 +17,7 @@ type ApplicationFlow = ApplicationDraft & {
   lost: DocumentKind[];
   /** Checks the step and opens the next one, or sends the application from the last. */
   proceed: () => void;
+  submit: WriteStatus;
   busy: boolean;
 };
 
@@ -70,6 +72,7 @@ export function useApplication(
     ...draft,
     uploads,
     lost,
+    submit,
     proceed: () => void proceed(),
     busy: submit.busy || waitsForUpload,
   };

@@ -2,7 +2,7 @@ import { blankDraft, moveDraftSchema, type MoveDraft } from './moveDraft';
 
 import { useDraft, type DraftKind } from '../forms/useDraft';
 
-const MOVE: DraftKind<MoveDraft> = { name: 'move', version: 1, schema: moveDraftSchema };
+const MOVE: DraftKind<MoveDraft> = { name: 'move', version: 1, schema: moveDraftSchema, blank: blankDraft };
 
 export type MoveDraftStore = {
   /** Blank until something has been entered. */

@@ -2,6 +2,7 @@ import type { NewRequest } from '@moving-quotes/core';
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 
+import type { WriteStatus } from '@/components/ui';
 import { useCreateRequestMutation } from '@/store';
 import { pathOfStep, stepOfField } from './moveSteps';
 
@@ -11,9 +12,9 @@ import { useWrite } from '../forms/useWrite';
 /** Posts the draft and opens the new request, or leads back to the step that was refused. */
 export function usePostMove({ draft, edit, discard }: MoveDraftStore): {
   post: (request: NewRequest) => void;
-  busy: boolean;
+  write: WriteStatus;
 } {
-  const { run, busy } = useWrite(useCreateRequestMutation(), {
+  const write = useWrite(useCreateRequestMutation(), {
     onDone({ id }) {
       router.dismissTo('/customer');
       router.push(`/customer/requests/${id}`);
@@ -36,8 +37,8 @@ export function usePostMove({ draft, edit, discard }: MoveDraftStore): {
     const body = JSON.stringify(request);
     const sent = draft.sent?.body === body ? draft.sent : { body, key: nanoid() };
     edit({ sent });
-    run({ body: request, idempotencyKey: sent.key });
+    write.run({ body: request, idempotencyKey: sent.key });
   }
 
-  return { post, busy };
+  return { post, write };
 }

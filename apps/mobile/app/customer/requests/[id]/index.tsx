@@ -80,7 +80,7 @@ export default function RequestDetail(): ReactElement {
             </TitledGroup>
             <CancelRequest
               request={request}
-              write={{ busy: cancel.busy, run: () => cancel.run({ id }) }}
+              write={cancel} onConfirm={() => cancel.run({ id })}
             />
             <ChoiceDialog choice={choice} wants={request.wants} />
           </>

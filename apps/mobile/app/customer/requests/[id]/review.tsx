@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReviewFields } from '@/components/business/review/ReviewFields';
 import { QueryView, Screen, shownData } from '@/components/layout';
-import { Button, EmptyView, Lead, Notice } from '@/components/ui';
+import { Button, EmptyView, Intro, Notice } from '@/components/ui';
 import { useReviewForm } from '@/hooks/review/useReviewForm';
 import { useFormat } from '@/i18n/useFormat';
 import { useGetRequestQuery } from '@/store';
@@ -16,25 +16,27 @@ export default function WriteReview(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetRequestQuery({ id });
   const detail: Href = `/customer/requests/${id}`;
-  const { control, post, busy } = useReviewForm(id, () => {
+  const shown = shownData(query);
+  const mayReview = shown?.actions.includes('review');
+  const isPosted = shown?.status === 'completed' && !mayReview;
+  const { control, post, write } = useReviewForm(id, isPosted, () => {
     showToast({ tone: 'success', message: t('reviews.posted') });
     router.dismissTo(detail);
   });
-  const mayReview = shownData(query)?.actions.includes('review');
 
   return (
     <Screen
       title={t('reviews.write')}
       back={detail}
       footer={
-        mayReview && <Button needsNetwork label={t('reviews.post')} busy={busy} onPress={post} />
+        mayReview && <Button label={t('reviews.post')} write={write} onPress={post} />
       }
     >
       <QueryView query={query}>
         {({ status, origin, destination, moveDate }) =>
           mayReview ? (
             <>
-              <Lead
+              <Intro
                 title={t('reviews.lead')}
                 detail={`${format.region(origin)} → ${format.region(destination)}\n${format.day(moveDate)}`}
               />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QuoteFields, quoteFormSchema } from '@/components/business/quoting/QuoteFields';
 import { goBack, MissingData, Screen, shownData } from '@/components/layout';
-import { ConfirmButton, Button, Lead } from '@/components/ui';
+import { ConfirmButton, Button, Intro } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { useFormat } from '@/i18n/useFormat';
@@ -42,14 +42,13 @@ function QuoteEditor({ request, back }: { request: MoveRequest; back: Href }): R
       back={back}
       footer={
         <Button
-          needsNetwork
           label={t(liveQuote ? 'quotes.save' : 'quotes.send')}
-          busy={submit.busy || edit.busy}
+          write={liveQuote ? edit : submit}
           onPress={send}
         />
       }
     >
-      <Lead
+      <Intro
         title={t('quotes.lead')}
         detail={`${format.region(request.origin)} → ${format.region(request.destination)}\n${format.day(request.moveDate)} · ${format.distance(request)}`}
       />
@@ -61,10 +60,7 @@ function QuoteEditor({ request, back }: { request: MoveRequest; back: Href }): R
           label={t('quotes.withdraw')}
           question={t('quotes.withdrawQuestion')}
           message={t('quotes.withdrawDetail')}
-          write={{
-            busy: withdraw.busy,
-            run: () => withdraw.run({ id: liveQuote.id, body: { status: 'withdrawn' } }),
-          }}
+write={withdraw} onConfirm={() => withdraw.run({ id: liveQuote.id, body: { status: 'withdrawn' } })}
         />
       )}
     </Screen>

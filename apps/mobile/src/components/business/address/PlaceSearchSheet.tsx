@@ -26,8 +26,8 @@ export function PlaceSearchSheet({ editor, onChoose, onClose }: Props): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
-  const { places, isBehind, failure, retry } = editor.search;
-  const [onlyPlace] = places?.length === 1 && !isBehind ? places : [];
+  const { places, isStale, failure, retry } = editor.search;
+  const [onlyPlace] = places?.length === 1 && !isStale ? places : [];
 
   return (
     <Sheet
@@ -50,7 +50,7 @@ export function PlaceSearchSheet({ editor, onChoose, onClose }: Props): ReactEle
       }
     >
       {failure && <ErrorView message={problemText(failure)} onRetry={retry} />}
-      {isBehind && !places && <Spinner />}
+      {isStale && !places && <Spinner />}
       {places?.length === 0 && (
         <Notice title={t('wizard.needDistrict')} message={t('wizard.needDistrictDetail')} />
       )}
@@ -59,7 +59,7 @@ export function PlaceSearchSheet({ editor, onChoose, onClose }: Props): ReactEle
           <Tappable
             key={place.region}
             testID="place"
-            disabled={isBehind}
+            disabled={isStale}
             onPress={() => onChoose(place)}
             style={styles.place}
           >

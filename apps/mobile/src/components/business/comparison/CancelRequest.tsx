@@ -2,12 +2,12 @@ import type { MoveRequest } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmButton, Notice } from '@/components/ui';
+import { ConfirmButton, Notice, type WriteStatus } from '@/components/ui';
 
-type Props = { request: MoveRequest; write: { run: () => void; busy: boolean } };
+type Props = { request: MoveRequest; write: WriteStatus; onConfirm: () => void };
 
 /** The way to cancel, or why a booked move no longer has one. */
-export function CancelRequest({ request, write }: Props): ReactElement | null {
+export function CancelRequest({ request, write, onConfirm }: Props): ReactElement | null {
   const { t } = useTranslation();
   const isBooked = request.status === 'matched';
   if (!request.actions.includes('cancel'))
@@ -20,7 +20,7 @@ export function CancelRequest({ request, write }: Props): ReactElement | null {
       cancelLabel={t('comparison.keep')}
       question={t('comparison.cancelQuestion')}
       message={t(isBooked ? 'comparison.cancelMatched' : 'comparison.cancelOpen')}
-      write={write}
+      write={write} onConfirm={onConfirm}
     />
   );
 }

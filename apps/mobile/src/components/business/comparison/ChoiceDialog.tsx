@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Caption,
   Card,
-  Confirmation,
+  ConfirmationDialog,
   Divider,
   Icon,
   Notice,
@@ -44,11 +44,11 @@ export function ChoiceDialog({ choice, wants }: Props): ReactElement | null {
       : undefined;
 
   return (
-    <Confirmation
+    <ConfirmationDialog
       visible
       title={t('comparison.chooseQuestion')}
       confirmLabel={t(refused ? 'comparison.acceptChanged' : 'comparison.choose')}
-      busy={choice.busy}
+      write={choice.write}
       onConfirm={choice.confirm}
       onCancel={choice.close}
     >
@@ -69,6 +69,6 @@ export function ChoiceDialog({ choice, wants }: Props): ReactElement | null {
       </Card>
       <Consequence icon="eye-outline" text={t('comparison.reveals')} />
       <Consequence icon="document-text-outline" text={t('comparison.contract')} />
-    </Confirmation>
+    </ConfirmationDialog>
   );
 }

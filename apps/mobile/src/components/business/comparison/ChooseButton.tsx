@@ -14,7 +14,7 @@ export function ChooseButton({ quote, onChoose }: Props): ReactElement {
       needsNetwork
       variant="secondary"
       label={t('comparison.choose')}
-      spokenLabel={t('comparison.chooseNamed', { name: quote.partner.businessName })}
+      accessibilityLabel={t('comparison.chooseNamed', { name: quote.partner.businessName })}
       onPress={() => onChoose(quote)}
     />
   );

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Lead, Notice, Row } from '@/components/ui';
+import { Button, Column, Intro, Notice, Row } from '@/components/ui';
 
 import { InsuranceChip } from '../verification/VerificationStatusCard';
 import { VerificationChip } from '../verification/VerificationChip';
@@ -19,7 +19,7 @@ export function PartnerHeader({ profile }: { profile: PartnerProfile }): ReactEl
   ];
   return (
     <Column>
-      <Lead title={profile.businessName} detail={record.join(' · ')} />
+      <Intro title={profile.businessName} detail={record.join(' · ')} />
       <Row wrap>
         <VerificationChip status={profile.verification} />
         {insuredUntil && <InsuranceChip until={insuredUntil} />}

@@ -13,7 +13,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { Button, ChoiceChip, Expander, FormTextField, Sheet, TitledGroup } from '@/components/ui';
+import { Button, ChoiceChip, Collapsible, FormTextField, Sheet, TitledGroup, WriteError, type WriteStatus } from '@/components/ui';
 import { fieldsOfStep } from '@/hooks/verification/applicationForm';
 
 import { faultsText } from '../verification/describe';
@@ -33,12 +33,12 @@ const FIELD_CODES: Partial<Record<IssueTarget, readonly IssueCode[]>> = {
 type Props = {
   submission: Submission;
   control: Control<z.input<typeof rejectionSchema>, unknown, Rejection>;
-  busy: boolean;
+  write: WriteStatus;
   onReject: () => void;
   onClose: () => void;
 };
 
-export function RejectSheet({ submission, control, busy, onReject, onClose }: Props): ReactElement {
+export function RejectSheet({ submission, control, write, onReject, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { value: issues = [], onChange } = useController({ control, name: 'issues' }).field;
   const documents = submission.documents.map(({ kind }) => kind);
@@ -61,15 +61,15 @@ export function RejectSheet({ submission, control, busy, onReject, onClose }: Pr
       visible
       tall
       title={t('operator.rejectTitle')}
-      onClose={onClose}
+      onClose={() => { write.dismiss(); onClose(); }}
       footer={
+<><WriteError write={write} onRetry={onReject} />
         <Button
           needsNetwork
           variant="danger"
           label={t('operator.sendRejection')}
-          busy={busy}
-          onPress={onReject}
-        />
+          busy={write.busy}
+ onPress={onReject} /></>
       }
     >
       <FormTextField
@@ -81,13 +81,13 @@ export function RejectSheet({ submission, control, busy, onReject, onClose }: Pr
       />
       <TitledGroup title={t('operator.issues')} detail={t('operator.issuesDetail')} gap="xs">
         {[...documents, ...businessFields, ...fieldsOfStep.service].map((target) => (
-          <Expander
+          <Collapsible
             key={target}
             title={t(`terms.target.${target}`)}
             detail={faultsText(issues, target, t)}
           >
             {(FIELD_CODES[target] ?? issueCodes).map((code) => chip({ target, code }))}
-          </Expander>
+          </Collapsible>
         ))}
       </TitledGroup>
     </Sheet>

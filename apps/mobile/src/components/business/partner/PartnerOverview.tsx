@@ -2,7 +2,7 @@ import { formatRegistrationNumber, type PublicPartner, type Region } from '@movi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, FactRow, Lead, Row, Text } from '@/components/ui';
+import { Card, Column, FactRow, Intro, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { CheckedDocuments } from './CheckedDocuments';
@@ -37,7 +37,7 @@ export function PartnerOverview({ partner, regions }: Props): ReactElement {
   return (
     <Column gap="lg">
       <Column gap="sm">
-        <Lead title={partnerName(partner, t)} />
+        <Intro title={partnerName(partner, t)} />
         <RatingLine partner={partner} />
         <Row wrap gap="xs">
           <TrustChips partner={partner} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmButton } from '@/components/ui';
+import { ConfirmButton, type WriteStatus } from '@/components/ui';
 
 export function CompleteButton({
   write,
 }: {
-  write: { run: () => void; busy: boolean };
+  write: WriteStatus & { run: () => void };
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -14,7 +14,7 @@ export function CompleteButton({
       label={t('quotes.complete')}
       question={t('quotes.completeQuestion')}
       message={t('quotes.completeDetail')}
-      write={write}
+      write={write} onConfirm={write.run}
     />
   );
 }

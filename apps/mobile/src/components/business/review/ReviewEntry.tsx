@@ -27,7 +27,7 @@ export function ReviewEntry({ review, onReport }: Props): ReactElement {
           needsNetwork
           variant="plain"
           label={t('reviews.report')}
-          spokenLabel={t('reviews.reportNamed', { name })}
+          accessibilityLabel={t('reviews.reportNamed', { name })}
           onPress={onReport}
         />
       </Row>

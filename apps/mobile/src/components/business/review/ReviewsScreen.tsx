@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/layout';
-import { Confirmation, EmptyView, FormTextField } from '@/components/ui';
+import { ConfirmationDialog, EmptyView, FormTextField } from '@/components/ui';
 import type { Reporting } from '@/hooks/review/useReporting';
 
 import { ReviewEntry } from './ReviewEntry';
@@ -31,12 +31,12 @@ export function ReviewsScreen({ reporting, ...list }: Props): ReactElement {
           />
         }
       />
-      <Confirmation
+      <ConfirmationDialog
         visible={reporting.isOpen}
         title={t('reviews.reportQuestion')}
         message={t('reviews.reportDetail')}
         confirmLabel={t('reviews.report')}
-        busy={reporting.busy}
+        write={reporting.write}
         onConfirm={reporting.send}
         onCancel={reporting.close}
       >
@@ -46,7 +46,7 @@ export function ReviewsScreen({ reporting, ...list }: Props): ReactElement {
           name="reason"
           label={t('reviews.reason')}
         />
-      </Confirmation>
+      </ConfirmationDialog>
     </>
   );
 }

@@ -46,7 +46,7 @@ export function ApplicationSummary({
       compact
       variant="plain"
       label={t('common.edit')}
-      spokenLabel={t('verification.edit', { name: t(`verification.step.${step}.name`) })}
+      accessibilityLabel={t('verification.edit', { name: t(`verification.step.${step}.name`) })}
       onPress={() => onEdit(step)}
     />
   );

@@ -91,7 +91,7 @@ export function DocumentSlot({ kind, uploads, fault, children }: Props): ReactEl
               needsNetwork
               variant="secondary"
               label={t('verification.replacePhoto')}
-              spokenLabel={t('verification.replace', { name })}
+              accessibilityLabel={t('verification.replace', { name })}
               onPress={replace}
             />
           )}

@@ -2,7 +2,7 @@ import { documentKinds, isRequiredDocument } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemRow, Lead, Timeline, TitledGroup } from '@/components/ui';
+import { ItemRow, Intro, Timeline, TitledGroup } from '@/components/ui';
 
 const STAGES = ['apply', 'review', 'quote'] as const;
 
@@ -11,7 +11,7 @@ export function Invitation(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Lead title={t('verification.intro.title')} detail={t('verification.intro.detail')} />
+      <Intro title={t('verification.intro.title')} detail={t('verification.intro.detail')} />
       <TitledGroup title={t('verification.intro.prepare')} gap="sm">
         {documentKinds.map((kind) => (
           <ItemRow

@@ -8,7 +8,7 @@ import {
   ChoiceChip,
   Column,
   EmptyView,
-  Expander,
+  Collapsible,
   Sheet,
   TextField,
 } from '@/components/ui';
@@ -48,7 +48,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
       ? t('verification.regions.everyDistrict')
       : t('verification.regions.districts', { count });
     return (
-      <Expander
+      <Collapsible
         key={province.code}
         title={format.region(province)}
         detail={count > 0 ? summary : undefined}
@@ -65,7 +65,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
             onPress={() => toggle(region)}
           />
         ))}
-      </Expander>
+      </Collapsible>
     );
   }
 

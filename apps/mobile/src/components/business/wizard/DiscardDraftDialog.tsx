@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirmation } from '@/components/ui';
+import { ConfirmationDialog } from '@/components/ui';
 
 export type DiscardReason = 'discard' | 'restart' | 'repost';
 
@@ -10,10 +10,9 @@ type Props = { reason: DiscardReason; onDiscard: () => void; onKeep: () => void 
 export function DiscardDraftDialog({ reason, onDiscard, onKeep }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Confirmation
+    <ConfirmationDialog
       visible
       destructive
-      needsNetwork={false}
       title={t(`wizard.discarding.${reason}.question`)}
       message={t('wizard.discardDetail')}
       confirmLabel={t(`wizard.discarding.${reason}.confirm`)}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { Lead, Notice, StepProgress } from '@/components/ui';
+import { Intro, Notice, StepProgress } from '@/components/ui';
 import type { WizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
 import { pathOfStep, steps } from '@/hooks/wizard/moveSteps';
@@ -40,7 +40,7 @@ export function StepScreen({ wizard, error, footer, children }: Props): ReactEle
         </>
       }
     >
-      <Lead title={t(`wizard.steps.${step}.question`)} detail={t(`wizard.steps.${step}.detail`)} />
+      <Intro title={t(`wizard.steps.${step}.question`)} detail={t(`wizard.steps.${step}.detail`)} />
       {children}
     </Screen>
   );

@@ -16,7 +16,7 @@ type Props = {
 };
 
 /** One box per digit, drawn under a single invisible input so that paste and SMS autofill work. */
-export function CodeBoxes({ label, length, value, onChange, error }: Props): ReactElement {
+export function CodeInput({ label, length, value, onChange, error }: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const restingEdge = error ? palette.danger : palette.outline;

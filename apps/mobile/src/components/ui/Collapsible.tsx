@@ -17,7 +17,7 @@ type Props = {
 };
 
 /** A row that opens to show its choices. */
-export function Expander({ title, detail, children }: Props): ReactElement {
+export function Collapsible({ title, detail, children }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View>
