@@ -1,3 +1,4 @@
+import { randomBytes, randomInt } from 'node:crypto';
 import {
   addDays,
   koreanDay,
@@ -76,14 +77,21 @@ export function builders(baseUrl: string, options: BuilderOptions = {}) {
     const bizRegNo = uniqueRegistrationNumber();
     const document = async (kind: (typeof requiredDocumentKinds)[number]) => ({
       kind,
-      url: await upload(owner),
+      // Identical files would be flagged as borrowed.
+      url: await upload(
+        owner,
+        await sampleImage({
+          color: `#${randomBytes(3).toString('hex')}`,
+          width: randomInt(300, 340),
+        }),
+      ),
     });
     return {
       businessName: `한결이사 ${bizRegNo.slice(5)}`,
       bizRegNo,
       representativeName: '박도윤',
       openedOn: '2019-03-05',
-      businessPhone: '02-123-4567',
+      businessPhone: uniquePhone(),
       vehicleType: '1t',
       moveTypes: ['small', 'home'],
       regions: ['11'],

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { quotes, requests } from '../../db/schema';
 import type { Transaction } from '../context';
 import { notify } from '../notices/notify';
-import { lockLiveRequests, type RequestState } from '../requests/lifecycle';
+import { advanceRequest, lockLiveRequests, type RequestState } from '../requests/lifecycle';
 import { withdrawQuotes } from './bidding';
 
 /**
@@ -35,4 +35,16 @@ export async function suspendCommitments(tx: Transaction, partnerId: string): Pr
 export async function resumeCommitments(tx: Transaction, partnerId: string): Promise<void> {
   for (const job of await lockLiveRequests(tx, eq(requests.chosenPartnerId, partnerId)))
     await notify(tx, 'partnerReinstated', [job.customerId], job.id);
+}
+
+/** Ends a locked customer's open and matched moves, as they delete their account. */
+export async function closeCustomerMoves(tx: Transaction, customerId: string): Promise<void> {
+  for (const request of await lockLiveRequests(tx, eq(requests.customerId, customerId)))
+    await advanceRequest(tx, request, { event: 'cancel', actorId: customerId });
+}
+
+/** Ends a locked partner's quotes and jobs, as they delete their account. */
+export async function closePartnerMoves(tx: Transaction, partnerId: string): Promise<void> {
+  for (const job of await withdrawFromMarket(tx, partnerId))
+    await advanceRequest(tx, job, { event: 'cancel', actorId: partnerId });
 }
