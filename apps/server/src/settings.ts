@@ -33,6 +33,8 @@ const providers = z
           name: z.string(PROVIDERS_HINT).min(1),
           issuer: httpUrl('of the issuer'),
           clientId: z.string(PROVIDERS_HINT).min(1),
+          clientSecret: z.string('set it to the secret as a string').min(1).optional(),
+          scope: z.string('set it to scopes parted by spaces').default('openid'),
         },
         PROVIDERS_HINT,
       ),
@@ -59,7 +61,23 @@ export const storageSettings = z.object({
   DATABASE_URL: databaseUrl.optional(),
 });
 
+/** Shown to users as written. */
+const legalSettings = {
+  BUSINESS_NAME: z.string().optional(),
+  BUSINESS_REPRESENTATIVE: z.string().optional(),
+  BUSINESS_REG_NO: z.string().optional(),
+  BUSINESS_MAIL_ORDER_NO: z.string().optional(),
+  BUSINESS_ADDRESS: z.string().optional(),
+  BUSINESS_PHONE: z.string().optional(),
+  BUSINESS_EMAIL: z.string().optional(),
+  PRIVACY_OFFICER: z.string().optional(),
+  TERMS_URL: httpUrl('of your terms of service').optional(),
+  PRIVACY_URL: httpUrl('of your privacy policy').optional(),
+};
+
 const commonSettings = storageSettings.extend({
+  ...legalSettings,
+  PUBLIC_URL: httpUrl('at which users reach this server').optional(),
   PORT: z.coerce.number('set it to a port number').int().min(0).max(65535).default(3000),
   RATE_LIMIT: count(600),
   OSRM_URL: httpUrl('of an OSRM server').optional(),
@@ -96,6 +114,7 @@ export const liveSettings = commonSettings
 export type StorageSettings = z.infer<typeof storageSettings>;
 export type LiveSettings = z.infer<typeof liveSettings>;
 export type Settings = z.infer<typeof demoSettings> | LiveSettings;
+export type Provider = Settings['OIDC_PROVIDERS'][number];
 export type Mode = Settings['mode'];
 
 /** Checks environment variables against a schema. An empty variable counts as unset. */

@@ -4,14 +4,19 @@ import {
   deviceSchema,
   phoneStartSchema,
   phoneVerifySchema,
+  providerAnswerSchema,
   sessionSchema,
+  socialAuthorizeSchema,
+  socialFinishSchema,
   socialOutcomeSchema,
   socialProviderSchema,
   socialVerifySchema,
+  socialVisitSchema,
   userChangesSchema,
   userSchema,
 } from '../wire/account';
 import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
+import { legalInfoSchema } from '../wire/legal';
 import type { Endpoints } from './endpoint';
 
 export const accountEndpoints = {
@@ -21,6 +26,13 @@ export const accountEndpoints = {
     summary: 'Answers 200 while the server and its database are ready',
     access: 'public',
     reply: z.object({ mode: z.enum(['demo', 'live']) }),
+  },
+  getLegalInfo: {
+    method: 'GET',
+    path: '/auth/legal',
+    summary: "The owner's business details, terms and privacy policy",
+    access: 'public',
+    reply: legalInfoSchema,
   },
   startPhoneSignIn: {
     method: 'POST',
@@ -45,10 +57,33 @@ export const accountEndpoints = {
     access: 'public',
     reply: pageOf(socialProviderSchema),
   },
+  authorizeSocialSignIn: {
+    method: 'POST',
+    path: '/auth/social/authorize',
+    summary: "Get the address of a provider's sign-in page",
+    access: 'public',
+    body: socialAuthorizeSchema,
+    reply: socialVisitSchema,
+  },
+  returnFromProvider: {
+    method: 'GET',
+    path: '/auth/social/callback',
+    summary: 'Where a provider sends the browser; redirects to the app with a ticket or an error',
+    access: 'public',
+    query: providerAnswerSchema,
+  },
+  finishSocialSignIn: {
+    method: 'POST',
+    path: '/auth/social/finish',
+    summary: 'Trade that ticket and its verifier for a session',
+    access: 'public',
+    body: socialFinishSchema,
+    reply: socialOutcomeSchema,
+  },
   startSocialSignIn: {
     method: 'POST',
     path: '/auth/social/start',
-    summary: 'Get the single-use nonce for a social sign-in',
+    summary: 'Get a single-use nonce, for a caller that gets the ID token by itself',
     access: 'public',
     reply: z.object({ nonce: z.string() }),
   },
@@ -93,14 +128,14 @@ export const accountEndpoints = {
   deleteAccount: {
     method: 'POST',
     path: '/account/deletion',
-    summary: 'Delete this account',
+    summary: "Delete this account, unless it is an operator's",
     access: 'signedIn',
     reply: deletionRequestSchema,
   },
   listDeletions: {
     method: 'GET',
     path: '/admin/deletions',
-    summary: 'Deletion requests of one status, oldest first',
+    summary: 'Pending deletion requests, oldest first, or finished ones, newest first',
     access: ['operator'],
     query: pageQuerySchema.extend({
       status: deletionRequestSchema.shape.status.default('pending'),

@@ -1,5 +1,10 @@
 import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
-import { newReviewSchema, reviewReportSchema, reviewSchema } from '../wire/review';
+import {
+  hiddenReviewSchema,
+  newReviewSchema,
+  reviewReportSchema,
+  reviewSchema,
+} from '../wire/review';
 import { reasonSchema } from '../wire/verification';
 import type { Endpoints } from './endpoint';
 
@@ -31,9 +36,9 @@ export const reviewEndpoints = {
   listReviewReports: {
     method: 'GET',
     path: '/admin/reports',
-    summary: 'Open reports on reviews, oldest first',
+    summary: 'Open reports on reviews, oldest first, or closed ones, newest first',
     access: ['operator'],
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ status: reviewReportSchema.shape.status.default('open') }),
     reply: pageOf(reviewReportSchema),
   },
   dismissReport: {
@@ -49,6 +54,21 @@ export const reviewEndpoints = {
     summary: 'Hide a review and close its reports',
     access: ['operator'],
     body: reasonSchema,
+    reply: emptySchema,
+  },
+  listHiddenReviews: {
+    method: 'GET',
+    path: '/admin/reviews/hidden',
+    summary: 'Hidden reviews, newest first',
+    access: ['operator'],
+    query: pageQuerySchema,
+    reply: pageOf(hiddenReviewSchema),
+  },
+  restoreReview: {
+    method: 'POST',
+    path: '/admin/reviews/:id/restore',
+    summary: 'Show a hidden review again',
+    access: ['operator'],
     reply: emptySchema,
   },
 } as const satisfies Endpoints;

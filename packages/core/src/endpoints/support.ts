@@ -3,7 +3,7 @@ import {
   inquiryReplySchema,
   inquirySchema,
   newInquirySchema,
-  openInquirySchema,
+  queuedInquirySchema,
 } from '../wire/inquiry';
 import type { Endpoints } from './endpoint';
 
@@ -11,7 +11,7 @@ export const supportEndpoints = {
   createInquiry: {
     method: 'POST',
     path: '/inquiries',
-    summary: 'Write to customer service',
+    summary: 'Write to customer service, or report a problem with a move',
     access: 'signedIn',
     body: newInquirySchema,
     reply: inquirySchema,
@@ -27,10 +27,10 @@ export const supportEndpoints = {
   listOpenInquiries: {
     method: 'GET',
     path: '/admin/inquiries',
-    summary: 'Unanswered inquiries, oldest first',
+    summary: 'Open inquiries, oldest first, or answered ones, newest first',
     access: ['operator'],
-    query: pageQuerySchema,
-    reply: pageOf(openInquirySchema),
+    query: pageQuerySchema.extend({ status: inquirySchema.shape.status.default('open') }),
+    reply: pageOf(queuedInquirySchema),
   },
   answerInquiry: {
     method: 'POST',

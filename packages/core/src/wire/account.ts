@@ -66,6 +66,25 @@ export type SocialProvider = z.infer<typeof socialProviderSchema>;
 
 export const socialVerifySchema = z.object({ provider: z.string(), idToken: z.string() });
 
+export const socialAuthorizeSchema = z.object({
+  provider: z.string(),
+  /** Which app the browser returns to. The server holds both addresses, so no caller can name one. */
+  returnTo: z.enum(['web', 'phone']),
+});
+export type SocialAuthorize = z.infer<typeof socialAuthorizeSchema>;
+
+/** The app opens `url`, and keeps `verifier` to itself until the browser brings back a ticket. */
+export const socialVisitSchema = z.object({ url: z.string(), verifier: z.string() });
+export type SocialVisit = z.infer<typeof socialVisitSchema>;
+
+export const providerAnswerSchema = z
+  .object({ state: z.string(), code: z.string(), iss: z.string(), error: z.string() })
+  .partial();
+export type ProviderAnswer = z.infer<typeof providerAnswerSchema>;
+
+export const socialFinishSchema = z.object({ ticket: z.string(), verifier: z.string() });
+export type SocialFinish = z.infer<typeof socialFinishSchema>;
+
 /** A known identity gets `token` and `user`; a new one gets `linkToken` and confirms a phone. */
 export const socialOutcomeSchema = sessionSchema.extend({ linkToken: z.string() }).partial();
 export type SocialOutcome = z.infer<typeof socialOutcomeSchema>;
@@ -86,3 +105,16 @@ export const deletionRequestSchema = z.object({
   dueAt: instantSchema,
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** A user as an operator sees them. Once `deleted`, the names read `Former user` and the phones are null. */
+export const personSchema = z.object({
+  id: idSchema,
+  role: z.enum(roles).nullable(),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  /** Null for all but partners who have applied. */
+  businessName: z.string().nullable(),
+  businessPhone: z.string().nullable(),
+  deleted: z.boolean(),
+});
+export type Person = z.infer<typeof personSchema>;

@@ -1,4 +1,4 @@
-import { inquiryReplySchema, type OpenInquiry } from '@moving-quotes/core';
+import { inquiryReplySchema, type QueuedInquiry } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ function ReplyDialog({
   inquiry,
   onClose,
 }: {
-  inquiry: OpenInquiry;
+  inquiry: QueuedInquiry;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ function ReplyDialog({
 
 export default function OpenInquiries(): ReactElement {
   const { t } = useTranslation();
-  const [answering, setAnswering] = useState<OpenInquiry>();
+  const [answering, setAnswering] = useState<QueuedInquiry>();
   const query = useListOpenInquiriesInfiniteQuery();
   return (
     <>

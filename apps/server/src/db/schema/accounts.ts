@@ -1,6 +1,7 @@
-import type { Language, Notifications, Role } from '@moving-quotes/core';
+import type { Language, Notifications, Role, SocialAuthorize } from '@moving-quotes/core';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -70,22 +71,48 @@ export const devices = pgTable(
   ],
 );
 
+/** A number can have several codes at once, since messages arrive late and out of order. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
-    phoneHash: text().primaryKey(),
+    phoneHash: text().notNull(),
     codeHash: text(),
+    /** Who asked for it, and so is let off its cost when it is used. */
+    addressHash: text(),
     issuedAt: instant().notNull(),
+    /** Wrong tries at the number since then, from any address. */
     failures: integer().notNull().default(0),
     lockedUntil: instant(),
   },
-  (table) => [index('sign_in_codes_age').on(table.issuedAt)],
+  (table) => [
+    index('sign_in_codes_number').on(table.phoneHash),
+    index('sign_in_codes_age').on(table.issuedAt),
+  ],
+);
+
+/** One address's run of wrong codes for one number. */
+export const wrongTries = pgTable(
+  'wrong_tries',
+  {
+    phoneHash: text().notNull(),
+    addressHash: text().notNull(),
+    count: integer().notNull(),
+    forgottenAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.phoneHash, table.addressHash] })],
 );
 
 /** The last day's text messages, counted to cap the SMS bill. */
 export const sentCodes = pgTable(
   'sent_codes',
-  { phoneHash: text().notNull(), addressHash: text().notNull(), sentAt: instant().notNull() },
+  {
+    ...idColumn,
+    phoneHash: text().notNull(),
+    addressHash: text().notNull(),
+    sentAt: instant().notNull(),
+    /** It led to a sign-in. */
+    used: boolean().notNull().default(false),
+  },
   (table) => [index('sent_codes_age').on(table.sentAt)],
 );
 
@@ -104,9 +131,10 @@ export const identities = pgTable(
   ],
 );
 
-/** Single-use secrets of a social sign-in: its nonce, then the token that links it to a phone. */
+/** The single-use secrets that carry a social sign-in from one step to the next. */
 export const socialTickets = pgTable('social_tickets', {
   hash: text().primaryKey(),
+  visit: jsonb().$type<SocialAuthorize & { redirectUri: string }>(),
   identity: jsonb().$type<{ provider: string; subject: string }>(),
   expiresAt: instant().notNull(),
 });

@@ -26,7 +26,12 @@ export const reviews = pgTable(
     hiding: jsonb().$type<{ operatorId: string; reason: string; at: string }>(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('reviews_partner').on(table.partnerId, table.seq)],
+  (table) => [
+    index('reviews_partner').on(table.partnerId, table.seq),
+    index('reviews_hidden')
+      .on(table.seq)
+      .where(sql`hiding is not null`),
+  ],
 );
 
 export const reviewReports = pgTable(
@@ -47,6 +52,7 @@ export const reviewReports = pgTable(
   (table) => [
     uniqueIndex('review_reports_once').on(table.reviewId, table.reporterId),
     index('review_reports_reporter').on(table.reporterId),
+    index('review_reports_order').on(table.seq),
     index('review_reports_open')
       .on(table.seq)
       .where(sql`closed_at is null`),

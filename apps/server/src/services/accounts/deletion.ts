@@ -1,20 +1,12 @@
 import { DAY, limits, type DeletionRequest, type Page } from '@moving-quotes/core';
 import { and, eq } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import {
-  deletions,
-  flaggedNumbers,
-  identities,
-  partners,
-  requests,
-  sessions,
-  users,
-} from '../../db/schema';
-import { firstOrNotFound } from '../../errors';
+import { deletions, identities, requests, sessions, users } from '../../db/schema';
+import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope, Transaction } from '../context';
 import { withdrawFromMarket } from '../quotes/commitments';
 import { advanceRequest, lockLiveRequests } from '../requests/lifecycle';
-import { replacePendingSubmission } from '../verification/applications';
+import { closeVerification } from '../verification/departure';
 import { findPartnerForUpdate } from '../partners/records';
 import { iso } from '../wire-time';
 import { endSessions } from './sessions';
@@ -38,19 +30,13 @@ async function closePartner(tx: Transaction, partnerId: string): Promise<void> {
   for (const job of await withdrawFromMarket(tx, partnerId))
     await advanceRequest(tx, job, { event: 'cancel', actorId: partnerId });
 
-  await tx.db.update(partners).set({ deletedAt: tx.now() }).where(eq(partners.userId, partnerId));
-  await replacePendingSubmission(tx, partnerId);
-  if (partner.verification === 'suspended') {
-    await tx.db
-      .insert(flaggedNumbers)
-      .values({ hash: tx.hash(partner.bizRegNo) })
-      .onConflictDoNothing();
-  }
+  await closeVerification(tx, partner);
 }
 
 /** Closes an account at once, and queues the erasure of its personal data. */
 export async function deleteAccount(tx: Transaction, userId: string): Promise<DeletionRequest> {
   const { role } = await lockUser(tx, userId);
+  if (role === 'operator') refuse('operator_not_deletable');
   await (role === 'partner' ? closePartner : closeCustomer)(tx, userId);
 
   const requestedAt = tx.now();
@@ -60,6 +46,7 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<De
     .where(eq(users.id, userId));
   await tx.db.delete(identities).where(eq(identities.userId, userId));
   await endSessions(tx, eq(sessions.userId, userId));
+  tx.raise({ type: 'queuesChanged' });
 
   const dueAt = requestedAt + limits.erasureDays * DAY;
   return deletionView(
@@ -74,7 +61,7 @@ export function listDeletions(
   { status, cursor }: { status: DeletionRequest['status']; cursor?: string },
 ): Promise<Page<DeletionRequest>> {
   return pageBySeq(
-    { seq: deletions.seq, first: 'oldest', cursor },
+    { seq: deletions.seq, first: status === 'pending' ? 'oldest' : 'newest', cursor },
     (afterCursor) =>
       db
         .select()

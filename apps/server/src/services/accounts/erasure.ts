@@ -2,43 +2,20 @@ import type { DeletionRequest } from '@moving-quotes/core';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import {
+  dailyUsage,
   deletions,
   inquiries,
-  partners,
+  notices,
   quotes,
   requests,
   reviewReports,
-  submissions,
   uploads,
   users,
-  verificationLog,
 } from '../../db/schema';
 import { firstOrNotFound } from '../../errors';
 import type { Transaction } from '../context';
+import { eraseVerification } from '../verification/departure';
 import { deletionView } from './deletion';
-
-const NO_OPENING_DATE = '9999-01-01';
-
-async function erasePartner(db: Db, partnerId: string): Promise<void> {
-  await db
-    .update(partners)
-    .set({
-      businessName: '',
-      bizRegNo: '',
-      representativeName: '',
-      businessPhone: '',
-      openedOn: NO_OPENING_DATE,
-      insuredUntil: null,
-      suspension: null,
-    })
-    .where(eq(partners.userId, partnerId));
-  await db.delete(submissions).where(eq(submissions.partnerId, partnerId));
-  await db
-    .update(verificationLog)
-    .set({ reason: null })
-    .where(eq(verificationLog.partnerId, partnerId));
-  await db.update(quotes).set({ note: '' }).where(eq(quotes.partnerId, partnerId));
-}
 
 async function eraseRequests(db: Db, customerId: string): Promise<void> {
   for (const { id, move } of await db
@@ -59,16 +36,21 @@ async function eraseRequests(db: Db, customerId: string): Promise<void> {
 }
 
 /** Erases a deleted account's personal data. Its reviews stay, as those of a former user. */
-export async function finishDeletion({ db }: Transaction, id: string): Promise<DeletionRequest> {
+export async function finishDeletion(tx: Transaction, id: string): Promise<DeletionRequest> {
+  const { db } = tx;
   const deletion = firstOrNotFound(
     await db.update(deletions).set({ status: 'done' }).where(eq(deletions.id, id)).returning(),
   );
   const { userId } = deletion;
   await db.update(users).set({ displayName: '' }).where(eq(users.id, userId));
-  await erasePartner(db, userId);
+  await eraseVerification(tx, userId);
+  await db.update(quotes).set({ note: '' }).where(eq(quotes.partnerId, userId));
   await eraseRequests(db, userId);
   await db.delete(uploads).where(eq(uploads.ownerId, userId));
   await db.delete(inquiries).where(eq(inquiries.userId, userId));
   await db.delete(reviewReports).where(eq(reviewReports.reporterId, userId));
+  await db.delete(notices).where(eq(notices.userId, userId));
+  await db.delete(dailyUsage).where(eq(dailyUsage.userId, userId));
+  tx.raise({ type: 'queuesChanged' });
   return deletionView(deletion);
 }

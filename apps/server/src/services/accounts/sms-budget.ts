@@ -1,43 +1,92 @@
 import { DAY, HOUR } from '@moving-quotes/core';
-import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import { advisoryLock } from '../../db/database';
-import { sentCodes } from '../../db/schema';
+import { sentCodes, users } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
-import type { Transaction } from '../context';
+import type { Context, Scope } from '../context';
+import { isBy, type Claimant } from './sign-in-codes';
 
-const CAPS = { numberHour: 5, numberDay: 10, addressHour: 20, addressDay: 60 };
+const CAPS = {
+  claimantHour: 5,
+  claimantDay: 10,
+  addressHour: 20,
+  addressDay: 60,
+  /** Past this an address gets one message for the number, so a few cannot use up its day. */
+  numberShared: 15,
+  numberDay: 40,
+};
 
-/** Books one text message, or refuses it, so that nobody can run up the SMS bill. */
-export async function spendSms(
-  { db, now, hash }: Transaction,
-  message: { phone: string; clientAddress: string; dailyLimit: number },
-): Promise<void> {
-  const sent = {
-    phoneHash: hash(message.phone),
-    addressHash: hash(message.clientAddress),
-    sentAt: now(),
-  };
-  const toNumber = eq(sentCodes.phoneHash, sent.phoneHash);
-  const fromAddress = eq(sentCodes.addressHash, sent.addressHash);
-  const lastHour = gt(sentCodes.sentAt, sent.sentAt - HOUR);
-  const isUnder = (cap: number, ...conditions: SQL[]): SQL =>
-    sql`${count()} filter (where ${and(sql`true`, ...conditions)}) < ${cap}`;
+/** Numbers without an account stop at this share of the daily limit. The rest is for known users. */
+const NEW_NUMBERS_SHARE = 0.75;
 
-  await advisoryLock(db, 'sms');
-  const { isAllowed } = firstOrNotFound(
+/** The messages of the last day. An address answers only for those that led to no sign-in. */
+async function countSent(
+  { db, now }: Scope,
+  claimant: Claimant,
+): Promise<Record<Exclude<keyof typeof CAPS, 'numberShared'> | 'all', number>> {
+  const unused = not(sentCodes.used);
+  const lastHour = gt(sentCodes.sentAt, now() - HOUR);
+  const fromAddress = eq(sentCodes.addressHash, claimant.addressHash);
+  const countOf = (...conditions: (SQL | undefined)[]): SQL<number> =>
+    sql`${count()} filter (where ${and(...conditions)})`.mapWith(Number);
+
+  return firstOrNotFound(
     await db
       .select({
-        isAllowed: sql<boolean>`${and(
-          isUnder(CAPS.numberHour, toNumber, lastHour),
-          isUnder(CAPS.numberDay, toNumber),
-          isUnder(CAPS.addressHour, fromAddress, lastHour),
-          isUnder(CAPS.addressDay, fromAddress),
-          isUnder(message.dailyLimit),
-        )}`,
+        claimantHour: countOf(isBy(sentCodes, claimant), unused, lastHour),
+        claimantDay: countOf(isBy(sentCodes, claimant), unused),
+        addressHour: countOf(fromAddress, unused, lastHour),
+        addressDay: countOf(fromAddress, unused),
+        numberDay: countOf(eq(sentCodes.phoneHash, claimant.phoneHash)),
+        all: count(),
       })
       .from(sentCodes)
-      .where(gt(sentCodes.sentAt, sent.sentAt - DAY)),
+      .where(gt(sentCodes.sentAt, now() - DAY)),
   );
-  if (!isAllowed) refuse('too_many_codes');
-  await db.insert(sentCodes).values(sent);
+}
+
+/** The name of a cap that one more message would pass. */
+async function capReached(
+  scope: Scope,
+  claimant: Claimant,
+  dailyLimit: number,
+): Promise<string | undefined> {
+  const sent = await countSent(scope, claimant);
+  const isKnown = (await scope.db.$count(users, eq(users.phone, claimant.phone))) > 0;
+  const reached = {
+    daily: sent.all >= dailyLimit,
+    newNumbers: !isKnown && sent.all >= dailyLimit * NEW_NUMBERS_SHARE,
+    address: sent.addressHour >= CAPS.addressHour || sent.addressDay >= CAPS.addressDay,
+    numberFromAddress:
+      sent.claimantHour >= CAPS.claimantHour || sent.claimantDay >= CAPS.claimantDay,
+    number: sent.numberDay >= (sent.claimantDay > 0 ? CAPS.numberShared : CAPS.numberDay),
+  };
+  return Object.entries(reached).find(([, isReached]) => isReached)?.[0];
+}
+
+/** Sends one text message if the caps allow it. One that could not be sent costs nothing. */
+export async function spendSms(
+  context: Context,
+  { claimant, dailyLimit }: { claimant: Claimant; dailyLimit: number },
+  send: () => Promise<void>,
+): Promise<void> {
+  const { phoneHash, addressHash } = claimant;
+  const { id } = await context.transaction(async (tx) => {
+    await advisoryLock(tx.db, 'sms');
+    const cap = await capReached(tx, claimant, dailyLimit);
+    if (cap) {
+      context.log.warn({ cap }, 'a sign-in code was refused');
+      refuse('too_many_codes');
+    }
+    return firstOrNotFound(
+      await tx.db
+        .insert(sentCodes)
+        .values({ phoneHash, addressHash, sentAt: tx.now() })
+        .returning(),
+    );
+  });
+  await send().catch(async (error: unknown) => {
+    await context.db.delete(sentCodes).where(eq(sentCodes.id, id));
+    throw error;
+  });
 }

@@ -1,6 +1,6 @@
 import { DAY } from '@moving-quotes/core';
 import { lte } from 'drizzle-orm';
-import { sentCodes, sessions, signInCodes, socialTickets } from '../../db/schema';
+import { sentCodes, sessions, signInCodes, socialTickets, wrongTries } from '../../db/schema';
 import type { Context } from '../context';
 import { endSessions } from './sessions';
 
@@ -10,6 +10,7 @@ export async function dropStaleSignIns(context: Context): Promise<void> {
   const now = context.now();
   await context.transaction((tx) => endSessions(tx, lte(sessions.expiresAt, now)));
   await db.delete(socialTickets).where(lte(socialTickets.expiresAt, now));
+  await db.delete(wrongTries).where(lte(wrongTries.forgottenAt, now));
   await db.delete(sentCodes).where(lte(sentCodes.sentAt, now - DAY));
   await db.delete(signInCodes).where(lte(signInCodes.issuedAt, now - DAY));
 }

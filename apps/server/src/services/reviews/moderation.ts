@@ -1,18 +1,18 @@
-import type { Page, ReviewReport } from '@moving-quotes/core';
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { pageBySeq } from '../../db/paging';
-import { partners, reviewReports, reviews, users } from '../../db/schema';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { reviewReports, reviews } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
-import type { Scope, Transaction } from '../context';
-import { shownBusinessName } from '../partners/summary';
-import { iso } from '../wire-time';
+import { lockUser } from '../accounts/users';
+import type { Transaction } from '../context';
+import { countTowardsDailyLimit } from '../daily-limits';
 import { refreshRating } from '../partners/ratings';
-import { authorColumns, byAuthor, reviewView } from './reviews';
+import { iso } from '../wire-time';
 
 export async function reportReview(
-  { db, now }: Transaction,
+  tx: Transaction,
   report: { reviewId: string; reporterId: string; reason: string },
 ): Promise<void> {
+  const { db, now } = tx;
+  await lockUser(tx, report.reporterId);
   // The shared lock keeps a report from landing on a review that is being hidden.
   firstOrNotFound(
     await db
@@ -27,42 +27,32 @@ export async function reportReview(
     .onConflictDoNothing()
     .returning();
   if (filed.length === 0) refuse('already_reported');
+  await countTowardsDailyLimit(tx, report.reporterId, 'report');
+  tx.raise({ type: 'queuesChanged' });
 }
 
-export function listReports({ db }: Scope, cursor?: string): Promise<Page<ReviewReport>> {
-  return pageBySeq(
-    { seq: reviewReports.seq, first: 'oldest', cursor },
-    (afterCursor) =>
-      db
-        .select({
-          ...getTableColumns(reviewReports),
-          review: reviews,
-          author: authorColumns,
-          businessName: shownBusinessName,
-        })
-        .from(reviewReports)
-        .innerJoin(reviews, eq(reviews.id, reviewReports.reviewId))
-        .innerJoin(users, byAuthor)
-        .innerJoin(partners, eq(partners.userId, reviews.partnerId))
-        .where(and(isNull(reviewReports.closedAt), afterCursor)),
-    ({ id, reason, createdAt, businessName, review, author }) => ({
-      id,
-      reason,
-      businessName,
-      createdAt: iso(createdAt),
-      review: reviewView(review, author),
-    }),
-  );
+async function closeReports(tx: Transaction, which: SQL | undefined): Promise<{ id: string }[]> {
+  tx.raise({ type: 'queuesChanged' });
+  return tx.db
+    .update(reviewReports)
+    .set({ closedAt: tx.now() })
+    .where(which)
+    .returning({ id: reviewReports.id });
 }
 
-export async function dismissReport({ db, now }: Scope, id: string): Promise<void> {
-  firstOrNotFound(
-    await db
-      .update(reviewReports)
-      .set({ closedAt: now() })
-      .where(eq(reviewReports.id, id))
-      .returning(),
+export async function dismissReport(tx: Transaction, id: string): Promise<void> {
+  firstOrNotFound(await closeReports(tx, eq(reviewReports.id, id)));
+}
+
+async function setHiding(
+  tx: Transaction,
+  id: string,
+  hiding: (typeof reviews.$inferSelect)['hiding'],
+): Promise<void> {
+  const { partnerId } = firstOrNotFound(
+    await tx.db.update(reviews).set({ hiding }).where(eq(reviews.id, id)).returning(),
   );
+  await refreshRating(tx, partnerId);
 }
 
 export async function hideReview(
@@ -70,14 +60,12 @@ export async function hideReview(
   id: string,
   ruling: { operatorId: string; reason: string },
 ): Promise<void> {
-  const { db, now } = tx;
-  const hiding = { ...ruling, at: iso(now()) };
-  const { partnerId } = firstOrNotFound(
-    await db.update(reviews).set({ hiding }).where(eq(reviews.id, id)).returning(),
-  );
-  await refreshRating(tx, partnerId);
-  await db
-    .update(reviewReports)
-    .set({ closedAt: now() })
-    .where(and(eq(reviewReports.reviewId, id), isNull(reviewReports.closedAt)));
+  await setHiding(tx, id, { ...ruling, at: iso(tx.now()) });
+  await closeReports(tx, and(eq(reviewReports.reviewId, id), isNull(reviewReports.closedAt)));
+}
+
+/** Its reports stay closed. */
+export async function restoreReview(tx: Transaction, id: string): Promise<void> {
+  await setHiding(tx, id, null);
+  tx.raise({ type: 'queuesChanged' });
 }

@@ -1,4 +1,12 @@
-import { FORMER_USER, statusAt, type NewReview, type Page, type Review } from '@moving-quotes/core';
+import {
+  FORMER_USER,
+  maskPhoneNumbers,
+  publicName,
+  statusAt,
+  type NewReview,
+  type Page,
+  type Review,
+} from '@moving-quotes/core';
 import { and, eq } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { requests, reviews, users } from '../../db/schema';
@@ -11,6 +19,7 @@ import { refreshRating, visibleReviewsOf } from '../partners/ratings';
 export const authorColumns = { displayName: users.displayName, deletedAt: users.deletedAt };
 export const byAuthor = eq(users.id, reviews.customerId);
 
+/** A review whole, as its author and the operators see it. */
 export function reviewView(
   review: typeof reviews.$inferSelect,
   author: Pick<UserRow, keyof typeof authorColumns>,
@@ -29,6 +38,14 @@ export function reviewView(
     hidden: review.hiding !== null,
     createdAt: iso(review.createdAt),
   };
+}
+
+/** Other readers get nothing that leads to the author or to their request. */
+function shownTo(readerId: string, review: Review): Review {
+  const text = maskPhoneNumbers(review.text);
+  if (review.customerId === readerId) return { ...review, text };
+  const authorName = review.authorDeleted ? review.authorName : publicName(review.authorName);
+  return { ...review, text, authorName, requestId: undefined, customerId: undefined };
 }
 
 export async function createReview(
@@ -58,7 +75,7 @@ export async function createReview(
 
 export function listReviews(
   { db }: Scope,
-  partnerId: string,
+  { partnerId, readerId }: { partnerId: string; readerId: string },
   cursor?: string,
 ): Promise<Page<Review>> {
   return pageBySeq(
@@ -69,6 +86,6 @@ export function listReviews(
         .from(reviews)
         .innerJoin(users, byAuthor)
         .where(and(visibleReviewsOf(partnerId), afterCursor)),
-    ({ review, author }) => reviewView(review, author),
+    ({ review, author }) => shownTo(readerId, reviewView(review, author)),
   );
 }

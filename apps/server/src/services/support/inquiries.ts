@@ -1,21 +1,23 @@
-import type { Inquiry, OpenInquiry, Page } from '@moving-quotes/core';
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import type { Inquiry, NewInquiry, Page } from '@moving-quotes/core';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import { inquiries, users } from '../../db/schema';
+import { inquiries, requests } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
-import { lockUser, shownName } from '../accounts/users';
+import { lockUser } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
+import { countTowardsDailyLimit } from '../daily-limits';
 import { notify } from '../notices/notify';
 import { iso, isoOrNull } from '../wire-time';
 
-const isOpen = isNull(inquiries.answeredAt);
+export const isUnanswered = isNull(inquiries.answeredAt);
 
-function inquiryView(row: typeof inquiries.$inferSelect): Inquiry {
-  const { id, userId, body, reply } = row;
+export function inquiryView(row: typeof inquiries.$inferSelect): Inquiry {
+  const { id, userId, requestId, body, reply } = row;
   const status = row.answeredAt === null ? 'open' : 'answered';
   return {
     id,
     userId,
+    requestId,
     body,
     reply,
     status,
@@ -24,22 +26,40 @@ function inquiryView(row: typeof inquiries.$inferSelect): Inquiry {
   };
 }
 
+async function isPartyTo({ db }: Scope, userId: string, requestId: string): Promise<boolean> {
+  const isParty = or(eq(requests.customerId, userId), eq(requests.chosenPartnerId, userId));
+  return (await db.$count(requests, and(eq(requests.id, requestId), isParty))) > 0;
+}
+
 /** Sending an unanswered inquiry again, as a retry does, adds no second one. */
 export async function createInquiry(
   tx: Transaction,
   userId: string,
-  body: string,
+  { body, requestId }: NewInquiry,
 ): Promise<Inquiry> {
   await lockUser(tx, userId);
+  if (requestId && !(await isPartyTo(tx, userId, requestId))) refuse('not_found', 'requestId');
+
+  const aboutSameMove = requestId
+    ? eq(inquiries.requestId, requestId)
+    : isNull(inquiries.requestId);
   const [same] = await tx.db
     .select()
     .from(inquiries)
-    .where(and(eq(inquiries.userId, userId), eq(inquiries.body, body), isOpen));
+    .where(
+      and(eq(inquiries.userId, userId), eq(inquiries.body, body), aboutSameMove, isUnanswered),
+    );
+  if (same) return inquiryView(same);
+
+  await countTowardsDailyLimit(tx, userId, 'inquiry');
+  tx.raise({ type: 'queuesChanged' });
   return inquiryView(
-    same ??
-      firstOrNotFound(
-        await tx.db.insert(inquiries).values({ userId, body, createdAt: tx.now() }).returning(),
-      ),
+    firstOrNotFound(
+      await tx.db
+        .insert(inquiries)
+        .values({ userId, requestId, body, createdAt: tx.now() })
+        .returning(),
+    ),
   );
 }
 
@@ -59,24 +79,14 @@ export function listInquiries(
   );
 }
 
-export function listOpenInquiries({ db }: Scope, cursor?: string): Promise<Page<OpenInquiry>> {
-  return pageBySeq(
-    { seq: inquiries.seq, first: 'oldest', cursor },
-    (afterCursor) =>
-      db
-        .select({ ...getTableColumns(inquiries), authorName: shownName })
-        .from(inquiries)
-        .innerJoin(users, eq(users.id, inquiries.userId))
-        .where(and(isOpen, afterCursor)),
-    (row) => ({ ...inquiryView(row), authorName: row.authorName }),
-  );
-}
-
+/** Giving the same reply again, as a retry does, succeeds. */
 export async function answerInquiry(tx: Transaction, id: string, reply: string): Promise<Inquiry> {
   const inquiry = firstOrNotFound(
     await tx.db.select().from(inquiries).where(eq(inquiries.id, id)).for('update'),
   );
+  if (inquiry.reply === reply) return inquiryView(inquiry);
   if (inquiry.answeredAt !== null) refuse('already_answered');
+
   const answer = { reply, answeredAt: tx.now() };
   await tx.db.update(inquiries).set(answer).where(eq(inquiries.id, id));
   await notify(tx, 'answered', [inquiry.userId]);
