@@ -1,11 +1,10 @@
 import { DAY, limits, type DeletionRequest, type Page } from '@moving-quotes/core';
 import { and, eq } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import { deletions, identities, requests, sessions, users } from '../../db/schema';
+import { deletions, identities, sessions, users } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope, Transaction } from '../context';
-import { withdrawFromMarket } from '../quotes/commitments';
-import { advanceRequest, lockLiveRequests } from '../requests/lifecycle';
+import { closeCustomerMoves, closePartnerMoves } from '../quotes/commitments';
 import { closeVerification } from '../verification/departure';
 import { findPartnerForUpdate } from '../partners/records';
 import { iso } from '../wire-time';
@@ -17,19 +16,11 @@ export function deletionView(row: typeof deletions.$inferSelect): DeletionReques
   return { id, userId, role, status, requestedAt: iso(row.requestedAt), dueAt: iso(row.dueAt) };
 }
 
-async function closeCustomer(tx: Transaction, customerId: string): Promise<void> {
-  for (const request of await lockLiveRequests(tx, eq(requests.customerId, customerId))) {
-    await advanceRequest(tx, request, { event: 'cancel', actorId: customerId });
-  }
-}
-
 async function closePartner(tx: Transaction, partnerId: string): Promise<void> {
   const partner = await findPartnerForUpdate(tx, partnerId);
   if (!partner) return;
 
-  for (const job of await withdrawFromMarket(tx, partnerId))
-    await advanceRequest(tx, job, { event: 'cancel', actorId: partnerId });
-
+  await closePartnerMoves(tx, partnerId);
   await closeVerification(tx, partner);
 }
 
@@ -37,7 +28,7 @@ async function closePartner(tx: Transaction, partnerId: string): Promise<void> {
 export async function deleteAccount(tx: Transaction, userId: string): Promise<DeletionRequest> {
   const { role } = await lockUser(tx, userId);
   if (role === 'operator') refuse('operator_not_deletable');
-  await (role === 'partner' ? closePartner : closeCustomer)(tx, userId);
+  await (role === 'partner' ? closePartner : closeCustomerMoves)(tx, userId);
 
   const requestedAt = tx.now();
   await tx.db
