@@ -1,10 +1,18 @@
 import { defineConfig } from 'tsdown';
 import manifest from '../../package.json' with { type: 'json' };
 
+const FONTS = '../../node_modules/pretendard/dist';
+
 export default defineConfig({
-  entry: 'src/cli.ts',
+  entry: { cli: 'src/cli.ts', 'pdf-worker': 'src/adapters/pdf/worker.ts' },
   outDir: '../../dist/server',
-  copy: { from: 'migrations', to: '../../dist' },
+  copy: [
+    { from: 'migrations', to: '../../dist' },
+    {
+      from: [`${FONTS}/LICENSE.txt`, `${FONTS}/public/static/Pretendard-{Regular,Bold}.otf`],
+      to: '../../dist/server/fonts',
+    },
+  ],
   target: 'node20.19',
   fixedExtension: false,
   shims: true,

@@ -17,6 +17,7 @@ export * from './problems';
 export * from './rules/application';
 export * from './rules/comparison';
 export * from './rules/gating';
+export * from './rules/image-size';
 export * from './rules/load';
 export * from './rules/masking';
 export * from './rules/matching';

@@ -1,31 +1,41 @@
 import type { uploadEndpoints } from '@moving-quotes/core';
 import type { FastifyRequest } from 'fastify';
-import { readPhoto } from '../adapters/images';
 import { refuse } from '../errors';
 import { readUpload } from '../services/upload-access';
-import { checkUploadAllowance, storeUpload } from '../services/uploads/storage';
+import { acceptUpload } from '../services/uploads/intake';
 import type { HandlersOf } from './handler';
 
-/** Spools the photo to disk, so that many large uploads at once do not fill the memory. */
-async function receiveFile(request: FastifyRequest): Promise<string> {
+/** A sender that has gone quiet gives up its place after this long. */
+const IDLE_LIMIT = 30_000;
+
+/** The bytes of the field `file`. Nothing is read from the sender until they are asked for. */
+async function* fileContent(request: FastifyRequest): AsyncGenerator<Buffer> {
   if (!request.isMultipart()) refuse('unsupported_media_type');
-  const { files } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
-    if (error.syscall) throw error;
-    return error.code === 'FST_REQ_FILE_TOO_LARGE'
-      ? refuse('upload_too_large', 'file')
-      : refuse('malformed_request');
-  });
-  return (
-    files.find(({ fieldname }) => fieldname === 'file')?.filepath ?? refuse('required', 'file')
-  );
+  // The parser would wait for ever on a sender who left while in line.
+  if (request.raw.destroyed) refuse('malformed_request');
+
+  let isFound = false;
+  request.socket.setTimeout(IDLE_LIMIT);
+  try {
+    for await (const { fieldname, file } of request.files()) {
+      isFound = fieldname === 'file';
+      if (isFound) yield* file;
+      else file.resume();
+    }
+  } catch (error) {
+    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    if (isTooLarge) refuse('upload_too_large', 'file');
+    refuse('malformed_request');
+  } finally {
+    request.socket.setTimeout(0);
+  }
+  if (!isFound) refuse('required', 'file');
 }
 
 export const uploadHandlers: HandlersOf<typeof uploadEndpoints> = {
-  createUpload: async ({ context, caller, request }) => {
-    await checkUploadAllowance(context, caller.id);
-    const image = await readPhoto(await receiveFile(request));
-    return { url: await context.transaction((tx) => storeUpload(tx, caller.id, image)) };
-  },
+  createUpload: async ({ context, caller, request }) => ({
+    url: await acceptUpload(context, caller.id, fileContent(request)),
+  }),
   getUpload: async ({ context, caller, id, query, reply }) => {
     const image = await readUpload(context, caller, id, query.size);
     reply.type('image/jpeg');

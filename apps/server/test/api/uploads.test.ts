@@ -1,4 +1,4 @@
-import { DAY } from '@moving-quotes/core';
+import { DAY, koreanDay, startOfDay } from '@moving-quotes/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { uploadForm, type Api } from '../support/api';
@@ -69,6 +69,7 @@ test("nobody attaches another person's upload, and only operators read a partner
 });
 
 test('an account uploads 100 photos a day', async () => {
+  clock.set(startOfDay(koreanDay(clock.now() + DAY)));
   const customer = await make.customer();
   const image = await sampleImage({ width: 8, height: 8 });
   await Promise.all(Array.from({ length: 100 }, () => make.upload(customer, image)));
@@ -76,4 +77,10 @@ test('an account uploads 100 photos a day', async () => {
   await expectVerdict(send(customer, image), '429 too_many_uploads');
   clock.advance(1);
   await expectVerdict(send(customer, image), 'ok');
+});
+
+test('refused uploads count towards the day', async () => {
+  const customer = await make.customer();
+  await Promise.all(Array.from({ length: 100 }, () => send(customer, Buffer.from('no photo'))));
+  await expectVerdict(send(customer, await sampleImage()), '429 too_many_uploads');
 });

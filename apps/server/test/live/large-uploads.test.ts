@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { uploadForm } from '../support/api';
 import { builders, type Actor } from '../support/builders';
 import { freshDatabase } from '../support/database';
+import { buildPdf, drawRaw } from '../support/sample-pdf';
 import { sampleImage } from '../support/samples';
 import type { ServerProcess } from '../support/server-process';
 import { startOn, times } from './harness';
@@ -46,6 +47,36 @@ it.runIf(process.platform === 'linux')(
     expect(await peakMemory(server.pid)).toBeLessThan(GIGABYTE);
   },
   300_000,
+);
+
+it.runIf(process.platform === 'linux')(
+  'answers other calls, in under 1 GB, while it reads the heaviest PDFs',
+  async () => {
+    const scan = await sampleImage({ width: 4960, height: 7016 });
+    const scanned = await buildPdf(5, async (page) =>
+      page.drawImage(await page.doc.embedJpg(new Uint8Array(scan)), page.getSize()),
+    );
+    const swelling = await buildPdf(1, (page) => drawRaw(page, Buffer.alloc(300e6, ' ')));
+    const endless = await buildPdf(1, (page) =>
+      drawRaw(page, '0 0 m 595 9 l 9 842 l f '.repeat(200_000)),
+    );
+
+    let isReading = true;
+    const replies = Promise.all([scanned, swelling, endless].map(upload)).finally(
+      () => (isReading = false),
+    );
+    const other = await builders(server.url).customer();
+    let photos = 0;
+    for (; isReading && photos < 20; photos++) await builders(server.url).upload(other);
+
+    expect(photos).toBe(20);
+    expect((await replies).map(({ body }) => body.code)).toEqual([
+      undefined,
+      'pdf_too_complex',
+      'pdf_too_complex',
+    ]);
+    expect(await peakMemory(server.pid)).toBeLessThan(GIGABYTE);
+  },
 );
 
 it('refuses a strip too long to resize', async () => {

@@ -5,14 +5,14 @@ export const uploadEndpoints = {
   createUpload: {
     method: 'POST',
     path: '/uploads',
-    summary: 'Upload a photo as the multipart field `file`',
+    summary: 'Upload a photo or a PDF as the multipart field `file`',
     access: 'signedIn',
     reply: z.object({ url: z.string() }),
   },
   getUpload: {
     method: 'GET',
     path: '/uploads/:id',
-    summary: 'Read a photo as JPEG',
+    summary: 'Read an upload as JPEG; the pages of a PDF lie one below the other',
     access: 'signedIn',
     query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
   },

@@ -1,10 +1,9 @@
-import { DAY, limits } from '@moving-quotes/core';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { StoredImage } from '../../adapters/images';
 import { uploads } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import { lockUser } from '../accounts/users';
-import type { Scope, Transaction } from '../context';
+import type { Transaction } from '../context';
 
 const URL_PREFIX = '/uploads/';
 
@@ -12,12 +11,8 @@ export function uploadUrl(id: string): string {
   return URL_PREFIX + id;
 }
 
-export async function checkUploadAllowance({ db, now }: Scope, ownerId: string): Promise<void> {
-  const today = await db.$count(
-    uploads,
-    and(eq(uploads.ownerId, ownerId), gt(uploads.createdAt, now() - DAY)),
-  );
-  if (today >= limits.uploadsPerDay) refuse('too_many_uploads');
+export function uploadIdOf(url: string): string {
+  return url.slice(URL_PREFIX.length);
 }
 
 export async function storeUpload(
@@ -26,7 +21,6 @@ export async function storeUpload(
   image: StoredImage,
 ): Promise<string> {
   await lockUser(tx, ownerId);
-  await checkUploadAllowance(tx, ownerId);
   const values = { ...image, ownerId, createdAt: tx.now() };
   return uploadUrl(
     firstOrNotFound(await tx.db.insert(uploads).values(values).returning({ id: uploads.id })).id,
@@ -41,7 +35,7 @@ export async function attachUploads(
   fieldAt: (index: number) => string,
 ): Promise<void> {
   if (urls.length === 0) return;
-  const ids = urls.map((url) => url.slice(URL_PREFIX.length));
+  const ids = urls.map(uploadIdOf);
   const owned = await db
     .update(uploads)
     .set({ attached: true })
