@@ -1,13 +1,16 @@
 #!/usr/bin/env node
+import path from 'node:path';
 import { mobileNumberField, problems } from '@moving-quotes/core';
 import closeWithGrace from 'close-with-grace';
 import { claimDatabase, openDatabase } from './db/open';
 import { isOutage } from './db/postgres';
 import { demoGreeting } from './demo/sample-people';
 import { SetupError } from './errors';
+import { listEntranceFiles } from './geo/entrance-files';
 import { createLogger } from './logger';
 import { startServer } from './server';
 import { addOperator } from './services/accounts/users';
+import { importAddresses } from './services/addresses/import';
 import {
   demoSettings,
   IN_MEMORY,
@@ -24,7 +27,9 @@ const USAGE = `Usage: moving-quotes COMMAND
   demo                 Try the product on sample data, on this computer only
   demo --lan           The same for a phone on this network, on throwaway data
   serve                Run the live service; needs DATABASE_URL and SMS_WEBHOOK_URL
-  operator add PHONE   Make an operator`;
+  operator add PHONE   Make an operator
+  addresses import FILE...
+                       Load the government's address files, or a folder of them`;
 
 async function run(settings: Settings): Promise<void> {
   const { url, context, close } = await startServer(settings);
@@ -57,6 +62,20 @@ async function makeOperator(typedPhone: string): Promise<void> {
   }
 }
 
+async function loadAddresses(paths: string[]): Promise<void> {
+  // npm runs a script in the package's folder, wherever it was typed.
+  const { npm_lifecycle_event: script, INIT_CWD: typedIn = '' } = process.env;
+  const from = script === 'addresses' ? typedIn : '';
+  const files = await listEntranceFiles(paths.map((each) => path.resolve(from, each)));
+  const settings = readSettings(storageSettings, process.env);
+  const database = await openDatabase(settings, createLogger('warn'));
+  try {
+    await importAddresses(database, files, console.log);
+  } finally {
+    await database.close();
+  }
+}
+
 async function main(args: string[]): Promise<void> {
   const command = args.join(' ');
   if (command === 'demo') return run(readSettings(demoSettings, process.env));
@@ -67,6 +86,7 @@ async function main(args: string[]): Promise<void> {
   }
   if (command === 'serve') return run(readSettings(liveSettings, process.env));
   if (command.startsWith('operator add ')) return makeOperator(args.slice(2).join(' '));
+  if (command.startsWith('addresses import ')) return loadAddresses(args.slice(2));
   if (['help', '--help', '-h'].includes(command)) return console.log(USAGE);
   throw new SetupError(USAGE);
 }

@@ -28,6 +28,11 @@ export function cleanAddress(query: string): string {
     .trim();
 }
 
+/** The five digits, when nothing but a postcode was typed. */
+export function lonePostcode(query: string): string | undefined {
+  return cleanAddress(query) === '' ? /\d{5}/.exec(query.normalize('NFKC'))?.[0] : undefined;
+}
+
 export function lettersOf(text: string): Letters {
   const letters: Letters = { value: '', offsets: [], breaks: [0] };
   for (const { 0: word, index } of text.matchAll(WORD)) {

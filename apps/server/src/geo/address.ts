@@ -2,7 +2,7 @@ import { cleanAddress, joinStreet, lettersOf, type Letters } from './address-tex
 import { renamed, type District } from './districts';
 import { readChain, type Mention } from './mentions';
 
-export interface Address {
+export interface ParsedAddress {
   /** Likeliest first, and under the newer name if that was typed. */
   districts: District[];
   /** True when a province is named, and nothing smaller. */
@@ -54,7 +54,7 @@ function streetAround(mentions: Mention[], text: string, { offsets }: Letters): 
 }
 
 /** Splits typed text into the districts that it can mean and the rest. */
-export function parseAddress(query: string): Address {
+export function parseAddress(query: string): ParsedAddress {
   const text = cleanAddress(query);
   const letters = lettersOf(text.slice(0, LETTERS_READ));
   const chains = findChains(letters)

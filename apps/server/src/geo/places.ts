@@ -1,41 +1,49 @@
 import type { Place, Point, Region } from '@moving-quotes/core';
-import { parseAddress } from './address';
+import { parseAddress, type ParsedAddress } from './address';
 import type { District } from './districts';
-import { locate } from './shapes';
+import { isDistrictCenter, locate, locateNamed } from './shapes';
 
-const MAX_RESULTS = 20;
+export const MAX_RESULTS = 20;
 /** With a street but no district, a province's districts are offered only when they are this few. */
 const FEW_DISTRICTS = 6;
 
-function placeIn({ region, fullName }: District, { lat, lon }: Point, street = ''): Place {
+export function placeIn({ region }: District, { lat, lon }: Point, label: string): Place {
   return {
-    label: `${fullName} ${street}`.trim(),
+    label,
     lat,
     lon,
     region: region.code,
     regionName: region.name,
     regionNameEn: region.nameEn,
+    kind: 'area',
+    atDistrictCenter: isDistrictCenter({ lat, lon }),
   };
 }
 
-/** Best first. The data stops at districts, so the street is kept as text and does not move the pin. */
-export function searchPlaces(query: string): Place[] {
-  const { districts, provincial, street } = parseAddress(query);
+/** What the boundary data alone can say: the street is kept as text and does not move the pin. */
+export function placesAsTyped({ districts, provincial, street }: ParsedAddress): Place[] {
   if (provincial && street && districts.length > FEW_DISTRICTS) return [];
-  return districts.slice(0, MAX_RESULTS).map((each) => placeIn(each, each.center, street));
+  // 제물포구 lies in two polygons.
+  const distinct = districts.filter(({ fullName }, at) => fullName !== districts[at - 1]?.fullName);
+  return distinct.slice(0, MAX_RESULTS).map((district) => ({
+    ...placeIn(district, district.center, `${district.fullName} ${street}`.trim()),
+    kind: street ? 'typed' : 'area',
+  }));
+}
+
+/** Best first. */
+export function searchPlaces(query: string): Place[] {
+  return placesAsTyped(parseAddress(query));
 }
 
 export function placeAt(point: Point): Place | undefined {
   const district = locate(point);
-  return district && placeIn(district, point);
+  return district && placeIn(district, point, district.fullName);
 }
 
 /** The region that holds an address's point, under the name that its label uses: 인천 검단구. */
 export function districtOfAddress(address: Point & { label: string }): Region | undefined {
-  const district = locate(address);
-  if (!district) return undefined;
-  const isSame = ({ region }: District): boolean => region.code === district.region.code;
-  return (parseAddress(address.label).districts.find(isSame) ?? district).region;
+  return locateNamed(address, parseAddress(address.label).districts)?.region;
 }
 
 export function districtAt(point: Point): Region | undefined {

@@ -16,8 +16,14 @@ export function polygonsOf(district: District): Ring[][] {
   return polygons;
 }
 
-export function boxHolds(box: Box, { lat, lon }: Point): boolean {
-  return lon >= box.west && lon <= box.east && lat >= box.south && lat <= box.north;
+export function boxHolds(
+  { west, south, east, north }: Box,
+  { lat, lon }: Point,
+  margin = 0,
+): boolean {
+  return (
+    lon >= west - margin && lon <= east + margin && lat >= south - margin && lat <= north + margin
+  );
 }
 
 /** Five decimals, as the centres are given. */
@@ -45,4 +51,18 @@ export function locate(point: Point): District | undefined {
         coordinates: polygonsOf(district),
       }),
   );
+}
+
+/** About 3 km. Piers and reclaimed land lie outside the boundary data's shoreline. */
+const SHORE_DEGREES = 0.03;
+
+export function isNear(district: District, point: Point): boolean {
+  return boxHolds(district.box, point, SHORE_DEGREES);
+}
+
+/** The district that holds a point, as the address names it. Off the shore, the name decides. */
+export function locateNamed(point: Point, named: District[]): District | undefined {
+  const located = locate(point);
+  if (!located) return named.find((district) => isNear(district, point));
+  return named.find(({ region }) => region.code === located.region.code) ?? located;
 }

@@ -1,19 +1,14 @@
 import type { geoEndpoints } from '@moving-quotes/core';
 import { wholePage } from '../db/paging';
 import { refuse } from '../errors';
-import {
-  measureDistance,
-  outlinesAround,
-  placeAt,
-  regions,
-  searchPlaces,
-  searchRegions,
-} from '../geo';
+import { measureDistance, outlinesAround, regions, searchRegions } from '../geo';
+import { nearestPlace, searchAddresses } from '../services/addresses/search';
 import type { HandlersOf } from './handler';
 
 export const geoHandlers: HandlersOf<typeof geoEndpoints> = {
-  searchPlaces: ({ query }) => wholePage(searchPlaces(query.q)),
-  reverseGeocode: ({ query }) => placeAt(query) ?? refuse('outside_korea'),
+  searchPlaces: async ({ context, query }) => wholePage(await searchAddresses(context.db, query.q)),
+  reverseGeocode: async ({ context, query }) =>
+    (await nearestPlace(context.db, query)) ?? refuse('outside_korea'),
   measureRoute: ({ context, query }) =>
     measureDistance(query.from, query.to, context.settings.OSRM_URL),
   listRegions: ({ query }) => wholePage(query.q ? searchRegions(query.q) : regions),

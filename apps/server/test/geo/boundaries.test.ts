@@ -54,6 +54,8 @@ describe('the district at a point', () => {
       region: '11680',
       regionName: '서울 강남구',
       regionNameEn: 'Gangnam-gu, Seoul',
+      kind: 'area',
+      atDistrictCenter: false,
     });
     expect(placeAt({ lat: 0, lon: 0 })).toBeUndefined();
   });

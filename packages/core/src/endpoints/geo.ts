@@ -16,7 +16,7 @@ export const geoEndpoints = {
   searchPlaces: {
     method: 'GET',
     path: '/geo/search',
-    summary: 'The districts that a typed address may lie in, best first',
+    summary: 'The places that typed text may mean, best first',
     access: 'signedIn',
     query: z.object({ q: addressText }),
     reply: pageOf(placeSchema),
@@ -24,7 +24,7 @@ export const geoEndpoints = {
   reverseGeocode: {
     method: 'GET',
     path: '/geo/reverse',
-    summary: 'The district at a point',
+    summary: 'The street address nearest to a point, or else its district',
     access: 'signedIn',
     query: pointQuerySchema,
     reply: placeSchema,

@@ -33,7 +33,24 @@ export const namedRegionShape = {
   regionNameEn: z.string(),
 };
 
-export const placeSchema = pointSchema.extend({ label: z.string(), ...namedRegionShape });
+/**
+ * `address`: a street address found in the imported data. `typed`: a street that could not be
+ * confirmed, kept as it was typed. `area`: a district, neighbourhood or road, without a number.
+ */
+export const placeKinds = ['address', 'typed', 'area'] as const;
+
+/** The geocoder always gives `kind` and `atDistrictCenter`; a place kept in a draft may lack them. */
+export const placeSchema = pointSchema.extend({
+  label: z.string(),
+  ...namedRegionShape,
+  kind: z.enum(placeKinds).optional(),
+  /** The point says no more than which district this is. */
+  atDistrictCenter: z.boolean().optional(),
+  neighbourhood: z.string().optional(),
+  postcode: z.string().optional(),
+  /** What was typed after a confirmed address: 101동 1203호. */
+  unit: z.string().optional(),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 export const distanceSchema = z.object({

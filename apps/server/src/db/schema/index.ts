@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './addresses';
 export * from './inquiries';
 export * from './notices';
 export * from './partners';
