@@ -6,8 +6,9 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { builders } from '../apps/server/test/support/builders';
-import { startServer } from '../apps/server/test/support/server-process';
+import { startServer, type CliOptions } from '../apps/server/test/support/server-process';
 import { ROOT } from '../scripts/lib/shell.js';
+import { expectEveryAdapter } from './adapters';
 
 // An install from git installs the whole toolchain and builds the web app.
 const timeout = 15 * 60_000;
@@ -21,10 +22,14 @@ async function emptyProject() {
   return folder;
 }
 
-async function startInstalled(project: string, source: string) {
+/** Gives the way to run the installed command. */
+async function install(project: string, source: string): Promise<CliOptions> {
   await npm(project, 'install', '--prefer-offline', '--no-audit', source);
-  const command = [path.join(project, 'node_modules/.bin/moving-quotes')];
-  const server = await startServer({ command, cwd: project });
+  return { command: [path.join(project, 'node_modules/.bin/moving-quotes')], cwd: project };
+}
+
+async function startDemo(installed: CliOptions) {
+  const server = await startServer(installed);
   onTestFinished(server.kill);
   return server.url;
 }
@@ -72,21 +77,27 @@ async function expectWebApp(url: string) {
   await Promise.all(assets.map(download));
 }
 
-test('the packed tarball installs and runs the main job', { timeout }, async () => {
-  const project = await emptyProject();
-  const { stdout } = await npm(ROOT, 'pack', '--silent', '--pack-destination', project);
-  const url = await startInstalled(project, path.join(project, stdout.trim()));
+test(
+  'the packed tarball installs, runs the main job and reaches every outside service',
+  { timeout },
+  async () => {
+    const project = await emptyProject();
+    const { stdout } = await npm(ROOT, 'pack', '--silent', '--pack-destination', project);
+    const installed = await install(project, path.join(project, stdout.trim()));
+    const url = await startDemo(installed);
 
-  const carried = await readdir(path.join(project, 'node_modules/moving-quotes'));
-  expect(carried.filter((name) => name !== 'README.md')).toEqual(['dist', 'package.json']);
-  await expectMainJob(url);
-  await expectWebApp(url);
-});
+    const carried = await readdir(path.join(project, 'node_modules/moving-quotes'));
+    expect(carried.filter((name) => name !== 'README.md')).toEqual(['dist', 'package.json']);
+    await expectMainJob(url);
+    await expectWebApp(url);
+    await expectEveryAdapter(installed);
+  },
+);
 
 test('the last commit installs from a git URL and runs the main job', { timeout }, async () => {
   const { stdout } = await promisify(execFile)('git', ['rev-parse', 'HEAD'], { cwd: ROOT });
   const source = `git+${pathToFileURL(ROOT).href}#${stdout.trim()}`;
-  const url = await startInstalled(await emptyProject(), source);
+  const url = await startDemo(await install(await emptyProject(), source));
 
   await expectMainJob(url);
   await expectWebApp(url);

@@ -39,19 +39,22 @@ function errorCodeOf(answer: ExpoPushTicket | ExpoPushReceipt | undefined): stri
   return answer?.status === 'ok' ? undefined : (answer?.details?.error ?? 'Unknown');
 }
 
-async function sendChunk(expo: Expo, chunk: PushMessage[]): Promise<ExpoPushTicket[]> {
+async function sendChunk(
+  expo: Expo,
+  chunk: PushMessage[],
+): Promise<(ExpoPushTicket | undefined)[]> {
   try {
     return await expo.sendPushNotificationsAsync(chunk);
   } catch (error) {
     const projects = mixedProjectsError.safeParse(error).data?.details;
     if (!projects) throw error;
-    const tickets: ExpoPushTicket[] = [];
+    const tickets = new Map<PushMessage | undefined, ExpoPushTicket>();
     for (const tokens of Object.values(projects)) {
       const own = chunk.filter(({ to }) => tokens.includes(to));
       const answers = await expo.sendPushNotificationsAsync(own);
-      answers.forEach((ticket, index) => (tickets[chunk.indexOf(own[index]!)] = ticket));
+      answers.forEach((ticket, index) => tickets.set(own[index], ticket));
     }
-    return tickets;
+    return chunk.map((message) => tickets.get(message));
   }
 }
 
@@ -65,8 +68,7 @@ export function createPushService(accessToken: string | undefined): PushService 
       const expo = await client();
       const results: PushResult[] = [];
       for (const chunk of expo.chunkPushNotifications(messages) as PushMessage[][]) {
-        const tickets = await sendChunk(expo, chunk);
-        for (const ticket of chunk.map((_, index) => tickets[index]))
+        for (const ticket of await sendChunk(expo, chunk))
           results.push(
             ticket?.status === 'ok' ? { receiptId: ticket.id } : { error: errorCodeOf(ticket) },
           );

@@ -35,6 +35,10 @@ const table: Record<EndpointName, string> = {
   listSocialProviders:   everyone,
   startSocialSignIn:     everyone,
   verifySocialSignIn:    unproven,
+  authorizeSocialSignIn: unproven,
+  returnFromProvider:    '404 404 404 404 404 404 404 404 404 404 404',
+  finishSocialSignIn:    unproven,
+  getLegalInfo:          everyone,
   getMe:                 signedIn,
   updateMe:              signedIn,
   createInquiry:         signedIn,
@@ -78,13 +82,15 @@ const table: Record<EndpointName, string> = {
   listReviewReports:     operator,
   dismissReport:         operator,
   hideReview:            operator,
+  listHiddenReviews:     operator,
+  restoreReview:         operator,
   listDeletions:         operator,
   finishDeletion:        operator,
   listOpenInquiries:     operator,
   answerInquiry:         operator,
   signOut:               signedIn,
   registerDevice:        signedIn,
-  deleteAccount:         signedIn,
+  deleteAccount:         '401 200 200 200 403 200 200 200 200 200 200',
 };
 
 test('every route in the contract, and every one served, has a row', async () => {

@@ -15,7 +15,6 @@ const awkward = [
   null,
   '',
   ' ',
-  'a\0b',
   '\ud800',
   "'; --",
   '%',
@@ -28,7 +27,6 @@ const awkward = [
   1e308,
   true,
   [],
-  [null],
   {},
   { length: 9 },
   '0000-00-00',
@@ -56,29 +54,57 @@ const routes = Object.entries<Endpoint>(endpoints).filter(
   ([, { path, query, body }]) => query ?? body ?? path.includes(':id'),
 ) as [EndpointName, Endpoint][];
 
-test.each(routes)(
-  '%s answers bad values in every field with a clear refusal',
-  async (name, { access }) => {
-    const roles = typeof access === 'string' ? (['customer'] as const) : access;
-    for (const bad of [...awkward, ...generated]) {
-      // A URL can carry neither half a surrogate pair nor an object.
-      const inUrl = Buffer.from(typeof bad === 'string' ? bad : JSON.stringify(bad)).toString();
-      const { id, query, body } = calls[name];
-      const attempts: AnyCall[] = [
-        ...(id ? [{ id: inUrl, query, body }] : []),
-        ...Object.keys(query ?? {}).map((key) => ({ id, query: { ...query!, [key]: inUrl } })),
-        ...(body ? spoiled(body, bad).map((change) => ({ id, body: change })) : []),
-      ];
-      await Promise.all(
-        roles.flatMap((role) =>
-          attempts.map(async (call) => {
-            const reply = await callers[role].attempt(name, call);
-            expect(reply.status, JSON.stringify(call)).toBeLessThan(500);
-            if (!reply.ok) expect(reply.body, JSON.stringify(call)).toMatchObject(failure);
-          }),
-        ),
-      );
+/** The replies to a route's valid call with `bad` in each of its fields in turn, from each role. */
+function tryInEveryField(name: EndpointName, { access }: Endpoint, bad: unknown) {
+  const roles = typeof access === 'string' ? (['customer'] as const) : access;
+  // A URL can carry neither half a surrogate pair nor an object.
+  const inUrl = Buffer.from(typeof bad === 'string' ? bad : JSON.stringify(bad)).toString();
+  const { id, query, body } = calls[name];
+  const attempts: AnyCall[] = [
+    ...(id ? [{ id: inUrl, query, body }] : []),
+    ...Object.keys(query ?? {}).map((key) => ({ id, query: { ...query!, [key]: inUrl } })),
+    ...(body ? spoiled(body, bad).map((change) => ({ id, body: change })) : []),
+  ];
+  return Promise.all(
+    roles.flatMap((role) =>
+      attempts.map(async (call) => ({ call, ...(await callers[role].attempt(name, call)) })),
+    ),
+  );
+}
+
+test.each(routes)('%s refuses, in every field, values that fit none', async (name, endpoint) => {
+  for (const bad of [[null], -1e308, 'a\0b']) {
+    for (const { call, status, body } of await tryInEveryField(name, endpoint, bad)) {
+      // In a URL everything is text, and only this text is wrong everywhere.
+      if (call.query && typeof bad !== 'string') continue;
+      expect([status, body], JSON.stringify(call)).toMatchObject([
+        expect.toBeOneOf([400, 404]),
+        failure,
+      ]);
     }
+  }
+});
+
+test.each(routes)('%s never fails on an odd value in any field', async (name, endpoint) => {
+  for (const odd of [...awkward, ...generated]) {
+    for (const { call, ok, status, body } of await tryInEveryField(name, endpoint, odd)) {
+      expect(status, JSON.stringify(call)).toBeLessThan(500);
+      if (!ok) expect(body, JSON.stringify(call)).toMatchObject(failure);
+    }
+  }
+});
+
+test.each([
+  ['createRequest', customer, 'items', 'too_many_items'],
+  ['createRequest', customer, 'photoUrls', 'too_many_photos'],
+  ['submitQuote', partner, 'includes', 'invalid'],
+  ['submitVerification', partner, 'documents', 'invalid'],
+] as const)(
+  '%s refuses a huge list for its length alone (%#)',
+  async (name, caller, list, code) => {
+    const body = { ...calls[name].body!, [list]: Array<object>(33_000).fill({}) };
+    const reply = await caller.attempt(name, { ...calls[name], body });
+    expect([reply.status, reply.body.fields]).toEqual([400, { [list]: code }]);
   },
 );
 

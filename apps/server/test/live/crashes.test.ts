@@ -120,6 +120,33 @@ it('runs the timers although a killed server left its tick active', async () => 
   await work.done();
 });
 
+it('answers 503 while PostgreSQL is frozen and recovers, yet never cuts a call that is only slow', async () => {
+  const customer = await make.customer();
+  const block = await blockWrites(databaseUrl, 'inquiries');
+  const slow = customer.attempt('createInquiry', { body: { body: '문의드려요.' } });
+  await block.caught();
+  await block.client.query('select pg_sleep(7)');
+  await block.release();
+  expect((await slow).status).toBe(200);
+
+  const thaw = await postgres.freeze();
+  onTestFinished(thaw);
+  // The first calls wait on open connections, and the next on new ones.
+  for (let wave = 0; wave < 2; wave++) {
+    const replies = await Promise.all([
+      customer.attempt('health'),
+      customer.attempt('listRequests'),
+      customer.attempt('createRequest', { body: make.requestBody() }),
+    ]);
+    for (const { status, body } of replies)
+      expect([status, body.code]).toEqual([503, 'unavailable']);
+  }
+
+  thaw();
+  await expect.poll(async () => (await customer.attempt('health')).status).toBe(200);
+  expect((await make.openRequest(via(second.url, customer))).status).toBe('open');
+});
+
 it('answers 503 while PostgreSQL restarts under load, then recovers with nothing lost', async () => {
   const [customer, leaver] = [await make.customer(), await make.customer()];
   const [staying, leaving] = await times(2, (i) => listen(via(second.url, i ? leaver : customer)));
