@@ -14,6 +14,8 @@ const light = {
   success: '#23694A',
   warning: '#8A5A00',
   danger: '#B3261E',
+  /** Saturdays, as Korean calendars draw them. */
+  blue: '#1D5FC4',
   brandTint: '#E1F0F4',
   successTint: '#E4F4EB',
   warningTint: '#FCF2DA',
@@ -36,6 +38,7 @@ const dark: Palette = {
   success: '#6CCB9F',
   warning: '#E8BE5A',
   danger: '#FF8A80',
+  blue: '#8DB8FF',
   brandTint: '#11343D',
   successTint: '#11312A',
   warningTint: '#332B14',
@@ -47,4 +50,5 @@ export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
 
 /** The colours that text and icons may take. */
-export type Ink = 'text' | 'secondary' | 'brand' | 'onBrand' | 'success' | 'warning' | 'danger';
+export type Ink =
+  'text' | 'secondary' | 'brand' | 'onBrand' | 'success' | 'warning' | 'danger' | 'blue';

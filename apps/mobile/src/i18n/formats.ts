@@ -23,6 +23,7 @@ export type Formats = {
   day: (day: Day) => string;
   /** With its year, from a day or an ISO instant. */
   date: (when: string) => string;
+  /** With its year, unless that is the current one. */
   dateTime: (when: string | Instant) => string;
   /** Hours and minutes up to three days, so that a 48-hour window reads in hours. */
   duration: (milliseconds: number) => string;
@@ -33,7 +34,7 @@ export type Formats = {
   item: (catalogId: CatalogId) => string;
 };
 
-export function formatsFor(language: Language, t: TFunction): Formats {
+export function formatsFor(language: Language, t: TFunction, now: () => Instant): Formats {
   const weekdays = t('format.weekdays').split(' ');
   const months = t('format.months').split(' ');
 
@@ -65,7 +66,13 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     day: (day) => t('format.day', partsOf(startOfDay(day))),
     // A bare day parses as 09:00 in Korea, so it stays the same day.
     date: (when) => t('format.date', partsOf(Date.parse(when))),
-    dateTime: (when) => t('format.dateTime', partsOf(new Date(when).getTime())),
+    dateTime(when): string {
+      const parts = partsOf(new Date(when).getTime());
+      return t(
+        parts.year === partsOf(now()).year ? 'format.dateTime' : 'format.dateTimeWithYear',
+        parts,
+      );
+    },
     duration(milliseconds): string {
       const span = Math.max(0, milliseconds);
       if (span >= 3 * DAY) return t('format.days', { count: Math.floor(span / DAY) });

@@ -9,7 +9,8 @@ import { useFormat } from '@/i18n/useFormat';
 export function CheckedDocuments({ partner }: { partner: PublicPartner }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!partner.verified) return <Notice tone="danger" message={t('partners.suspended')} />;
+  if (!partner.verified || !partner.verifiedAt)
+    return <Notice tone="danger" message={t('partners.suspended')} />;
 
   const checks = partner.checks.filter((check) => check !== 'insurance_valid' || partner.insured);
   const cover = partner.insuredUntil
