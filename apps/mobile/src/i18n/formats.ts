@@ -34,7 +34,7 @@ export type Formats = {
   item: (catalogId: CatalogId) => string;
 };
 
-export function formatsFor(language: Language, t: TFunction, now: () => Instant): Formats {
+export function formatsFor(language: Language, t: TFunction, clockOffset: number): Formats {
   const weekdays = t('format.weekdays').split(' ');
   const months = t('format.months').split(' ');
 
@@ -69,7 +69,9 @@ export function formatsFor(language: Language, t: TFunction, now: () => Instant)
     dateTime(when): string {
       const parts = partsOf(new Date(when).getTime());
       return t(
-        parts.year === partsOf(now()).year ? 'format.dateTime' : 'format.dateTimeWithYear',
+        parts.year === partsOf(Date.now() + clockOffset).year
+          ? 'format.dateTime'
+          : 'format.dateTimeWithYear',
         parts,
       );
     },

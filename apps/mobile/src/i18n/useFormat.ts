@@ -9,5 +9,5 @@ export function useFormat(): Formats {
   const { t, i18n } = useTranslation();
   const language = i18n.language === 'ko' ? 'ko' : 'en';
   const offset = use(ClockOffsetContext);
-  return useMemo(() => formatsFor(language, t, () => Date.now() + offset), [language, t, offset]);
+  return useMemo(() => formatsFor(language, t, offset), [language, t, offset]);
 }
