@@ -51,6 +51,15 @@ CREATE TABLE "notices" (
 	"push_attempts" smallint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "request_edits" (
+	"request_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"fields" jsonb NOT NULL,
+	"move_date" date NOT NULL,
+	"items" jsonb NOT NULL,
+	CONSTRAINT "request_edits_request_id_revision_pk" PRIMARY KEY("request_id","revision")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_usage" (
 	"user_id" uuid NOT NULL,
 	"action" text NOT NULL,
@@ -59,6 +68,7 @@ CREATE TABLE "daily_usage" (
 	CONSTRAINT "daily_usage_user_id_action_pk" PRIMARY KEY("user_id","action")
 );
 --> statement-breakpoint
+DROP INDEX "requests_matched";--> statement-breakpoint
 /* 
     Unfortunately in current drizzle-kit version we can't automatically get name for primary key.
     We are working on making it available!
@@ -87,6 +97,18 @@ ALTER TABLE "submissions" ADD COLUMN "superseded" boolean DEFAULT false NOT NULL
 ALTER TABLE "submissions" ADD COLUMN "digests" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "submissions" ADD COLUMN "fingerprints" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "verification_log" ADD COLUMN "business_name" text;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "crew" integer;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "trucks" jsonb;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "extra_charges" jsonb;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "request_revision" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "distance_range_km" jsonb;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "crosses_sea" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "on_hold" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "revision" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "completed_early" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "cancel_reason" text;--> statement-breakpoint
+ALTER TABLE "requests" ADD COLUMN "cancel_note" text;--> statement-breakpoint
+ALTER TABLE "request_edits" ADD CONSTRAINT "request_edits_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "address_names_anywhere" ON "address_names" USING btree ("kind","key","district");--> statement-breakpoint
 CREATE INDEX "address_names_in_district" ON "address_names" USING btree ("district","kind","key");--> statement-breakpoint
@@ -103,6 +125,10 @@ CREATE INDEX "partners_former_number" ON "partners" USING btree ("former_number_
 CREATE INDEX "partners_checked" ON "partners" USING btree ("verified_at") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "partners_insured" ON "partners" USING btree ("insured_until") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "partners_to_remind" ON "partners" USING btree ("remind_on") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "requests_booked" ON "requests" USING btree ("chosen_partner_id","move_date") WHERE status = 'matched';--> statement-breakpoint
+CREATE INDEX "requests_irregular" ON "requests" USING btree ("chosen_partner_id") WHERE completed_early or cancel_note is not null or cancel_reason = 'partner_backed_out';--> statement-breakpoint
 CREATE INDEX "review_reports_order" ON "review_reports" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "reviews_hidden" ON "reviews" USING btree ("seq") WHERE hiding is not null;--> statement-breakpoint
-ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";
+ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
+UPDATE "requests" SET "completed_early" = true WHERE "completed_at" < ("move_date"::timestamp AT TIME ZONE 'UTC') - interval '9 hours';--> statement-breakpoint
+UPDATE "requests" SET "on_hold" = true, "lapses_at" = "lapses_at" - interval '24 hours' FROM "partners" WHERE "partners"."user_id" = "chosen_partner_id" AND "status" = 'matched' AND "verification" = 'suspended';

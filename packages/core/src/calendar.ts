@@ -24,6 +24,10 @@ export function startOfDay(day: Day): Instant {
   return Date.parse(`${day}T00:00:00Z`) - KOREA_OFFSET;
 }
 
+export function endOfDay(day: Day): Instant {
+  return startOfDay(day) + DAY;
+}
+
 export function addDays(day: Day, days: number): Day {
   return koreanDay(startOfDay(day) + days * DAY);
 }

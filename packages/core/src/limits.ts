@@ -13,11 +13,14 @@ export const limits = {
   photos: 5,
   lowestFloor: -5,
   highestFloor: 123,
+  homeSizePyeong: 200,
 
   quotesPerRequest: 10,
   lowestPriceKrw: 30_000,
   highestPriceKrw: 20_000_000,
   priceStepKrw: 100,
+  crew: 20,
+  trucks: 10,
 
   nameLength: 60,
   addressLength: 200,

@@ -70,11 +70,11 @@ describe('comparing', () => {
 });
 
 describe('lifecycles', () => {
-  test('only open and matched requests can change', () => {
+  test('a cancelled or expired request never changes', () => {
     const live = requestStatuses.filter((status) =>
       requestLifecycle.some(([from]) => from === status),
     );
-    expect(live).toEqual(['open', 'matched']);
+    expect(live).toEqual(['open', 'matched', 'completed']);
     expect(statesBefore(requestLifecycle, 'choose')).toEqual(['open']);
     expect(nextState(requestLifecycle, 'open', 'complete', 'partner')).toBeUndefined();
   });

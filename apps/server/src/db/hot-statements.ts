@@ -1,7 +1,6 @@
 import DataLoader from 'dataloader';
-import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
-import { isInstant } from './schema/columns';
 
 /**
  * Builds a hot statement once for each handle. One prepared on the pool would run outside any
@@ -18,7 +17,9 @@ export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => S
 
 /** A prepared statement's argument, encoded as its column encodes values. */
 export function arg(name: string, column: Column): SQL {
-  return sql`${sql.param(sql.placeholder(name), column)}`;
+  const mapToDriverValue = (value: unknown): unknown =>
+    value === null ? null : column.mapToDriverValue(value);
+  return sql`${sql.param(sql.placeholder(name), { mapToDriverValue })}`;
 }
 
 /** A list argument. The subquery hides its length, for which PostgreSQL would plan every call anew. */
@@ -47,21 +48,4 @@ export function batched<Row extends { key: string }>(
   return (db, key) => loaderOn(db).load(key);
 }
 
-/** Selects columns as one JSON value, which Node reads several times faster than so many fields. */
-export function packed<Columns extends Record<string, Column>>(
-  columns: Columns,
-): SQL<InferColumnsDataTypes<Columns>> {
-  const pairs = Object.entries(columns).map(([name, column]) => {
-    const value = isInstant(column) ? sql`(date_part('epoch', ${column}) * 1000)::bigint` : column;
-    return sql`${sql.raw(`'${name}'`)}, ${value}`;
-  });
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
-
-/** `packed` for a left-joined table: null where it has no row, and so no `id`. */
-export function packedIfJoined<Columns extends Record<string, Column>>(
-  id: Column,
-  columns: Columns,
-): SQL<InferColumnsDataTypes<Columns> | null> {
-  return sql`case when ${id} is not null then ${packed(columns)} end`;
-}
+export { packed, packedIfJoined } from './packed';

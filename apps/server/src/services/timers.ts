@@ -1,4 +1,4 @@
-import { DAY, limits, statusAt } from '@moving-quotes/core';
+import { DAY, limits } from '@moving-quotes/core';
 import { and, eq, isNull, lte, not, or } from 'drizzle-orm';
 import {
   deletions,
@@ -12,16 +12,7 @@ import {
 import { finishDeletion } from './accounts/erasure';
 import { endSessions } from './accounts/sessions';
 import type { Context, Transaction } from './context';
-import { advanceRequest, lockStoredRequest } from './requests/lifecycle';
-import { lockCounts } from './partners/records';
-
-/** Stores a lapsed request's new status. Its lock makes this happen, and be told, only once. */
-async function settleRequest(tx: Transaction, id: string, partnerId: string | null): Promise<void> {
-  if (partnerId) await lockCounts(tx, partnerId);
-  const request = await lockStoredRequest(tx, id);
-  if (statusAt(request, tx.now()) === request.status) return;
-  await advanceRequest(tx, request, { event: request.status === 'open' ? 'expire' : 'complete' });
-}
+import { settleLapsedRequest } from './requests/holds';
 
 async function dropStaleRows(context: Context): Promise<void> {
   const { db } = context;
@@ -44,21 +35,30 @@ async function dropStaleRows(context: Context): Promise<void> {
     );
 }
 
-/** Does all that has come due. It reads only the database, so it catches up after any outage. */
-export async function runDueWork(context: Context): Promise<void> {
+/**
+ * Does all that has come due. It reads only the database, so it catches up after any outage, and
+ * what `signal` cuts short is done on the next run.
+ */
+export async function runDueWork(context: Context, signal?: AbortSignal): Promise<void> {
   const { db, now, transaction } = context;
+  async function forEach(
+    rows: { id: string }[],
+    work: (tx: Transaction, id: string) => Promise<unknown>,
+  ): Promise<void> {
+    for (const { id } of rows) if (!signal?.aborted) await transaction((tx) => work(tx, id));
+  }
+
   const lapsed = await db
-    .select({ id: requests.id, partnerId: requests.chosenPartnerId })
+    .select({ id: requests.id })
     .from(requests)
     .where(lte(requests.lapsesAt, now()));
-  for (const { id, partnerId } of lapsed)
-    await transaction((tx) => settleRequest(tx, id, partnerId));
+  await forEach(lapsed, settleLapsedRequest);
 
   const due = await db
     .select({ id: deletions.id })
     .from(deletions)
     .where(and(eq(deletions.status, 'pending'), lte(deletions.dueAt, now())));
-  for (const { id } of due) await transaction((tx) => finishDeletion(tx, id));
+  await forEach(due, finishDeletion);
 
-  await dropStaleRows(context);
+  if (!signal?.aborted) await dropStaleRows(context);
 }

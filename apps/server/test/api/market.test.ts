@@ -26,7 +26,7 @@ test('a new submission replaces a pending one, and approval needs all three tick
   await expectVerdict(approve(id), 'ok');
 });
 
-test('an approved partner keeps their name and standing through a rejected change, which stays marked', async () => {
+test('an approved partner keeps their name and approval through a rejected change, which stays marked', async () => {
   const partner = await make.approvedPartner({ businessName: '원래 상호' });
   const rejected = await make.reject(await resubmit(partner, { businessName: '남의 상호' }));
   expect(rejected.profile).toMatchObject({
@@ -68,6 +68,7 @@ test('before the choice a partner gets districts, and only an approved one gets 
     'region',
     'regionName',
     'regionNameEn',
+    'truckAccess',
   ]);
   expect(JSON.stringify(approved)).not.toContain(customer.id);
   expect(await (await make.applicant()).call('getRequest', { id })).toMatchObject({

@@ -1,22 +1,25 @@
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { withdrawFromMarket } from '../../src/services/quotes/commitments';
+import { withdrawQuotes } from '../../src/services/quotes/changes';
 import type { Actor, Partner } from '../support/builders';
 import { startClockedServer, type ClockedServer } from '../support/clocked-server';
 import { addresses } from '../support/samples';
 import { times } from './harness';
+import { accountActions } from './model/account-actions';
 import {
-  actions,
   PHONE_IN_NOTE,
   winnerOf,
   type Dice,
   type Market,
   type Move,
   type Mover,
-} from './market-model';
+} from './model/market';
+import { moveActions } from './model/move-actions';
 
-vi.mock('../../src/services/quotes/commitments', { spy: true });
+vi.mock('../../src/services/quotes/changes', { spy: true });
+
+const actions = { ...moveActions, ...accountActions };
 
 type Step = Dice & { action: keyof typeof actions };
 
@@ -26,6 +29,12 @@ const weights: Record<Step['action'], number> = {
   crowdQuotes: 3,
   edit: 2,
   withdraw: 2,
+  editRequest: 3,
+  confirmQuote: 4,
+  reopen: 5,
+  confirmMove: 3,
+  backOut: 1,
+  operatorCancels: 1,
   choose: 10,
   cancel: 2,
   complete: 8,
@@ -38,7 +47,7 @@ const weights: Record<Step['action'], number> = {
   reinstate: 4,
   partnerLeaves: 1,
   customerLeaves: 1,
-  wait: 4,
+  wait: 6,
 };
 const anyStep = fc.record<Step>(
   {
@@ -86,6 +95,8 @@ async function snapshot({ context: { db }, clock }: ClockedServer) {
 
 async function checkQuotes(market: Market, move: Move) {
   if (market.gone.has(move.owner)) return;
+  const { status } = await move.owner.call('getRequest', { id: move.id });
+  expect(status, 'request status').toBe(move.status);
   const { items } = await move.owner.call('listReceivedQuotes', { id: move.id });
   const live = items.filter(({ status }) => status === 'submitted');
   const unapproved = market.movers.filter(({ state }) => state !== 'approved');
@@ -104,13 +115,22 @@ async function checkQuotes(market: Market, move: Move) {
 async function checkRating({ moves }: Market, mover: Mover) {
   if (mover.state === 'deleted') return;
   const stars = moves.flatMap((move) =>
-    winnerOf(move) === mover && move.review?.hidden === false ? move.review.stars : [],
+    move.review?.of === mover && !move.review.hidden ? move.review.stars : [],
   );
   const { ratingCount, ratingAvg } = await mover.actor.call('getVerification');
   expect([ratingCount, ratingAvg], 'rating').toEqual([
     stars.length,
     expect.closeTo(stars.reduce((sum, each) => sum + each / stars.length, 0)),
   ]);
+}
+
+/** Only the timer counts a job that time has completed. */
+async function checkJobCounts({ moves, movers }: Market) {
+  await server.runTimers();
+  for (const mover of movers.filter(({ state }) => state !== 'deleted')) {
+    const done = moves.filter((move) => move.status === 'completed' && winnerOf(move) === mover);
+    expect((await mover.actor.call('getVerification')).jobsCompleted, 'jobs').toBe(done.length);
+  }
 }
 
 async function checkPrivacy({ moves }: Market, mover: Mover) {
@@ -162,7 +182,7 @@ async function playHistory(history: Step[]) {
   };
   for (const step of history) {
     await actions[step.action](market, step);
-    const reviewed = market.moves.flatMap((move) => (move.review && winnerOf(move)) ?? []);
+    const reviewed = market.moves.flatMap((move) => move.review?.of ?? []);
     const checks = await Promise.allSettled([
       ...market.moves.map((move) => checkQuotes(market, move)),
       ...[...new Set(reviewed)].map((mover) => checkRating(market, mover)),
@@ -170,6 +190,7 @@ async function playHistory(history: Step[]) {
     ]);
     for (const check of checks) if (check.status === 'rejected') throw check.reason;
   }
+  await checkJobCounts(market);
 }
 
 const rulesHold = fc.asyncProperty(anyHistory, playHistory);
@@ -194,13 +215,15 @@ it('keeps every rule through random actions by all three roles, as time passes',
     expect.arrayContaining([
       ...['chooseQuote', 'completeRequest', 'createReview', 'hideReview', 'reinstatePartner'],
       ...['approveSubmission', 'rejectSubmission', 'deleteAccount', 'request_full'],
+      ...['editRequest', 'quote_outdated', 'request_changed', 'reopenRequest', 'backOut'],
+      ...['cancelRequestAsOperator', 'complete_too_early', 'cannot_reopen'],
       ...['request_expired', 'quote_changed', 'partner_suspended', 'verification_pending'],
     ]),
   );
 });
 
 it('would notice if a partner who leaves the market kept their quotes', async () => {
-  vi.mocked(withdrawFromMarket).mockResolvedValue([]);
+  vi.mocked(withdrawQuotes).mockResolvedValue([]);
   const { errorInstance } = await fc.check(rulesHold, { ...runs, endOnFailure: true });
   expect(String(errorInstance)).toMatch(/live quotes from unapproved partners|quote statuses/);
 });

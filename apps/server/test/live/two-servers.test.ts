@@ -76,7 +76,10 @@ describe('what happens on one server holds on the other at once', () => {
     const { id: quoteId, revision } = await make.quote(partner, { id: requestId });
     await expect
       .poll(() => toCustomer.heard)
-      .toEqual([{ event: 'quote:new', requestId, quoteId, status: 'submitted' }]);
+      .toEqual([
+        { event: 'quote:new', requestId, quoteId, status: 'submitted' },
+        { event: 'notice', kind: 'newQuote', requestId },
+      ]);
 
     await customer.call('chooseQuote', { id: requestId, body: { quoteId, revision } });
     await on(1, operator).call('suspendPartner', { id: partner.id, body: reason });
@@ -157,6 +160,61 @@ describe('races between two servers', () => {
     expect([await race(round, choose, edit), await stored()]).toBeOneOf([
       [['ok', 'request_matched'], { request: 'matched', quote: 'won', price: quote.priceKrw }],
       [['quote_changed', 'ok'], { request: 'open', quote: 'submitted', price: terms.priceKrw }],
+    ]);
+  });
+
+  const editOf =
+    (customer: Actor, id: string, note = '') =>
+    () =>
+      on(1, customer).attempt('editRequest', {
+        id,
+        body: { ...make.requestBody({ timeSlot: 'pm', note }), revision: 1 },
+      });
+
+  inRounds('a choice against an edit of the request', async (round) => {
+    const { customer, id, choose } = await quotedRequest();
+    const verdicts = await race(round, choose, editOf(customer, id));
+    const { status, timeSlot } = await customer.call('getRequest', { id });
+    expect([verdicts, status, timeSlot]).toBeOneOf([
+      [['ok', 'request_matched'], 'matched', 'am'],
+      [['quote_outdated', 'ok'], 'open', 'pm'],
+    ]);
+  });
+
+  inRounds('a quote against an edit of the request', async (round) => {
+    const customer = await make.customer();
+    const { id } = await make.openRequest(customer);
+    const quote = () =>
+      partners[0]!.attempt('submitQuote', { id, body: { ...terms, requestRevision: 1 } });
+    const verdicts = await race(round, quote, editOf(customer, id));
+    const { items } = await customer.call('listReceivedQuotes', { id });
+    expect([verdicts, items.map(({ outdated }) => outdated)]).toBeOneOf([
+      [['ok', 'ok'], [true]],
+      [['request_changed', 'ok'], []],
+    ]);
+  });
+
+  inRounds('two edits of one revision', async (round) => {
+    const { customer, id } = await quotedRequest();
+    const verdicts = await race(round, editOf(customer, id, '하나'), editOf(customer, id, '둘'));
+    expect(verdicts.sort()).toEqual(['ok', 'request_changed']);
+  });
+
+  inRounds('reopening against a review', async (round) => {
+    const {
+      customer,
+      request: { id },
+    } = await make.completedJob({ partner: partners[1] });
+    const body = { requestId: id, stars: 5, text: '꼼꼼하게 잘 옮겨 주셨어요.' };
+    expect(
+      await race(
+        round,
+        () => customer.attempt('reopenRequest', { id }),
+        () => on(1, customer).attempt('createReview', { body }),
+      ),
+    ).toBeOneOf([
+      ['ok', 'move_not_completed'],
+      ['cannot_reopen', 'ok'],
     ]);
   });
 

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { jobGroups, quoteSorts } from '../vocabulary';
-import { pageOf, pageQuerySchema } from '../wire/common';
+import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
 import {
   choiceSchema,
+  newQuoteSchema,
   quoteChangesSchema,
   quoteSchema,
-  quoteTermsSchema,
   receivedQuoteSchema,
 } from '../wire/quote';
-import { jobSchema, moveRequestSchema, newRequestSchema } from '../wire/request';
+import { newRequestSchema, requestEditSchema } from '../wire/new-request';
+import { feedFiltersSchema, jobSchema, moveRequestSchema } from '../wire/request';
+import { reasonSchema } from '../wire/verification';
 import type { Endpoints } from './endpoint';
 
 export const requestEndpoints = {
@@ -25,7 +27,7 @@ export const requestEndpoints = {
     path: '/requests',
     summary: "A customer's own requests, newest first, or a partner's feed, best match first",
     access: ['customer', 'partner'],
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend(feedFiltersSchema.shape),
     reply: pageOf(moveRequestSchema),
   },
   getRequest: {
@@ -33,6 +35,14 @@ export const requestEndpoints = {
     path: '/requests/:id',
     summary: 'A request as the caller may see it',
     access: ['customer', 'partner'],
+    reply: moveRequestSchema,
+  },
+  editRequest: {
+    method: 'PATCH',
+    path: '/requests/:id',
+    summary: 'Change an open request, which makes its quotes outdated',
+    access: ['customer'],
+    body: requestEditSchema,
     reply: moveRequestSchema,
   },
   chooseQuote: {
@@ -57,6 +67,36 @@ export const requestEndpoints = {
     access: ['partner'],
     reply: moveRequestSchema,
   },
+  reopenRequest: {
+    method: 'POST',
+    path: '/requests/:id/reopen',
+    summary: 'Undo an early completion: the move has not happened',
+    access: ['customer'],
+    reply: moveRequestSchema,
+  },
+  confirmMove: {
+    method: 'POST',
+    path: '/requests/:id/confirm',
+    summary: 'Say that a move whose outcome is unknown took place',
+    access: ['customer'],
+    reply: moveRequestSchema,
+  },
+  backOut: {
+    method: 'POST',
+    path: '/requests/:id/back-out',
+    summary: 'Give up a job that you won, which cancels the move',
+    access: ['partner'],
+    body: reasonSchema,
+    reply: moveRequestSchema,
+  },
+  cancelRequestAsOperator: {
+    method: 'POST',
+    path: '/admin/requests/:id/cancel',
+    summary: 'Cancel a matched or completed move',
+    access: ['operator'],
+    body: reasonSchema,
+    reply: emptySchema,
+  },
   listReceivedQuotes: {
     method: 'GET',
     path: '/requests/:id/quotes',
@@ -70,13 +110,13 @@ export const requestEndpoints = {
     path: '/requests/:id/quotes',
     summary: 'Quote on a request',
     access: ['partner'],
-    body: quoteTermsSchema,
+    body: newQuoteSchema,
     reply: quoteSchema,
   },
   updateQuote: {
     method: 'PATCH',
     path: '/quotes/:id',
-    summary: 'Edit or withdraw your quote',
+    summary: 'Edit, confirm or withdraw your quote',
     access: ['partner'],
     body: quoteChangesSchema,
     reply: quoteSchema,
@@ -84,9 +124,12 @@ export const requestEndpoints = {
   listJobs: {
     method: 'GET',
     path: '/quotes',
-    summary: 'Your quotes with their requests, newest first',
+    summary: 'Your quotes with their requests, newest first or by soonest move',
     access: ['partner'],
-    query: pageQuerySchema.extend({ group: z.enum(jobGroups).optional() }),
+    query: pageQuerySchema.extend({
+      group: z.enum(jobGroups).optional(),
+      sort: z.enum(['newest', 'soonest']).default('newest'),
+    }),
     reply: pageOf(jobSchema),
   },
 } as const satisfies Endpoints;

@@ -30,7 +30,7 @@ export const marketProblems = {
   request_cancelled: [409, 'This request was cancelled.'],
   request_expired: [409, 'The quote deadline of this request has passed.'],
   cancel_too_late: [409, 'A move can be cancelled until the day before it. Call the partner.'],
-  price_format: [400, 'Enter the price in won, such as 250,000 or 25만.'],
+  price_format: [400, 'Enter the price in won, such as 250000 or 25만.'],
   price_range: [
     400,
     `The price must be from ${groupDigits(limits.lowestPriceKrw)} to ${groupDigits(limits.highestPriceKrw)} KRW.`,
@@ -40,4 +40,28 @@ export const marketProblems = {
   already_quoted: [409, 'You already have a quote on this request. Edit it instead.'],
   quote_withdrawn: [409, 'This quote was withdrawn.'],
   quote_changed: [409, 'The partner has changed this quote. Check the new terms.'],
+  size_unknown: [400, 'This item does not come in that size.'],
+  home_size_range: [400, `Enter a size from 1 to ${limits.homeSizePyeong} pyeong.`],
+  crew_range: [400, `The crew is 1 to ${limits.crew} people.`],
+  trucks_range: [400, `A job takes 1 to ${limits.trucks} trucks.`],
+  charge_range: [
+    400,
+    `An extra charge is from ${limits.priceStepKrw} to ${groupDigits(limits.highestPriceKrw)} KRW.`,
+  ],
+  charge_repeated: [400, 'Each kind of extra charge can be listed once.'],
+  request_changed: [409, 'This request has just been changed. Check the new details.'],
+  quote_outdated: [
+    409,
+    'This quote was made before your last edit. Wait for the partner to confirm it.',
+  ],
+  quote_edited_elsewhere: [
+    409,
+    'This quote was changed on another device. Check it before you save.',
+  ],
+  move_not_served: [409, 'This move is now outside your regions or move types.'],
+  complete_too_early: [
+    409,
+    'The customer says that this move has not happened. Complete it on or after its date.',
+  ],
+  cannot_reopen: [409, 'Only a move that was completed early and has no review can be reopened.'],
 } as const satisfies ProblemTable;

@@ -1,4 +1,5 @@
 import type { QuoteSort, Service } from '../vocabulary';
+import type { Quote } from '../wire/quote';
 
 interface Comparable {
   priceKrw: number;
@@ -19,10 +20,10 @@ const orders: Record<QuoteSort, Order> = {
   rating: (a, b) => betterRated(a, b) || moreReviewed(a, b) || cheaper(a, b) || earlier(a, b),
 };
 
-export function sortQuotes<Quote extends Comparable>(
-  quotes: readonly Quote[],
+export function sortQuotes<Item extends Comparable>(
+  quotes: readonly Item[],
   sort: QuoteSort,
-): Quote[] {
+): Item[] {
   return [...quotes].sort(orders[sort]);
 }
 
@@ -41,11 +42,20 @@ export function gapToLowest(priceKrw: number, quotes: readonly { priceKrw: numbe
 export interface Appraisal {
   gap: number;
   missing: Service[];
-  /** No other quote covers every wanted service for less. A lone quote is the best of nothing. */
+  /** The lowest of the quotes that hold no surprise. A lone quote is the best of nothing. */
   isBestDeal: boolean;
 }
 
-type Offer = { priceKrw: number; includes: readonly Service[] };
+type Offer = Pick<Quote, 'priceKrw' | 'includes' | 'extraCharges' | 'outdated'>;
+
+/** Whether a quote's price is the whole price: it is current, complete, and rules out extras. */
+export function isAllIn(quote: Offer, wants: readonly Service[]): boolean {
+  return (
+    !quote.outdated &&
+    quote.extraCharges?.length === 0 &&
+    missingServices(wants, quote.includes).length === 0
+  );
+}
 
 /** How one quote stands among all of a request's quotes. */
 export function appraise(
@@ -53,12 +63,14 @@ export function appraise(
   quotes: readonly Offer[],
   wants: readonly Service[],
 ): Appraisal {
-  const missing = missingServices(wants, quote.includes);
-  const complete = quotes.filter(({ includes }) => missingServices(wants, includes).length === 0);
+  const allIn = quotes.filter((other) => isAllIn(other, wants));
   return {
-    gap: gapToLowest(quote.priceKrw, quotes),
-    missing,
+    gap: gapToLowest(
+      quote.priceKrw,
+      quotes.filter((other) => !other.outdated),
+    ),
+    missing: missingServices(wants, quote.includes),
     isBestDeal:
-      quotes.length > 1 && missing.length === 0 && gapToLowest(quote.priceKrw, complete) === 0,
+      quotes.length > 1 && isAllIn(quote, wants) && gapToLowest(quote.priceKrw, allIn) === 0,
   };
 }

@@ -1,3 +1,5 @@
+import type { MoveType } from '../vocabulary';
+
 const JOBS_FOR_FULL_SCORE = 500;
 
 export function provinceOf(region: string): string {
@@ -16,6 +18,14 @@ export function regionFit(
 ): number {
   const ends = [move.originRegion, move.destinationRegion];
   return ends.filter((end) => servesDistrict(served, end)).length / ends.length;
+}
+
+/** Whether a partner takes this type of move and serves at least one end of it. */
+export function servesMove(
+  partner: { regions: readonly string[]; moveTypes: readonly MoveType[] },
+  move: { moveType: MoveType; originRegion: string; destinationRegion: string },
+): boolean {
+  return partner.moveTypes.includes(move.moveType) && regionFit(partner.regions, move) > 0;
 }
 
 export function matchScore(

@@ -19,6 +19,29 @@ export const services = [
 ] as const;
 export type Service = (typeof services)[number];
 
+/** Whether a truck can park at an address. */
+export const truckAccesses = ['yes', 'no', 'unknown'] as const;
+export type TruckAccess = (typeof truckAccesses)[number];
+
+export const extraChargeKinds = [
+  'stairs',
+  'long_carry',
+  'waiting',
+  'extra_items',
+  'ladder_truck',
+  'other',
+] as const;
+export type ExtraChargeKind = (typeof extraChargeKinds)[number];
+
+/** Who ended a cancelled move. */
+export const cancelReasons = [
+  'customer',
+  'partner_backed_out',
+  'partner_left',
+  'operator',
+] as const;
+export type CancelReason = (typeof cancelReasons)[number];
+
 /** A draft lives only on the customer's device, so the server has no status for it. */
 export const requestStatuses = ['open', 'matched', 'completed', 'cancelled', 'expired'] as const;
 export type RequestStatus = (typeof requestStatuses)[number];

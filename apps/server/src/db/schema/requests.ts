@@ -1,13 +1,19 @@
 import {
   limits,
+  type Address,
+  type CancelReason,
+  type ExtraCharge,
   type LossReason,
   type MoveType,
-  type NewAddress,
   type NewItem,
+  type NewRequest,
+  type PrivateAddress,
+  type PublicAddress,
   type QuoteStatus,
+  type RequestField,
   type RequestStatus,
   type Service,
-  type TimeSlot,
+  type Trucks,
 } from '@moving-quotes/core';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
@@ -19,6 +25,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -28,16 +35,15 @@ import { idColumn, instant, seqColumn } from './columns';
 import { partners } from './partners';
 
 export type Ends<End> = Record<'origin' | 'destination', End>;
-export type Access = Pick<NewAddress, 'floor' | 'hasElevator'>;
-export type Street = Omit<NewAddress, keyof Access>;
 
-/** What is to be moved and how; fixed when the request is posted, and open to partners. */
-export interface Move extends Ends<Access> {
-  timeSlot: TimeSlot;
-  items: NewItem[];
-  wants: Service[];
-  photoUrls: string[];
-}
+/** A district's name is kept as the customer knows it, which may be newer than the boundaries. */
+type ListedAddress = PublicAddress & Partial<Pick<Address, 'regionName' | 'regionNameEn'>>;
+
+/** What is to be moved and how, which is open to partners. An absent key is "not stated". */
+export interface Move
+  extends
+    Ends<ListedAddress>,
+    Pick<NewRequest, 'timeSlot' | 'items' | 'wants' | 'photoUrls' | 'note' | 'homeSizePyeong'> {}
 
 export function provinceIn(district: Column): SQL {
   return sql`left(${district}, 2)`;
@@ -57,18 +63,25 @@ export const requests = pgTable(
     destinationRegion: text().notNull(),
     distanceKm: doublePrecision().notNull(),
     approx: boolean().notNull(),
+    distanceRangeKm: jsonb().$type<[low: number, high: number]>(),
+    crossesSea: boolean().notNull().default(false),
     move: jsonb().$type<Move>().notNull(),
     /** Kept apart so that a partner's listing never reads it. Null once erased. */
-    streets: jsonb().$type<Ends<Street>>(),
+    streets: jsonb().$type<Ends<PrivateAddress>>(),
 
     status: text().$type<RequestStatus>().notNull().default('open'),
     /** When the stored status ends by itself: an open request expires, a matched one completes. */
     lapsesAt: instant(),
+    onHold: boolean().notNull().default(false),
+    revision: integer().notNull().default(1),
     quoteDeadline: instant().notNull(),
     quoteCount: integer().notNull().default(0),
     chosenQuoteId: uuid(),
     chosenPartnerId: uuid().references(() => partners.userId),
     completedAt: instant(),
+    completedEarly: boolean().notNull().default(false),
+    cancelReason: text().$type<CancelReason>(),
+    cancelNote: text(),
     createdAt: instant().notNull(),
 
     idempotencyKey: text(),
@@ -89,14 +102,35 @@ export const requests = pgTable(
     index('requests_lapsing')
       .on(table.lapsesAt)
       .where(sql`lapses_at is not null`),
-    index('requests_matched')
-      .on(table.chosenPartnerId)
+    index('requests_booked')
+      .on(table.chosenPartnerId, table.moveDate)
       .where(sql`status = 'matched'`),
+    index('requests_irregular')
+      .on(table.chosenPartnerId)
+      .where(
+        sql`completed_early or cancel_note is not null or cancel_reason = 'partner_backed_out'`,
+      ),
     uniqueIndex('requests_idempotency')
       .on(table.customerId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     check('requests_quote_cap', sql.raw(`quote_count between 0 and ${limits.quotesPerRequest}`)),
   ],
+);
+
+/** What each edit changed, so that a partner can be told what is new since their quote. */
+export const requestEdits = pgTable(
+  'request_edits',
+  {
+    requestId: uuid()
+      .notNull()
+      .references(() => requests.id),
+    /** The revision that the edit replaced, whose date and items these are. */
+    revision: integer().notNull(),
+    fields: jsonb().$type<RequestField[]>().notNull(),
+    moveDate: date().notNull(),
+    items: jsonb().$type<Pick<NewItem, 'catalogId' | 'qty'>[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.requestId, table.revision] })],
 );
 
 export const quotes = pgTable(
@@ -113,6 +147,11 @@ export const quotes = pgTable(
     priceKrw: integer().notNull(),
     includes: jsonb().$type<Service[]>().notNull(),
     note: text().notNull(),
+    crew: integer(),
+    trucks: jsonb().$type<Trucks>(),
+    extraCharges: jsonb().$type<ExtraCharge[]>(),
+    /** The revision of the request that these terms are for. */
+    requestRevision: integer().notNull().default(1),
     status: text().$type<QuoteStatus>().notNull().default('submitted'),
     lossReason: text().$type<LossReason>(),
     revision: integer().notNull().default(1),

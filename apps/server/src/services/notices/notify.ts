@@ -1,6 +1,6 @@
 import type { NoticeKind } from '@moving-quotes/core';
 import { sql, type SQL } from 'drizzle-orm';
-import { notices } from '../../db/schema';
+import { notices, users } from '../../db/schema';
 import type { Transaction } from '../context';
 import { iso } from '../wire-time';
 
@@ -23,11 +23,14 @@ export async function notify(
 ): Promise<void> {
   if (userIds.length === 0) return;
   await tx.db.execute(
-    insertNotices(sql`select unnest(${sql.param(userIds)}::uuid[])`, {
-      kind,
-      requestId: requestId ?? null,
-      createdAt: iso(tx.now()),
-    }),
+    insertNotices(
+      sql`select id from ${users} where id = any(${sql.param(userIds)}::uuid[]) and deleted_at is null`,
+      {
+        kind,
+        requestId: requestId ?? null,
+        createdAt: iso(tx.now()),
+      },
+    ),
   );
   tx.raise({ type: 'notified', kind, userIds, requestId });
 }

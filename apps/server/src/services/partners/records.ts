@@ -1,5 +1,5 @@
-import { gateFor, provinceOf, regionFit, type MoveType } from '@moving-quotes/core';
-import { and, arrayContains, arrayOverlaps, eq, isNull, type SQL } from 'drizzle-orm';
+import { gateFor } from '@moving-quotes/core';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { arg, prepared } from '../../db/hot-statements';
 import { partners } from '../../db/schema';
 import { refuse, refuseIf } from '../../errors';
@@ -18,38 +18,8 @@ export const bidderColumns = {
 /** The part of a profile that decides what a partner may see and do. */
 export type Bidder = Pick<PartnerRecord, keyof typeof bidderColumns>;
 
-interface Route {
-  moveType: MoveType;
-  originRegion: string;
-  destinationRegion: string;
-}
-
 export function isPartner(userId: string | SQL): SQL | undefined {
   return and(eq(partners.userId, userId), isNull(partners.deletedAt));
-}
-
-export function serves(partner: Bidder, request: Route): boolean {
-  return partner.moveTypes.includes(request.moveType) && regionFit(partner.regions, request) > 0;
-}
-
-/** `serves` from the other side: the approved partners who may quote on a request. */
-export function partnersServing(request: Route): SQL | undefined {
-  const codes = [request.originRegion, request.destinationRegion].flatMap((district) => [
-    district,
-    provinceOf(district),
-  ]);
-  return and(
-    eq(partners.verification, 'approved'),
-    isNull(partners.deletedAt),
-    arrayContains(partners.moveTypes, [request.moveType]),
-    arrayOverlaps(partners.regions, codes),
-  );
-}
-
-/** The standing of a partner who may see requests; anyone else is told why not. */
-export function requireFeedAccess(partner: Bidder | null): Bidder {
-  const { seesRequests, quoteProblem = 'wrong_role' } = gateFor(partner?.verification);
-  return partner && seesRequests ? partner : refuse(quoteProblem);
 }
 
 const selectBidderForShare = prepared((db) =>
@@ -61,7 +31,7 @@ const selectBidderForShare = prepared((db) =>
     .prepare('lock_bidder'),
 );
 
-/** Holds a partner's standing until the commit, so that a suspension cannot slip in between. */
+/** Holds a partner's status until the commit, so that a suspension cannot slip in between. */
 export async function lockBidder({ db }: Transaction, id: string): Promise<Bidder | undefined> {
   const [partner] = await selectBidderForShare(db).execute({ id });
   return partner;

@@ -29,6 +29,7 @@ export const summaryColumns = {
 export function summaryView(
   partner: Pick<PartnerRecord, keyof typeof summaryColumns>,
   today: Day,
+  insuredOn = today,
 ): PartnerSummary {
   const former = partner.deletedAt !== null;
   const verified = !former && partner.verification === 'approved';
@@ -38,7 +39,7 @@ export function summaryView(
     bizRegNo: former ? '' : partner.bizRegNo,
     former,
     verified,
-    insured: verified && isInsured(partner.insuredUntil, today),
+    insured: verified && isInsured(partner.insuredUntil, insuredOn),
     vehicleType: partner.vehicleType,
     yearsActive: wholeYearsBetween(partner.openedOn, today),
     jobsCompleted: partner.jobsCompleted,

@@ -1,47 +1,70 @@
-import type { Instant, Job, JobGroup, Page } from '@moving-quotes/core';
-import { and, eq, gt, inArray, not, or, sql, type SQL } from 'drizzle-orm';
-import { pageBySeq, wholePage } from '../../db/paging';
+import {
+  koreanDay,
+  quoteStatusesWhere,
+  startOfDay,
+  type Instant,
+  type Job,
+  type JobGroup,
+  type Page,
+} from '@moving-quotes/core';
+import { and, asc, desc, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
+import { PAGE_LIMIT, readCursor, toPage, wholePage } from '../../db/paging';
 import { quotes, requests, users } from '../../db/schema';
 import type { Caller } from '../accounts/sessions';
 import type { Scope } from '../context';
-import { listingColumns } from '../requests/listing';
-import { contactColumns, partnerView } from '../requests/partner-view';
+import { customerColumns, isBookedThatDay, partnerView } from '../requests/partner-view';
+import { isLive, oneOf } from '../sql-rules';
 import { quoteView } from './view';
 
+type Sort = 'newest' | 'soonest';
+
 function inGroup(group: JobGroup, now: Instant): SQL | undefined {
-  const isLive = sql`coalesce(${gt(requests.lapsesAt, now)}, false)`;
-  const [submitted, won] = [eq(quotes.status, 'submitted'), eq(quotes.status, 'won')];
-  return {
-    quoted: and(submitted, isLive),
-    matched: and(won, isLive),
-    completed: and(won, not(isLive)),
-    closed: or(inArray(quotes.status, ['withdrawn', 'lost']), and(submitted, not(isLive))),
-  }[group];
+  const whileLive = quoteStatusesWhere(({ groups: [live] }) => live === group);
+  const afterwards = quoteStatusesWhere(({ groups: [, ended] }) => ended === group);
+  return and(
+    oneOf(quotes.status, [...whileLive, ...afterwards]),
+    or(
+      and(oneOf(quotes.status, whileLive), isLive(now)),
+      and(oneOf(quotes.status, afterwards), not(isLive(now))),
+    ),
+  );
+}
+
+function afterCursor(sort: Sort, cursor: string | undefined): SQL | undefined {
+  const [seq, day = 0] = readCursor(cursor, sort === 'newest' ? 1 : 2) ?? [];
+  if (seq === undefined) return undefined;
+  if (sort === 'newest') return lt(quotes.seq, seq);
+  return sql`(${requests.moveDate}, ${quotes.seq}) > (${koreanDay(day)}::date, ${seq})`;
 }
 
 export async function listJobs(
   { db, now }: Scope,
   { id, partner }: Caller,
-  { group, cursor }: { group?: JobGroup; cursor?: string },
+  { group, sort, cursor }: { group?: JobGroup; sort: Sort; cursor?: string },
 ): Promise<Page<Job>> {
   if (!partner) return wholePage([]);
-  return pageBySeq(
-    { seq: quotes.seq, first: 'newest', cursor },
-    (afterCursor) =>
-      db
-        .select({
-          seq: quotes.seq,
-          quote: quotes,
-          request: listingColumns,
-          contact: contactColumns,
-        })
-        .from(quotes)
-        .innerJoin(requests, eq(requests.id, quotes.requestId))
-        .innerJoin(users, eq(users.id, requests.customerId))
-        .where(and(eq(quotes.partnerId, id), group && inGroup(group, now()), afterCursor)),
+  const rows = await db
+    .select({
+      quote: quotes,
+      request: requests,
+      customer: customerColumns,
+      bookedThatDay: isBookedThatDay(id),
+    })
+    .from(quotes)
+    .innerJoin(requests, eq(requests.id, quotes.requestId))
+    .innerJoin(users, eq(users.id, requests.customerId))
+    .where(and(eq(quotes.partnerId, id), group && inGroup(group, now()), afterCursor(sort, cursor)))
+    .orderBy(
+      ...(sort === 'newest' ? [desc(quotes.seq)] : [asc(requests.moveDate), asc(quotes.seq)]),
+    )
+    .limit(PAGE_LIMIT);
+  return toPage(
+    rows,
+    ({ quote, request }) =>
+      sort === 'newest' ? [quote.seq] : [quote.seq, startOfDay(request.moveDate)],
     (row) => {
       const request = partnerView(partner, row, now());
-      return { ...quoteView(row.quote, request.status), request };
+      return { ...quoteView(row.quote, request), request };
     },
   );
 }

@@ -1,45 +1,43 @@
 import {
   koreanDay,
+  quoteStatusesWhere,
   sortQuotes,
   statusAt,
   type QuoteSort,
   type ReceivedQuote,
 } from '@moving-quotes/core';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { batched, listArg, packed } from '../../db/hot-statements';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { batched, listArg } from '../../db/hot-statements';
+import { packed, packedRows } from '../../db/packed';
 import { partners, quotes, requests } from '../../db/schema';
-import { refuse } from '../../errors';
+import { requireOwnRequest } from '../access';
 import type { Scope } from '../context';
 import { summaryColumns, summaryView } from '../partners/summary';
+import { oneOf } from '../sql-rules';
 import { quoteView } from './view';
 
-const findWithOffers = batched((db) => {
-  const offer = { quote: packed(getTableColumns(quotes)), partner: packed(summaryColumns) };
-  type Offer = { [Part in keyof typeof offer]: (typeof offer)[Part]['_']['type'] };
-  const offers = db
-    .select({
-      list: sql<Offer[] | null>`json_agg(
-        json_build_object('quote', ${offer.quote}, 'partner', ${offer.partner}) order by ${quotes.seq})`.as(
-        'list',
-      ),
-    })
-    .from(quotes)
-    .innerJoin(partners, eq(partners.userId, quotes.partnerId))
-    .where(and(eq(quotes.requestId, requests.id), sql`${quotes.status} <> 'withdrawn'`))
-    .as('offers');
-  return db
+const { customerId, status, lapsesAt, onHold, revision, moveDate } = requests;
+
+const findWithOffers = batched((db) =>
+  db
     .select({
       key: requests.id,
-      customerId: requests.customerId,
-      status: requests.status,
-      lapsesAt: requests.lapsesAt,
-      offers: offers.list,
+      request: packed({ customerId, status, lapsesAt, onHold, revision, moveDate }),
+      offers: packedRows(
+        { quote: getTableColumns(quotes), partner: summaryColumns },
+        sql`${quotes} join ${partners} on ${partners.userId} = ${quotes.partnerId}
+          where ${quotes.requestId} = ${requests.id}
+            and ${oneOf(
+              quotes.status,
+              quoteStatusesWhere(({ listed }) => listed),
+            )}
+          order by ${quotes.seq}`,
+      ),
     })
     .from(requests)
-    .crossJoinLateral(offers)
     .where(sql`${requests.id} = any(${listArg('keys', requests.id)})`)
-    .prepare('received_quotes');
-});
+    .prepare('received_quotes'),
+);
 
 export async function listReceivedQuotes(
   { db, now }: Scope,
@@ -47,12 +45,14 @@ export async function listReceivedQuotes(
   id: string,
   sort: QuoteSort,
 ): Promise<ReceivedQuote[]> {
-  const [request] = await findWithOffers(db, id);
-  if (request?.customerId !== customerId) refuse('not_found');
-  const status = statusAt(request, now());
+  const [row] = await findWithOffers(db, id);
+  const stored = requireOwnRequest(customerId, row?.request);
+  const request = { status: statusAt(stored, now()), revision: stored.revision };
   const today = koreanDay(now());
-  const received = (request.offers ?? []).map(({ quote, partner }) =>
-    Object.assign(quoteView(quote, status), { partner: summaryView(partner, today) }),
+  const received = (row?.offers ?? []).map(({ quote, partner }) =>
+    Object.assign(quoteView(quote, request), {
+      partner: summaryView(partner, today, stored.moveDate),
+    }),
   );
   return sortQuotes(received, sort);
 }

@@ -1,6 +1,6 @@
-import type { Quote, RequestStatus } from '@moving-quotes/core';
-import { eq } from 'drizzle-orm';
-import { quotes } from '../../db/schema';
+import { nextState, quoteLifecycle, type Quote, type RequestStatus } from '@moving-quotes/core';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { quotes, requests } from '../../db/schema';
 import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
 import { iso } from '../wire-time';
@@ -11,9 +11,22 @@ export async function findQuote({ db }: Scope, id: string): Promise<QuoteRecord>
   return firstOrNotFound(await db.select().from(quotes).where(eq(quotes.id, id)));
 }
 
+/** Joins a request to one partner's quote on it. */
+export function ownQuote(partnerId: string | SQL): SQL | undefined {
+  return and(eq(quotes.requestId, requests.id), eq(quotes.partnerId, partnerId));
+}
+
+export function isOutdated(quote: QuoteRecord, request: { revision: number }): boolean {
+  return quote.requestRevision !== request.revision;
+}
+
 /** A quote is lost from its request's deadline on, before the timer has stored that. */
-export function quoteView(quote: QuoteRecord, requestStatus: RequestStatus): Quote {
-  const hasLapsed = quote.status === 'submitted' && requestStatus === 'expired';
+export function quoteView(
+  quote: QuoteRecord,
+  request: { status: RequestStatus; revision: number },
+): Quote {
+  const lapsed =
+    request.status === 'expired' && nextState(quoteLifecycle, quote.status, 'lose', 'system');
   return {
     id: quote.id,
     requestId: quote.requestId,
@@ -21,8 +34,12 @@ export function quoteView(quote: QuoteRecord, requestStatus: RequestStatus): Quo
     priceKrw: quote.priceKrw,
     includes: quote.includes,
     note: quote.note,
-    status: hasLapsed ? 'lost' : quote.status,
-    lossReason: hasLapsed ? 'request_expired' : quote.lossReason,
+    crew: quote.crew,
+    trucks: quote.trucks,
+    extraCharges: quote.extraCharges,
+    outdated: isOutdated(quote, request),
+    status: lapsed || quote.status,
+    lossReason: lapsed ? 'request_expired' : quote.lossReason,
     revision: quote.revision,
     createdAt: iso(quote.createdAt),
     updatedAt: iso(quote.updatedAt),

@@ -1,64 +1,82 @@
 import {
-  cancelProblem,
-  statusAt,
+  customerActions,
+  quoteStatusesWhere,
   type Instant,
   type MoveRequest,
   type Page,
-  type RequestAction,
 } from '@moving-quotes/core';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { pageBySeq, type Sortable } from '../../db/paging';
 import { partners, quotes, requests, reviews } from '../../db/schema';
-import { firstOrNotFound } from '../../errors';
+import { requireOwnRequest } from '../access';
 import type { Scope } from '../context';
-import { partnersServing } from '../partners/records';
+import { mayQuote, oneOf } from '../sql-rules';
 import { listingView } from './listing';
+import { outcomeView } from './progress';
+import { stateAt, type RequestRecord } from './state';
 
-type Row = typeof requests.$inferSelect & {
+type Row = RequestRecord & {
   priceKrw: number | null;
   partnerSuspended: boolean;
-  isReviewed: boolean;
+  review: Pick<typeof reviews.$inferSelect, 'stars' | 'text' | 'hiding'> | null;
 };
 
 const columns = {
   ...getTableColumns(requests),
   priceKrw: sql<number | null>`(select min(${quotes.priceKrw}) from ${quotes}
-    where ${quotes.requestId} = ${requests.id} and ${quotes.status} in ('submitted', 'won'))`,
-  partnerSuspended: sql<boolean>`${partners.verification} is not distinct from 'suspended'`,
-  isReviewed: sql<boolean>`exists (select from ${reviews} where ${reviews.requestId} = ${requests.id})`,
+    where ${quotes.requestId} = ${requests.id} and ${quotes.requestRevision} = ${requests.revision}
+      and ${oneOf(
+        quotes.status,
+        quoteStatusesWhere(({ binding }) => binding),
+      )})`,
+  partnerSuspended: sql<boolean>`coalesce(${partners.verification} <> 'approved', false)`,
+  review: { stars: reviews.stars, text: reviews.text, hiding: reviews.hiding },
 };
 
-function selectOwn(
+function selectRequests(
   { db }: Scope,
-  customerId: string,
   condition: SQL | undefined,
 ): Sortable<Row> & PromiseLike<Row[]> {
   return db
     .select(columns)
     .from(requests)
     .leftJoin(partners, eq(partners.userId, requests.chosenPartnerId))
-    .where(and(eq(requests.customerId, customerId), condition));
+    .leftJoin(reviews, eq(reviews.requestId, requests.id))
+    .where(condition);
 }
 
 function customerView(row: Row, now: Instant): MoveRequest {
-  const status = statusAt(row, now);
-  const actions: RequestAction[] = [];
-  if (status === 'open') actions.push('choose');
-  if (!cancelProblem({ ...row, status }, now)) actions.push('cancel');
-  if (status === 'completed' && !row.isReviewed) actions.push('review');
-  if (status === 'cancelled' || status === 'expired') actions.push('repost');
-
+  const request = stateAt(row, now);
+  const { status, quoteCount, chosenQuoteId, cancelReason, customerId, partnerSuspended, review } =
+    request;
   return {
-    ...listingView(row, status, {
-      streets: row.streets,
-      showsPhotos: true,
-      showNote: (note) => note,
-    }),
-    actions,
-    customerId: row.customerId,
-    priceKrw: status === 'expired' ? null : row.priceKrw,
-    partnerSuspended: row.partnerSuspended,
+    ...listingView(request, 'contact'),
+    ...outcomeView(request),
+    status,
+    quoteCount,
+    chosenQuoteId,
+    cancelReason,
+    actions: customerActions({ ...request, isReviewed: review !== null }, now),
+    customerId,
+    priceKrw: status === 'expired' ? null : request.priceKrw,
+    partnerSuspended,
+    review: review
+      ? { stars: review.stars, text: review.text, hidden: review.hiding !== null }
+      : undefined,
   };
+}
+
+export async function partnersWhoMayQuote(
+  { db }: Scope,
+  requestId: string,
+  most?: number,
+): Promise<string[]> {
+  const query = db
+    .select({ id: partners.userId })
+    .from(requests)
+    .innerJoin(partners, mayQuote)
+    .where(eq(requests.id, requestId));
+  return (await (most ? query.limit(most) : query)).map(({ id }) => id);
 }
 
 export async function getCustomerRequest(
@@ -66,15 +84,10 @@ export async function getCustomerRequest(
   customerId: string,
   id: string,
 ): Promise<MoveRequest> {
-  const row = firstOrNotFound(await selectOwn(scope, customerId, eq(requests.id, id)));
-  const view = customerView(row, scope.now());
+  const [row] = await selectRequests(scope, eq(requests.id, id));
+  const view = customerView(requireOwnRequest(customerId, row), scope.now());
   if (view.status !== 'open' || view.quoteCount > 0) return view;
-  const matching = await scope.db
-    .select({ id: partners.userId })
-    .from(partners)
-    .where(partnersServing(row))
-    .limit(1);
-  return { ...view, hasMatchingPartner: matching.length > 0 };
+  return { ...view, hasMatchingPartner: (await partnersWhoMayQuote(scope, id, 1)).length > 0 };
 }
 
 export function listCustomerRequests(
@@ -84,7 +97,7 @@ export function listCustomerRequests(
 ): Promise<Page<MoveRequest>> {
   return pageBySeq(
     { seq: requests.seq, first: 'newest', cursor },
-    (afterCursor) => selectOwn(scope, customerId, afterCursor),
+    (afterCursor) => selectRequests(scope, and(eq(requests.customerId, customerId), afterCursor)),
     (row) => customerView(row, scope.now()),
   );
 }

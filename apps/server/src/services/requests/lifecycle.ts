@@ -1,146 +1,137 @@
 import {
   automaticCompletion,
+  isBeforeMove,
   nextState,
-  quoteLifecycle,
+  requestEventProblem,
   requestLifecycle,
-  statesBefore,
-  statusAt,
+  type Actor,
+  type CancelReason,
+  type Instant,
   type LossReason,
-  type RequestEvent,
+  type RequestFacts,
 } from '@moving-quotes/core';
-import { and, asc, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import { arg, prepared } from '../../db/hot-statements';
+import { and, eq, sql } from 'drizzle-orm';
 import { partners, quotes, requests } from '../../db/schema';
-import { firstOrNotFound, refuse } from '../../errors';
+import { refuse, refuseIf } from '../../errors';
 import type { Transaction } from '../context';
+import { notify } from '../notices/notify';
+import { advanceQuotes } from '../quotes/lifecycle';
+import type { RequestRecord, RequestState } from './state';
 
-const stateColumns = {
-  id: requests.id,
-  customerId: requests.customerId,
-  status: requests.status,
-  lapsesAt: requests.lapsesAt,
-  moveType: requests.moveType,
-  moveDate: requests.moveDate,
-  originRegion: requests.originRegion,
-  destinationRegion: requests.destinationRegion,
-  quoteCount: requests.quoteCount,
-  chosenQuoteId: requests.chosenQuoteId,
-  chosenPartnerId: requests.chosenPartnerId,
-};
-
-/** The part of a request that writes decide on. */
-export type RequestState = Pick<typeof requests.$inferSelect, keyof typeof stateColumns>;
-
-type Step = { actorId?: string } & (
-  | { event: Exclude<RequestEvent, 'choose'> }
+type Step = { actor: Actor } & (
+  | { event: 'expire' | 'complete' | 'reopen' }
   | { event: 'choose'; quote: { id: string; partnerId: string } }
+  | { event: 'cancel'; reason: CancelReason; note?: string }
 );
 
-const lossReasonAfter: Partial<Record<RequestEvent, LossReason>> = {
+const lossReasons: Record<Step['event'], LossReason | null> = {
   choose: 'other_chosen',
   cancel: 'request_cancelled',
   expire: 'request_expired',
+  complete: null,
+  reopen: null,
 };
 
-const selectForUpdate = prepared((db) =>
-  db
-    .select(stateColumns)
-    .from(requests)
-    .where(eq(requests.id, arg('id', requests.id)))
-    .for('no key update')
-    .prepare('lock_request'),
-);
-
-/** Locks a request, with the status that is stored for it. Only the timer wants that one. */
-export async function lockStoredRequest({ db }: Transaction, id: string): Promise<RequestState> {
-  return firstOrNotFound(await selectForUpdate(db).execute({ id }));
+function changesOf(request: RequestState, step: Step, now: Instant): Partial<RequestRecord> {
+  const completesAt = automaticCompletion(request.moveDate);
+  switch (step.event) {
+    case 'choose':
+      return {
+        chosenQuoteId: step.quote.id,
+        chosenPartnerId: step.quote.partnerId,
+        lapsesAt: completesAt,
+      };
+    case 'cancel':
+      return { cancelReason: step.reason, cancelNote: step.note, completedAt: null };
+    case 'complete':
+      return {
+        completedAt: step.actor === 'system' ? completesAt : now,
+        completedEarly: request.completedEarly || isBeforeMove(request.moveDate, now),
+      };
+    case 'reopen':
+      // Time must not complete at once what the customer has just said did not happen.
+      return {
+        completedAt: null,
+        ...(now < completesAt ? { lapsesAt: completesAt } : { onHold: true }),
+      };
+    case 'expire':
+      return {};
+  }
 }
 
-/** Locks a request, with the status that holds once the lock is won. */
-export async function lockRequest(tx: Transaction, id: string): Promise<RequestState> {
-  const request = await lockStoredRequest(tx, id);
-  return { ...request, status: statusAt(request, tx.now()) };
-}
-
-/** Locks those of the given requests that are still open or matched. */
-export function lockLiveRequests({ db, now }: Transaction, which: SQL): Promise<RequestState[]> {
-  return db
-    .select(stateColumns)
-    .from(requests)
-    .where(and(which, gt(requests.lapsesAt, now())))
-    .orderBy(asc(requests.id))
-    .for('no key update');
-}
-
-async function loseQuotes(
-  { db, now }: Transaction,
-  requestId: string,
-  step: Step,
-): Promise<string[]> {
-  const lossReason = lossReasonAfter[step.event];
+/** Settles the quotes that a step decides, and returns the partners who lost. */
+async function settleQuotes(tx: Transaction, requestId: string, step: Step): Promise<string[]> {
+  const lossReason = lossReasons[step.event];
+  const ofRequest = eq(quotes.requestId, requestId);
+  const winnerId = step.event === 'choose' ? step.quote.id : undefined;
   if (!lossReason) return [];
-  const losers = await db
-    .update(quotes)
-    .set({ status: 'lost', lossReason, updatedAt: now() })
-    .where(
-      and(
-        eq(quotes.requestId, requestId),
-        inArray(quotes.status, statesBefore(quoteLifecycle, 'lose')),
-        step.event === 'choose' ? ne(quotes.id, step.quote.id) : undefined,
-      ),
-    )
-    .returning({ partnerId: quotes.partnerId });
+  const others = and(ofRequest, winnerId ? sql`${quotes.id} <> ${winnerId}` : undefined);
+  const losers = await advanceQuotes(tx, others, 'lose', 'system', { lossReason });
+  if (winnerId) await advanceQuotes(tx, eq(quotes.id, winnerId), 'win', step.actor);
   return losers.map(({ partnerId }) => partnerId);
+}
+
+/** Tells everyone whom a step concerns, except the one who took it. */
+async function announce(
+  tx: Transaction,
+  request: RequestState,
+  step: Step,
+  loserIds: string[],
+): Promise<void> {
+  const { id, status, customerId, chosenPartnerId } = request;
+  const userIds = [
+    ...new Set([customerId, ...(chosenPartnerId ? [chosenPartnerId] : []), ...loserIds]),
+  ];
+  tx.raise({ type: 'requestChanged', requestId: id, status, userIds });
+
+  if (step.event === 'choose') {
+    await notify(tx, 'won', [step.quote.partnerId], id);
+    return notify(tx, 'lost', loserIds, id);
+  }
+  if (step.event === 'cancel' && step.reason === 'partner_backed_out')
+    return notify(tx, 'backedOut', [customerId], id);
+  const actorId = { customer: customerId, partner: chosenPartnerId, operator: null, system: null }[
+    step.actor
+  ];
+  const kind = (
+    { cancel: 'cancelled', expire: 'expired', complete: 'completed', reopen: 'reopened' } as const
+  )[step.event];
+  return notify(
+    tx,
+    kind,
+    userIds.filter((userId) => userId !== actorId),
+    id,
+  );
 }
 
 /**
  * Moves a locked request along its lifecycle, with all that follows for its quotes and its partner.
- * To complete one, lock the partner first.
+ * To enter or leave Completed, lock the partner first.
  */
 export async function advanceRequest(
   tx: Transaction,
-  request: RequestState,
+  request: RequestState & RequestFacts,
   step: Step,
-): Promise<void> {
-  const { db, now } = tx;
-  const { id: requestId, customerId } = request;
+): Promise<RequestState> {
+  const { db } = tx;
+  const now = tx.now();
+  refuseIf(requestEventProblem(request, step.event, step.actor, now));
   const status =
-    nextState(
-      requestLifecycle,
-      request.status,
-      step.event,
-      step.event === 'expire' || step.event === 'complete' ? 'system' : 'customer',
-    ) ?? refuse(`request_${request.status}`);
-  const changes: Partial<typeof requests.$inferInsert> = { status, lapsesAt: null };
-  const loserIds = await loseQuotes(tx, requestId, step);
-  let winnerId: string | undefined;
+    nextState(requestLifecycle, request.status, step.event, step.actor) ??
+    refuse(`request_${request.status}`);
 
-  if (step.event === 'choose') {
-    winnerId = step.quote.partnerId;
-    changes.chosenQuoteId = step.quote.id;
-    changes.chosenPartnerId = winnerId;
-    changes.lapsesAt = automaticCompletion(request.moveDate);
-    await db
-      .update(quotes)
-      .set({ status: 'won', updatedAt: now() })
-      .where(eq(quotes.id, step.quote.id));
-  } else if (step.event === 'complete' && request.chosenPartnerId) {
-    winnerId = request.chosenPartnerId;
-    changes.completedAt = Math.min(now(), automaticCompletion(request.moveDate));
+  const loserIds = await settleQuotes(tx, request.id, step);
+  const changes = { status, lapsesAt: null, onHold: false, ...changesOf(request, step, now) };
+  await db.update(requests).set(changes).where(eq(requests.id, request.id));
+
+  const jobs = Number(status === 'completed') - Number(request.status === 'completed');
+  if (jobs !== 0 && request.chosenPartnerId) {
     await db
       .update(partners)
-      .set({ jobsCompleted: sql`${partners.jobsCompleted} + 1` })
-      .where(eq(partners.userId, winnerId));
+      .set({ jobsCompleted: sql`${partners.jobsCompleted} + ${jobs}` })
+      .where(eq(partners.userId, request.chosenPartnerId));
   }
-
-  await db.update(requests).set(changes).where(eq(requests.id, requestId));
-  tx.raise({
-    type: 'requestChanged',
-    requestId,
-    status,
-    customerId,
-    winnerId,
-    loserIds,
-    actorId: step.actorId,
-  });
+  const advanced = { ...request, ...changes };
+  await announce(tx, advanced, step, loserIds);
+  return advanced;
 }

@@ -1,73 +1,58 @@
-import { catalog, type Address, type MoveRequest, type RequestStatus } from '@moving-quotes/core';
-import { getTableColumns } from 'drizzle-orm';
-import { requests, type Access, type Ends, type Street } from '../../db/schema';
+import { catalog, maskPrivateDetails, type Address, type Listing } from '@moving-quotes/core';
 import { findRegion } from '../../geo';
+import { showsPhotosAndNotes, type PartnerAccess } from '../access';
 import { iso } from '../wire-time';
+import type { RequestRecord } from './state';
 
-const {
-  customerId,
-  streets,
-  chosenPartnerId,
-  completedAt,
-  idempotencyKey,
-  bodyHash,
-  ...publicColumns
-} = getTableColumns(requests);
+type Level = Exclude<PartnerAccess, 'none'>;
 
-/** The columns that lead to no person. */
-export const listingColumns = publicColumns;
-export type Listing = Pick<typeof requests.$inferSelect, keyof typeof listingColumns>;
+const noteAt: Record<Level, (note: string) => string> = {
+  outline: () => '',
+  listing: maskPrivateDetails,
+  contact: (note) => note,
+};
 
-/** How much of a request a reader gets beyond its districts, floors, items and date. */
-interface Disclosure {
-  streets?: Ends<Street> | null;
-  showsPhotos: boolean;
-  showNote(note: string): string;
-}
-
-function addressView(region: string, access: Access, street: Street | undefined): Address {
-  const { name: regionName = region, nameEn: regionNameEn = region } = findRegion(region) ?? {};
+function addressView(request: RequestRecord, end: 'origin' | 'destination', level: Level): Address {
+  const region = request[`${end}Region`];
+  const { name = region, nameEn = region } = findRegion(region) ?? {};
+  const listed = request.move[end];
   return {
     region,
-    regionName,
-    regionNameEn,
-    floor: access.floor,
-    hasElevator: access.hasElevator,
-    ...street,
+    regionName: name,
+    regionNameEn: nameEn,
+    ...listed,
+    truckAccess: listed.truckAccess ?? null,
+    ...(level === 'contact' && request.streets?.[end]),
   };
 }
 
-export function listingView(
-  request: Listing,
-  status: RequestStatus,
-  disclosure: Disclosure,
-): Omit<MoveRequest, 'actions'> {
+/** What is to be moved, as far as this level of access shows it. The customer's is `contact`. */
+export function listingView(request: RequestRecord, level: Level): Listing {
   const { move } = request;
   return {
     id: request.id,
-    status,
+    revision: request.revision,
     moveType: request.moveType,
-    origin: addressView(request.originRegion, move.origin, disclosure.streets?.origin),
-    destination: addressView(
-      request.destinationRegion,
-      move.destination,
-      disclosure.streets?.destination,
-    ),
+    origin: addressView(request, 'origin', level),
+    destination: addressView(request, 'destination', level),
     distanceKm: request.distanceKm,
     approx: request.approx,
+    distanceRangeKm: request.distanceRangeKm,
+    crossesSea: request.crossesSea,
     moveDate: request.moveDate,
     timeSlot: move.timeSlot,
-    items: move.items.map(({ catalogId, qty, note }) => ({
+    items: move.items.map(({ catalogId, qty, note, size = null }) => ({
       catalogId,
       name: catalog[catalogId].ko,
       qty,
-      note: disclosure.showNote(note),
+      note: noteAt[level](note),
+      size,
     })),
-    photoUrls: disclosure.showsPhotos ? move.photoUrls : [],
+    photoUrls: showsPhotosAndNotes(level) ? move.photoUrls : [],
     wants: move.wants,
+    note: noteAt[level](move.note ?? '') || null,
+    homeSizePyeong: move.homeSizePyeong ?? null,
     quoteDeadline: iso(request.quoteDeadline),
-    quoteCount: request.quoteCount,
-    chosenQuoteId: request.chosenQuoteId,
     createdAt: iso(request.createdAt),
   };
 }

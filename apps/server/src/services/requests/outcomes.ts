@@ -1,26 +1,18 @@
 import {
-  cancelProblem,
   nextState,
   quoteLifecycle,
+  requestEventProblem,
   type Choice,
   type MoveRequest,
 } from '@moving-quotes/core';
 import { refuse, refuseIf } from '../../errors';
+import { requireOwnRequest } from '../access';
 import type { Transaction } from '../context';
-import { findQuote } from '../quotes/view';
-import { findPartnerForUpdate, lockBidder, requireApproved } from '../partners/records';
+import { lockBidder } from '../partners/records';
+import { findQuote, isOutdated } from '../quotes/view';
 import { getCustomerRequest } from './customer-view';
-import { advanceRequest, lockRequest, type RequestState } from './lifecycle';
-import { getPartnerRequest } from './partner-view';
-
-async function lockOwnRequest(
-  tx: Transaction,
-  customerId: string,
-  id: string,
-): Promise<RequestState> {
-  const request = await lockRequest(tx, id);
-  return request.customerId === customerId ? request : refuse('not_found');
-}
+import { advanceRequest } from './lifecycle';
+import { lockRequest } from './state';
 
 export async function chooseQuote(
   tx: Transaction,
@@ -31,19 +23,20 @@ export async function chooseQuote(
   const { partnerId, requestId } = await findQuote(tx, choice.quoteId);
   if (requestId !== id) refuse('not_found');
   const partner = await lockBidder(tx, partnerId);
-  const request = await lockOwnRequest(tx, customerId, id);
+  const request = requireOwnRequest(customerId, await lockRequest(tx, id));
   // Only now that the request is locked can the quote no longer change.
   const quote = await findQuote(tx, choice.quoteId);
 
   const isRepeat = quote.status === 'won' && quote.revision === choice.revision;
   if (!isRepeat) {
-    if (request.status !== 'open') refuse(`request_${request.status}`);
+    refuseIf(requestEventProblem(request, 'choose', 'customer', tx.now()));
     const canWin =
       nextState(quoteLifecycle, quote.status, 'win', 'customer') &&
       partner?.verification === 'approved';
     if (!canWin) refuse('quote_withdrawn');
+    if (isOutdated(quote, request)) refuse('quote_outdated');
     if (quote.revision !== choice.revision) refuse('quote_changed');
-    await advanceRequest(tx, request, { event: 'choose', quote, actorId: customerId });
+    await advanceRequest(tx, request, { event: 'choose', actor: 'customer', quote });
   }
   return getCustomerRequest(tx, customerId, id);
 }
@@ -53,21 +46,7 @@ export async function cancelRequest(
   customerId: string,
   id: string,
 ): Promise<MoveRequest> {
-  const request = await lockOwnRequest(tx, customerId, id);
-  const { partnerSuspended = false } = await getCustomerRequest(tx, customerId, id);
-  refuseIf(cancelProblem({ ...request, partnerSuspended }, tx.now()));
-  await advanceRequest(tx, request, { event: 'cancel', actorId: customerId });
+  const request = requireOwnRequest(customerId, await lockRequest(tx, id));
+  await advanceRequest(tx, request, { event: 'cancel', actor: 'customer', reason: 'customer' });
   return getCustomerRequest(tx, customerId, id);
-}
-
-export async function completeRequest(
-  tx: Transaction,
-  partnerId: string,
-  id: string,
-): Promise<MoveRequest> {
-  const partner = requireApproved(await findPartnerForUpdate(tx, partnerId));
-  const request = await lockRequest(tx, id);
-  if (request.chosenPartnerId !== partnerId) refuse('not_found');
-  await advanceRequest(tx, request, { event: 'complete', actorId: partnerId });
-  return getPartnerRequest(tx, { id: partnerId, partner }, id);
 }

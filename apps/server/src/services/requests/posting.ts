@@ -3,26 +3,19 @@ import {
   moveDateProblem,
   quoteDeadline,
   type MoveRequest,
-  type NewAddress,
   type NewRequest,
 } from '@moving-quotes/core';
-import { and, eq, gt } from 'drizzle-orm';
-import { requests, type Access, type Street } from '../../db/schema';
+import { and, eq } from 'drizzle-orm';
+import { requests } from '../../db/schema';
 import { firstOrNotFound, refuse, refuseIf } from '../../errors';
-import { districtAt, measureDistance } from '../../geo';
 import { lockUser } from '../accounts/users';
 import type { Context, Transaction } from '../context';
+import { countTowardsDailyLimit } from '../daily-limits';
+import { notify } from '../notices/notify';
+import { hasStatus } from '../sql-rules';
 import { attachUploads } from '../uploads/storage';
-import { getCustomerRequest } from './customer-view';
-
-function locate(
-  address: NewAddress,
-  field: string,
-): { region: string; access: Access; street: Street } {
-  const { floor, hasElevator, ...street } = address;
-  const district = districtAt(address) ?? refuse('outside_korea', field);
-  return { region: district.code, access: { floor, hasElevator }, street };
-}
+import { getCustomerRequest, partnersWhoMayQuote } from './customer-view';
+import { detailsOf } from './details';
 
 /** The request that an earlier call with the same key made, if there was one. */
 async function findRepeat(
@@ -41,11 +34,7 @@ async function findRepeat(
 async function checkOpenRequestCap({ db, now }: Transaction, customerId: string): Promise<void> {
   const open = await db.$count(
     requests,
-    and(
-      eq(requests.customerId, customerId),
-      eq(requests.status, 'open'),
-      gt(requests.quoteDeadline, now()),
-    ),
+    and(eq(requests.customerId, customerId), hasStatus(['open'], now())),
   );
   if (open >= limits.openRequests) refuse('too_many_open_requests');
 }
@@ -56,15 +45,7 @@ export async function postRequest(
   request: NewRequest,
   key?: string,
 ): Promise<MoveRequest> {
-  const { moveType, moveDate, timeSlot, items, wants, photoUrls } = request;
-  const origin = locate(request.origin, 'origin');
-  const destination = locate(request.destination, 'destination');
-  // Before the transaction, so that a slow router holds no lock.
-  const distance = await measureDistance(
-    origin.street,
-    destination.street,
-    context.settings.OSRM_URL,
-  );
+  const details = await detailsOf(context, request);
   const receipt = key && {
     idempotencyKey: context.hash(key),
     bodyHash: context.hash(JSON.stringify(request)),
@@ -76,38 +57,26 @@ export async function postRequest(
     if (repeatedId) return getCustomerRequest(tx, customerId, repeatedId);
 
     const createdAt = tx.now();
-    refuseIf(moveDateProblem(moveDate, createdAt), 'moveDate');
+    refuseIf(moveDateProblem(request.moveDate, createdAt), 'moveDate');
     await checkOpenRequestCap(tx, customerId);
-    await attachUploads(tx, customerId, photoUrls, (index) => `photoUrls.${index}`);
+    await countTowardsDailyLimit(tx, customerId, 'request');
+    await attachUploads(tx, customerId, request.photoUrls, (index) => `photoUrls.${index}`);
 
-    const deadline = quoteDeadline(moveDate, createdAt);
+    const deadline = quoteDeadline(request.moveDate, createdAt);
     const { id } = firstOrNotFound(
       await tx.db
         .insert(requests)
         .values({
-          ...distance,
+          ...details,
           ...receipt,
           customerId,
-          moveType,
-          moveDate,
-          originRegion: origin.region,
-          destinationRegion: destination.region,
-          move: {
-            origin: origin.access,
-            destination: destination.access,
-            timeSlot,
-            items,
-            wants,
-            photoUrls,
-          },
-          streets: { origin: origin.street, destination: destination.street },
           quoteDeadline: deadline,
           lapsesAt: deadline,
           createdAt,
         })
         .returning({ id: requests.id }),
     );
-    tx.raise({ type: 'requestPosted', requestId: id });
+    await notify(tx, 'newRequest', await partnersWhoMayQuote(tx, id), id);
     return getCustomerRequest(tx, customerId, id);
   });
 }

@@ -1,0 +1,88 @@
+import type { Day, Instant, MoveType } from '@moving-quotes/core';
+import { and, getTableColumns, not, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { arg, listArg, prepared } from '../../db/hot-statements';
+import { packed, packedIfJoined } from '../../db/packed';
+import { PAGE_LIMIT } from '../../db/paging';
+import { provinceIn, quotes, requests } from '../../db/schema';
+import { ownQuote, type QuoteRecord } from '../quotes/view';
+import { servesDistrictIn, takesQuotes } from '../sql-rules';
+import { isBookedThatDay } from './partner-view';
+
+/** All that a page reads afresh. The rest of a listing changes only with its revision. */
+export interface FeedRow {
+  live: { id: string; revision: number; quoteCount: number };
+  quote: QuoteRecord | null;
+  bookedThatDay: boolean;
+}
+
+export type FeedArgs = {
+  partnerId: string;
+  regions: string[];
+  provinces: string[];
+  districts: string[];
+  moveTypes: MoveType[];
+  dateFrom: Day;
+  dateTo: Day;
+  now: Instant;
+  /** The page starts after this deadline and `seq`. */
+  deadline: Instant;
+  seq: number;
+};
+
+const { id, revision, quoteCount, originRegion: origin, destinationRegion: destination } = requests;
+const partnerId = arg('partnerId', quotes.partnerId);
+const isServed = (end: Column): SQL => servesDistrictIn(listArg('regions', end), end);
+const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${quotes.status} <> 'withdrawn')`;
+
+// With its limit in a subquery, the planner reads the index in order and stops early.
+const soonestFirst = sql.raw(`order by quote_deadline, seq limit (select ${PAGE_LIMIT})`);
+const isOnOffer = and(
+  takesQuotes(arg('now', requests.lapsesAt)),
+  sql`(${requests.quoteDeadline}, ${requests.seq}) > (${arg('deadline', requests.quoteDeadline)}, ${arg('seq', requests.seq)})`,
+  sql`${requests.moveType} = any(${listArg('moveTypes', requests.moveType)})`,
+  sql`${requests.moveDate} between (select ${sql.placeholder('dateFrom')}::date) and (select ${sql.placeholder('dateTo')}::date)`,
+);
+
+/** The next page of each served region at one end of the move, read in order from an index. */
+function servedAt(end: Column, condition: SQL | undefined): SQL[] {
+  const pagesOf = (codes: SQL, region: Column | SQL): SQL => sql`
+    select page.* from unnest(${codes}) as code, lateral (
+      select id, revision, quote_count, move_date, quote_deadline, seq from ${requests}
+      where ${and(sql`${region} = code`, condition, isOnOffer)} ${soonestFirst}
+    ) as page`;
+  return [
+    pagesOf(listArg('districts', end), end),
+    pagesOf(listArg('provinces', end), provinceIn(end)),
+  ];
+}
+
+type Statement = (db: Db) => { execute(args: FeedArgs): Promise<FeedRow[]> };
+
+function pageOf(name: string, pages: SQL[]): Statement {
+  return prepared((db) =>
+    db
+      .select({
+        live: packed({ id, revision, quoteCount }),
+        quote: packedIfJoined(quotes.id, getTableColumns(quotes)),
+        bookedThatDay: isBookedThatDay(partnerId),
+      })
+      .from(sql`(${sql.join(pages, sql` union all `)} ${soonestFirst}) as ${requests}`)
+      .leftJoin(quotes, ownQuote(partnerId))
+      .orderBy(requests.quoteDeadline, requests.seq)
+      .prepare(name),
+  );
+}
+
+/** The statements for moves with both ends served, and with one. */
+function tiers(name: string, condition?: SQL): Statement[] {
+  return [
+    pageOf(`${name}_both_ends`, servedAt(origin, and(isServed(destination), condition))),
+    pageOf(`${name}_one_end`, [
+      ...servedAt(origin, and(not(isServed(destination)), condition)),
+      ...servedAt(destination, and(not(isServed(origin)), condition)),
+    ]),
+  ];
+}
+
+export const feedTiers = { all: tiers('feed'), unquoted: tiers('unquoted_feed', isUnquoted) };
