@@ -5,7 +5,6 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
 import { startGateway } from '../apps/server/test/live/harness';
-import type { Api } from '../apps/server/test/support/api';
 import { builders } from '../apps/server/test/support/builders';
 import { pushToken, startExpo } from '../apps/server/test/support/expo-push';
 import { startProvider } from '../apps/server/test/support/openid-provider';
@@ -13,6 +12,7 @@ import { startPostgres } from '../apps/server/test/support/postgres';
 import { samplePdf } from '../apps/server/test/support/sample-pdf';
 import { sampleImage, uniquePhone } from '../apps/server/test/support/samples';
 import { runCli, startServer, type CliOptions } from '../apps/server/test/support/server-process';
+import { ticketFromProvider } from '../apps/server/test/support/social-sign-in';
 
 const ROAD_KM = 17.3;
 
@@ -22,17 +22,6 @@ async function startOsrm() {
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
-
-/** Follows the redirects as a browser would: to the provider, to the server, and back to the app. */
-async function signInAtProvider(api: Api) {
-  const follow = async (url: string) =>
-    (await fetch(url, { redirect: 'manual' })).headers.get('location')!;
-  const { url, verifier } = await api.call('authorizeSocialSignIn', {
-    body: { provider: 'mock', returnTo: 'phone' },
-  });
-  const ticket = new URL(await follow(await follow(url))).searchParams.get('ticket')!;
-  return api.call('finishSocialSignIn', { body: { ticket, verifier } });
 }
 
 /** Takes the live service through SMS, OpenID, OSRM, images, PDF and push, all on loopback. */
@@ -59,7 +48,8 @@ export async function expectEveryAdapter(cli: CliOptions) {
 
   const make = builders(server.url, { codeFor: gateway.codeFor, operatorPhone });
   const customer = await make.customer();
-  expect(await signInAtProvider(make.anonymous)).toHaveProperty('linkToken');
+  const body = await ticketFromProvider(make.anonymous);
+  expect(await make.anonymous.call('finishSocialSignIn', { body })).toHaveProperty('linkToken');
 
   for (const file of [await sampleImage(), await samplePdf()]) {
     const id = path.basename(await make.upload(customer, file));

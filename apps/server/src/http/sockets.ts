@@ -32,22 +32,10 @@ function emitHere(io: Sockets, event: DomainEvent): void {
       return;
     }
     case 'requestChanged': {
-      const { requestId, status, partnerSuspended, userIds = [] } = event;
-      const { customerId = [], winnerId = [], loserIds = [] } = event;
-      to([userIds, customerId, winnerId, loserIds].flat()).emit('request:status', {
-        requestId,
-        status,
-        partnerSuspended,
-      });
+      const { requestId, status, partnerSuspended, userIds } = event;
+      to(userIds).emit('request:status', { requestId, status, partnerSuspended });
       return;
     }
-    case 'chosenPartnerSuspended':
-      to([event.customerId]).emit('request:status', {
-        requestId: event.requestId,
-        status: 'matched',
-        partnerSuspended: true,
-      });
-      return;
     case 'verificationChanged': {
       const { partnerId, status, submissionStatus } = event;
       to([partnerId, OPERATORS]).emit('verification:status', {

@@ -7,21 +7,14 @@ import type {
   VerificationStatus,
 } from '@moving-quotes/core';
 
-/** What happened. Use cases raise these, and listeners hear them only after the commit. */
+/** What open apps must hear of. Use cases raise these, and they go out only after the commit. */
 export type DomainEvent =
-  | { type: 'requestPosted'; requestId: string }
   | {
       type: 'requestChanged';
       requestId: string;
       status: RequestStatus;
-      userIds?: string[];
+      userIds: string[];
       partnerSuspended?: true;
-      customerId?: string;
-      winnerId?: string;
-      /** Partners whose quotes this change made Lost. */
-      loserIds?: string[];
-      /** Who did it; absent when a deadline did. */
-      actorId?: string;
     }
   | {
       type: 'quoteSubmitted' | 'quoteChanged';
@@ -38,8 +31,6 @@ export type DomainEvent =
       status: VerificationStatus;
       submissionStatus?: SubmissionStatus;
     }
-  | { type: 'chosenPartnerSuspended'; requestId: string; customerId: string }
-  | { type: 'inquiryAnswered'; userId: string }
   | { type: 'notified'; kind: NoticeKind; userIds: string[]; requestId?: string }
   | { type: 'queuesChanged' }
   | { type: 'sessionsEnded'; sessionHashes: string[] };

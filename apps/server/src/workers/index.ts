@@ -27,7 +27,9 @@ export async function startWorkers(
   const pushing = runPush(context, boss, stopping.signal);
   await boss.send(TIMERS, {});
   await boss.work(TIMERS, () =>
-    runDueWork(context).catch((err: unknown) => context.log.error({ err }, 'timers failed')),
+    runDueWork(context, stopping.signal).catch((err: unknown) =>
+      context.log.error({ err }, 'timers failed'),
+    ),
   );
 
   return {

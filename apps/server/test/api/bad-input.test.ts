@@ -72,7 +72,10 @@ function tryInEveryField(name: EndpointName, { access }: Endpoint, bad: unknown)
   );
 }
 
-test.each(routes)('%s refuses, in every field, values that fit none', async (name, endpoint) => {
+// A browser calls this one, and is sent back to the app whatever it brings.
+const apiRoutes = routes.filter(([name]) => name !== 'returnFromProvider');
+
+test.each(apiRoutes)('%s refuses, in every field, values that fit none', async (name, endpoint) => {
   for (const bad of [[null], -1e308, 'a\0b']) {
     for (const { call, status, body } of await tryInEveryField(name, endpoint, bad)) {
       // In a URL everything is text, and only this text is wrong everywhere.
@@ -87,9 +90,9 @@ test.each(routes)('%s refuses, in every field, values that fit none', async (nam
 
 test.each(routes)('%s never fails on an odd value in any field', async (name, endpoint) => {
   for (const odd of [...awkward, ...generated]) {
-    for (const { call, ok, status, body } of await tryInEveryField(name, endpoint, odd)) {
+    for (const { call, status, body } of await tryInEveryField(name, endpoint, odd)) {
       expect(status, JSON.stringify(call)).toBeLessThan(500);
-      if (!ok) expect(body, JSON.stringify(call)).toMatchObject(failure);
+      if (status >= 400) expect(body, JSON.stringify(call)).toMatchObject(failure);
     }
   }
 });

@@ -1,7 +1,7 @@
 import { requiredChecks, type EndpointName } from '@moving-quotes/core';
 import { uploadForm, type AnyCall } from '../support/api';
 import type { Builders } from '../support/builders';
-import { sampleImage, uniquePhone } from '../support/samples';
+import { addresses, sampleImage, uniquePhone } from '../support/samples';
 
 /** One record of each kind, and a well-formed call to every route that names them. */
 export async function arrangeCalls(make: Builders) {
@@ -23,7 +23,24 @@ export async function arrangeCalls(make: Builders) {
   const inquiry = await customer.call('createInquiry', { body: { body: '문의드려요.' } });
   const deletion = await leaver.call('deleteAccount');
   const { submissionId } = applicant.profile;
-  const terms = { priceKrw: 300_000, includes: ['packing'], note: '메모' };
+  const spare = await make.matchedJob();
+  const terms = {
+    priceKrw: 300_000,
+    includes: ['packing'],
+    note: '메모',
+    crew: 2,
+    trucks: { type: '1t', count: 1 },
+    extraCharges: [{ kind: 'stairs', priceKrw: 20_000 }],
+    requestRevision: undefined,
+  };
+  const move = make.requestBody({
+    origin: { ...addresses.gangnam, truckAccess: 'yes' },
+    photoUrls: [],
+    wants: ['packing'],
+    items: [{ catalogId: 'bed', qty: 1, note: '퀸', size: 'queen' }],
+    note: '메모',
+    homeSizePyeong: 8,
+  });
   const page = { query: { cursor: undefined } };
 
   const calls: Record<EndpointName, AnyCall> = {
@@ -62,27 +79,36 @@ export async function arrangeCalls(make: Builders) {
     listOutlines: { query: { region: '11680' } },
     submitVerification: { body: await make.application(partner) },
     getVerification: {},
+    withdrawChange: {},
+    findRepeatedDocuments: { query: { transport_permit: photo } },
     updateOffering: { body: { vehicleType: '5t', regions: ['11'], moveTypes: ['small'] } },
     getPartner: { id: partner.id },
     listPartnerReviews: { id: partner.id, ...page },
     createReview: { body: reviewBody },
     reportReview: { id: review.id, body: reason },
-    createRequest: {
-      body: make.requestBody({
-        photoUrls: [],
-        wants: ['packing'],
-        items: [{ catalogId: 'bed', qty: 1, note: '퀸' }],
-      }),
+    createRequest: { body: move },
+    editRequest: { id: done.id, body: { ...move, revision: undefined } },
+    listRequests: {
+      query: {
+        moveType: 'small',
+        dateFrom: undefined,
+        dateTo: undefined,
+        hideQuoted: undefined,
+        cursor: undefined,
+      },
     },
-    listRequests: page,
     getRequest: { id: open.id },
     chooseQuote: { id: open.id, body: { quoteId: quote.id, revision: 99 } },
     cancelRequest: { id: done.id },
     completeRequest: { id: done.id },
+    reopenRequest: { id: done.id },
+    confirmMove: { id: done.id },
+    backOut: { id: done.id, body: reason },
+    cancelRequestAsOperator: { id: spare.request.id, body: reason },
     listReceivedQuotes: { id: open.id, query: { sort: 'rating', cursor: undefined } },
     submitQuote: { id: open.id, body: terms },
-    updateQuote: { id: quote.id, body: { ...terms, status: undefined } },
-    listJobs: { query: { group: 'quoted', cursor: undefined } },
+    updateQuote: { id: quote.id, body: { ...terms, status: undefined, revision: undefined } },
+    listJobs: { query: { group: 'quoted', sort: 'soonest', cursor: undefined } },
     listVerificationQueue: page,
     getSubmissionReview: { id: submissionId },
     approveSubmission: { id: submissionId, body: { checks: requiredChecks } },
@@ -95,6 +121,10 @@ export async function arrangeCalls(make: Builders) {
     getPartnerProfile: { id: applicant.id },
     suspendPartner: { id: applicant.id, body: reason },
     reinstatePartner: { id: applicant.id, body: reason },
+    getQueueCounts: {},
+    listRechecks: page,
+    recheckPartner: { id: spare.partner.id },
+    revokePartner: { id: spare.partner.id, body: reason },
     listReviewReports: { query: { status: 'open', cursor: undefined } },
     dismissReport: { id: report.id },
     hideReview: { id: review.id, body: reason },

@@ -55,6 +55,7 @@ export function apiClient(baseUrl: string, token?: string) {
     const isJson = !isForm && endpoint.method !== 'GET';
     const response = await fetch(url, {
       method: endpoint.method,
+      redirect: 'manual',
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),

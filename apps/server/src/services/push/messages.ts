@@ -33,7 +33,7 @@ export async function pushesFor({ db, now }: Scope, noticeIds: string[]): Promis
       toggles: users.notifications,
       token: devices.token,
       language: devices.language,
-      request: { status: requests.status, lapsesAt: requests.lapsesAt },
+      request: { status: requests.status, lapsesAt: requests.lapsesAt, onHold: requests.onHold },
     })
     .from(notices)
     .innerJoin(devices, eq(devices.userId, notices.userId))
