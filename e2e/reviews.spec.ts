@@ -28,6 +28,7 @@ test('10. Review after the move', async ({ make, openAs }) => {
   await button(page, 'Post review').click();
 
   await expect(requestStatus(page)).toContainText('Thank you for your review.');
+  await expect(page.getByTestId('own-review')).toContainText(TEXT);
   await expect(quoteCard(page, businessName)).toContainText('4.0(1 review)');
   await expect(button(page, 'Write review')).toHaveCount(0);
   await button(page, 'Dismiss').click();

@@ -2,6 +2,7 @@ import type { Session } from '@moving-quotes/core';
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -30,6 +31,20 @@ interface TestFixtures {
 
 function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
+}
+
+/** A blank page on a device of its own, signed in to the server at `origin` unless `actor` is null. */
+export async function openDevice(
+  browser: Browser,
+  origin: string,
+  actor: Session | null,
+  device?: BrowserContextOptions,
+) {
+  const session = actor && JSON.stringify({ token: actor.token, user: actor.user });
+  const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
+  const storageState = { cookies: [], origins: [{ origin, localStorage }] };
+  const context = await browser.newContext({ baseURL: origin, storageState, ...device });
+  return context.newPage();
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -69,13 +84,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   openAs: async ({ browser, server, pageErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (actor, path = '/', device) => {
-      const session = actor && JSON.stringify({ token: actor.token, user: actor.user });
-      const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
-      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
-      const context = await browser.newContext({ storageState, ...device });
-      contexts.push(context);
-      collectErrors(context, pageErrors);
-      const page = await context.newPage();
+      const page = await openDevice(browser, server.url, actor, device);
+      contexts.push(page.context());
+      collectErrors(page.context(), pageErrors);
       await page.goto(path);
       return page;
     });

@@ -1,4 +1,5 @@
 export { BareStack } from './BareStack';
+export { FixedScreen } from './FixedScreen';
 export { ListScreen } from './ListScreen';
 export { MissingData, QueryView, shownData, type QueryState } from './QueryView';
 export { RoleTabs } from './RoleTabs';

@@ -1,114 +1,136 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { corners, sizes, space, tones, usePalette, type Tone } from '@/design-system';
+import { sizes, space, usePalette } from '@/design-system';
 
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { SideBySideLine, type SideBySideRow } from './SideBySideLine';
+import { Row } from './Stacks';
+import { TableScroller, type PinLeft } from './TableScroller';
 import { Text } from './Text';
-import { usePinnedColumn } from './usePinnedColumn';
 
-// On a phone these leave a third column peeking in, which shows that the table scrolls.
-const LABEL_WIDTH = { phone: 88, desktop: 200 };
-const LEAST_COLUMN_WIDTH = 118;
-
-export type SideBySideRow<Item> = {
-  label: string;
-  detail?: string;
-  cell: (item: Item) => ReactNode;
-  toneOf?: (item: Item) => Tone | undefined;
-  /** Lines up the first lines of cells that differ in height. */
-  alignsTop?: boolean;
-};
+const LEAST_COLUMN_WIDTH = 106;
+/** The share of a further column that stays in view, to show that there is more. */
+const PEEK = 0.3;
+/** In a lower window, a pinned head and foot would leave the rows no room. */
+const LEAST_HEIGHT_TO_PIN = 540;
 
 type Props<Item> = {
   label: string;
   items: Item[];
-  head: SideBySideRow<Item>;
+  /** Pinned at the top. The first of them names the columns. */
+  head: SideBySideRow<Item>[];
   rows: SideBySideRow<Item>[];
+  /** Rows that say little, behind a button. */
+  folded: { label: string; rows: SideBySideRow<Item>[] };
+  /** Pinned at the bottom. */
+  foot: SideBySideRow<Item>;
 };
 
-/** A table with a column for each item. The columns scroll sideways while the labels stay put. */
+function columnsInView(count: number, room: number): number {
+  const fitting = room / LEAST_COLUMN_WIDTH;
+  return count <= fitting ? count : Math.max(1, Math.floor(fitting - PEEK)) + PEEK;
+}
+
+function MoreToTheSide({ before, after }: { before: number; after: number }): ReactElement {
+  const { t } = useTranslation();
+  const side = (count: number, icon: 'arrow-back' | 'arrow-forward'): ReactNode =>
+    count > 0 && (
+      <Row gap="xs" style={icon === 'arrow-forward' && styles.after}>
+        <Icon name={icon} size="small" ink="brand" />
+        <Text variant="tinyStrong" ink="brand">
+          {t('common.moreToTheSide', { count })}
+        </Text>
+      </Row>
+    );
+  return (
+    <Row style={styles.more}>
+      {side(before, 'arrow-back')}
+      {side(after, 'arrow-forward')}
+    </Row>
+  );
+}
+
+/**
+ * A table with a column for each item, which fills the screen from edge to edge. Each row's label
+ * lies above its cells, so that a phone has room for three columns.
+ */
 export function SideBySide<Item extends { id: string }>({
   label,
   items,
   head,
   rows,
+  folded,
+  foot,
 }: Props<Item>): ReactElement {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const { onScroll, pin } = usePinnedColumn();
-  const labelWidth = LABEL_WIDTH[width > sizes.column ? 'desktop' : 'phone'] * fontScale;
-  const leastWidth = labelWidth + items.length * LEAST_COLUMN_WIDTH * fontScale;
-  const edge = { borderColor: palette.line };
+  const { width, height, fontScale } = useWindowDimensions();
+  const [scrolledPast, setScrolledPast] = useState(0);
+  const [isUnfolded, setUnfolded] = useState(false);
 
-  function fillOf(row: SideBySideRow<Item>, item: Item): string {
-    const tone = row === head ? 'neutral' : row.toneOf?.(item);
-    return palette[tone ? tones[tone].fill : 'surface'];
-  }
+  const room = Math.min(width, sizes.wideColumn);
+  const inView = columnsInView(items.length, room / fontScale);
+  const columnWidth = room / inView;
+  const outOfView = items.length - Math.floor(inView);
+  const before = Math.min(scrolledPast, outOfView);
+  const isPinned = height / fontScale >= LEAST_HEIGHT_TO_PIN;
+  const band = { backgroundColor: palette.canvas, borderColor: palette.line };
+
+  const top = (
+    <View style={[styles.head, band]}>
+      {head.map((row, index) => (
+        <SideBySideLine key={row.label} row={row} items={items} namesColumns={index === 0} />
+      ))}
+    </View>
+  );
+  const bottom = (
+    <View style={[styles.foot, band]}>
+      <SideBySideLine row={foot} items={items} />
+    </View>
+  );
+  const body = (pinLeft: PinLeft): ReactElement => (
+    <>
+      {!isPinned && top}
+      {[...rows, ...(isUnfolded ? folded.rows : [])].map((row) => (
+        <SideBySideLine key={row.label} row={row} items={items} pinLabel={pinLeft} />
+      ))}
+      {!isUnfolded && folded.rows.length > 0 && (
+        <View role="row">
+          <Animated.View role="cell" style={[{ width: room }, pinLeft]}>
+            <Button
+              compact
+              variant="plain"
+              icon="chevron-down"
+              label={folded.label}
+              onPress={() => setUnfolded(true)}
+            />
+          </Animated.View>
+        </View>
+      )}
+      {!isPinned && bottom}
+    </>
+  );
 
   return (
-    <Animated.ScrollView
-      horizontal
-      tabIndex={0}
-      bounces={false}
-      onScroll={onScroll}
-      style={[styles.frame, edge]}
-      contentContainerStyle={styles.fill}
-    >
-      <View role="table" aria-label={label} style={[styles.fill, { width: leastWidth }]}>
-        {[head, ...rows].map((row) => (
-          <View key={row.label} role="row" style={[styles.row, row !== head && styles.ruled, edge]}>
-            <Animated.View
-              role={row === head ? 'columnheader' : 'rowheader'}
-              style={[styles.label, { width: labelWidth, backgroundColor: palette.muted }, pin]}
-            >
-              <Text variant="tinyStrong" ink={row.detail ? 'text' : 'secondary'}>
-                {row.label}
-              </Text>
-              {row.detail ? (
-                <Text variant="tiny" ink="brand">
-                  {row.detail}
-                </Text>
-              ) : null}
-            </Animated.View>
-            {items.map((item) => (
-              <View
-                key={item.id}
-                role={row === head ? 'columnheader' : 'cell'}
-                style={[
-                  styles.cell,
-                  row.alignsTop && styles.top,
-                  edge,
-                  { backgroundColor: fillOf(row, item) },
-                ]}
-              >
-                {row.cell(item)}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </Animated.ScrollView>
+    <>
+      {outOfView > 0 && <MoreToTheSide before={before} after={outOfView - before} />}
+      <TableScroller
+        label={label}
+        width={columnWidth * items.length}
+        head={isPinned && top}
+        foot={isPinned && bottom}
+        body={body}
+        onScrollX={(x) => setScrolledPast(Math.max(0, Math.round(x / columnWidth)))}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderRadius: corners.card },
-  fill: { flexGrow: 1 },
-  row: { flexDirection: 'row' },
-  ruled: { borderTopWidth: 1 },
-  label: {
-    zIndex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-  },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    padding: space.sm,
-    borderLeftWidth: 1,
-  },
-  top: { justifyContent: 'flex-start' },
+  more: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  after: { marginLeft: 'auto', flexDirection: 'row-reverse' },
+  head: { borderTopWidth: 1, borderBottomWidth: 1 },
+  foot: { borderTopWidth: 1 },
 });

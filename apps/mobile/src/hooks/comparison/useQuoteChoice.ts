@@ -34,6 +34,11 @@ export function useQuoteChoice(quotes: ReceivedQuote[]): QuoteChoice {
 
   const write = useWrite(useChooseQuoteMutation(), {
     onDone: close,
+    lostReply: {
+      isDone: ({ body }) =>
+        quotes.some(({ id, status }) => id === body.quoteId && status === 'won'),
+      onDone: close,
+    },
     onFailed(failure) {
       if (isTransient(failure)) return false;
       if (failure.code === 'quote_changed') {
@@ -51,7 +56,8 @@ export function useQuoteChoice(quotes: ReceivedQuote[]): QuoteChoice {
     setTerms({ quote: newest, refused });
 
   function confirm(): void {
-    if (quote) write.run({ id: quote.requestId, body: { quoteId: quote.id, revision: quote.revision } });
+    if (quote)
+      write.run({ id: quote.requestId, body: { quoteId: quote.id, revision: quote.revision } });
   }
 
   return { quote, refused, write, confirm, close, open: (seen) => setTerms({ quote: seen }) };

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceDialog } from '@/components/business/comparison/ChoiceDialog';
 import { ComparisonTable } from '@/components/business/comparison/ComparisonTable';
 import { SortControl } from '@/components/business/comparison/SortControl';
-import { QueryView, Screen, shownData } from '@/components/layout';
-import { Column, EmptyView, Text } from '@/components/ui';
+import { FixedScreen, QueryView, shownData } from '@/components/layout';
+import { EmptyView, Row, Text } from '@/components/ui';
 import { useComparison } from '@/hooks/comparison/useComparison';
 
 export default function Compare(): ReactElement {
@@ -20,8 +20,23 @@ export default function Compare(): ReactElement {
     if (isSettled) router.dismissTo(detail);
   }, [isSettled, detail]);
 
+  const toolbar = (
+    <Row wrap gap="none" justify="space-between">
+      <Text variant="tiny" ink="secondary">
+        {t('comparison.vat')}
+      </Text>
+      <SortControl sort={sort} onChange={setSort} />
+    </Row>
+  );
+
   return (
-    <Screen wide title={t('comparison.compareTitle')} back={detail} onRefresh={refetch}>
+    <FixedScreen
+      wide
+      title={t('comparison.compareTitle')}
+      back={detail}
+      pinned={toolbar}
+      onRefresh={refetch}
+    >
       <QueryView query={requestQuery}>
         {({ wants }) => (
           <>
@@ -30,20 +45,14 @@ export default function Compare(): ReactElement {
                 items.length === 0 ? (
                   <EmptyView icon="grid-outline" title={t('requests.noQuotes')} />
                 ) : (
-                  <Column>
-                    <SortControl sort={sort} onChange={setSort} />
-                    <ComparisonTable quotes={quotes} wants={wants} onChoose={choice.open} />
-                    <Text variant="small" ink="secondary">
-                      {t('comparison.vat')}
-                    </Text>
-                  </Column>
+                  <ComparisonTable quotes={quotes} wants={wants} onChoose={choice.open} />
                 )
               }
             </QueryView>
-            <ChoiceDialog choice={choice} wants={wants} />
+            <ChoiceDialog choice={choice} quotes={quotes} wants={wants} />
           </>
         )}
       </QueryView>
-    </Screen>
+    </FixedScreen>
   );
 }

@@ -1,21 +1,32 @@
 import type { MoveRequest, QuoteSort } from '@moving-quotes/core';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { CancelRequest } from '@/components/business/comparison/CancelRequest';
+import { CancelRequest } from '@/components/business/booking/CancelRequest';
+import { DetailPlaceholder } from '@/components/business/booking/DetailPlaceholder';
+import { OutcomeAnswers } from '@/components/business/booking/OutcomeAnswers';
+import { RequestTimeline } from '@/components/business/booking/RequestTimeline';
+import { StatusCard } from '@/components/business/booking/StatusCard';
 import { ChoiceDialog } from '@/components/business/comparison/ChoiceDialog';
 import { QuoteList } from '@/components/business/comparison/QuoteList';
-import { StatusCard } from '@/components/business/comparison/StatusCard';
 import { PhoneActions } from '@/components/business/contact/PhoneActions';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
+import { OwnReview } from '@/components/business/review/OwnReview';
 import { QueryView, Screen, shownData } from '@/components/layout';
-import { Button, TitledGroup } from '@/components/ui';
+import {
+  Button,
+  ItemRow,
+  Placeholder,
+  PlaceholderBlock,
+  TapGuard,
+  TitledGroup,
+} from '@/components/ui';
+import { sizes } from '@/design-system';
 import { useComparison } from '@/hooks/comparison/useComparison';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useCancelRequestMutation, useGetPartnerQuery } from '@/store';
+import { useRequestWrites } from '@/hooks/comparison/useRequestWrites';
+import { useGetPartnerQuery } from '@/store';
 
 function useMainAction(request: MoveRequest | undefined, sort: QuoteSort): ReactElement | null {
   const { t } = useTranslation();
@@ -36,14 +47,46 @@ function useMainAction(request: MoveRequest | undefined, sort: QuoteSort): React
   return null;
 }
 
+function PartnerPhone({ id }: { id: string }): ReactElement {
+  const placeholder = (
+    <Placeholder>
+      <PlaceholderBlock height={sizes.control} />
+    </Placeholder>
+  );
+  return (
+    <QueryView query={useGetPartnerQuery({ id })} placeholder={placeholder}>
+      {({ businessPhone }) => <PhoneActions phone={businessPhone} />}
+    </QueryView>
+  );
+}
+
+function MoveDetails({ request }: { request: MoveRequest }): ReactElement {
+  const { t } = useTranslation();
+  const edit = request.actions.includes('edit') && (
+    <Button
+      compact
+      needsNetwork
+      variant="plain"
+      icon="create-outline"
+      label={t('common.edit')}
+      accessibilityLabel={t('comparison.edit')}
+      onPress={() => router.push(`/customer/requests/${request.id}/edit`)}
+    />
+  );
+  return (
+    <TitledGroup title={t('comparison.details')} action={edit}>
+      <MoveSummary move={request} />
+    </TitledGroup>
+  );
+}
+
 export default function RequestDetail(): ReactElement {
   const { t } = useTranslation();
   const { id, requestQuery, quotesQuery, quotes, sort, setSort, choice, refetch } = useComparison();
   const shown = shownData(requestQuery);
   const mainAction = useMainAction(shown, sort);
-  const cancel = useWrite(useCancelRequestMutation());
-  const chosen = quotes.find(({ status, partner }) => status === 'won' && !partner.former);
-  const partner = shownData(useGetPartnerQuery(chosen ? { id: chosen.partnerId } : skipToken));
+  const writes = useRequestWrites(id, shown?.status);
+  const reachable = quotes.find(({ status, partner }) => status === 'won' && !partner.former);
 
   // Choosing and cancelling happen far down the screen, and their outcome shows at its top.
   const scroll = useRef<ScrollView>(null);
@@ -53,16 +96,20 @@ export default function RequestDetail(): ReactElement {
     <Screen
       title={t('comparison.title')}
       back="/customer"
+      gap="lg"
       scrollRef={scroll}
       onRefresh={refetch}
       footer={mainAction}
     >
-      <QueryView query={requestQuery}>
+      <QueryView query={requestQuery} placeholder={<DetailPlaceholder withStatus />}>
         {(request) => (
-          <>
-            <StatusCard request={request} onDeadline={refetch} />
+          <TapGuard watch={request.status}>
+            <StatusCard request={request}>
+              <OutcomeAnswers actions={request.actions} writes={writes} />
+            </StatusCard>
+            {request.review && <OwnReview review={request.review} />}
             {request.quoteCount > 0 && (
-              <QueryView query={quotesQuery}>
+              <QueryView query={quotesQuery} placeholder={<DetailPlaceholder />}>
                 {() => (
                   <QuoteList
                     request={request}
@@ -70,20 +117,25 @@ export default function RequestDetail(): ReactElement {
                     sort={sort}
                     onSort={setSort}
                     onChoose={choice.open}
-                    contact={partner && <PhoneActions phone={partner.businessPhone} />}
+                    contact={reachable && <PartnerPhone id={reachable.partnerId} />}
                   />
                 )}
               </QueryView>
             )}
-            <TitledGroup title={t('comparison.details')}>
-              <MoveSummary move={request} />
-            </TitledGroup>
-            <CancelRequest
-              request={request}
-              write={cancel} onConfirm={() => cancel.run({ id })}
-            />
-            <ChoiceDialog choice={choice} wants={request.wants} />
-          </>
+            <RequestTimeline request={request} />
+            <MoveDetails request={request} />
+            {request.chosenQuoteId && (
+              <ItemRow
+                icon="flag"
+                tone="neutral"
+                title={t('comparison.reportProblem')}
+                detail={t('comparison.reportProblemDetail')}
+                onPress={() => router.push(`/settings/inquiries?requestId=${id}`)}
+              />
+            )}
+            <CancelRequest request={request} cancel={writes.cancel} />
+            <ChoiceDialog choice={choice} quotes={quotes} wants={request.wants} />
+          </TapGuard>
         )}
       </QueryView>
     </Screen>

@@ -28,16 +28,14 @@ export default function WriteReview(): ReactElement {
     <Screen
       title={t('reviews.write')}
       back={detail}
-      footer={
-        mayReview && <Button label={t('reviews.post')} write={write} onPress={post} />
-      }
+      footer={mayReview && <Button label={t('reviews.post')} write={write} onPress={post} />}
     >
       <QueryView query={query}>
         {({ status, origin, destination, moveDate }) =>
           mayReview ? (
             <>
               <Intro
-                title={t('reviews.lead')}
+                title={t('reviews.question')}
                 detail={`${format.region(origin)} → ${format.region(destination)}\n${format.day(moveDate)}`}
               />
               <ReviewFields control={control} />

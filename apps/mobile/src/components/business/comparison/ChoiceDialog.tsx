@@ -1,61 +1,75 @@
-import { formatRegistrationNumber, type Service } from '@moving-quotes/core';
+import {
+  appraise,
+  formatRegistrationNumber,
+  isAllIn,
+  type ReceivedQuote,
+  type Service,
+} from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Caption,
-  Card,
+  Column,
   ConfirmationDialog,
   Divider,
-  Icon,
+  IconLine,
   Notice,
   Row,
+  TapGuard,
   Text,
-  type IconName,
 } from '@/components/ui';
 import type { QuoteChoice } from '@/hooks/comparison/useQuoteChoice';
 import { useFormat } from '@/i18n/useFormat';
 
-import { QuoteCoverage } from './QuoteCoverage';
+import { ExtraChargesLine } from './ExtraChargesLine';
+import { MissingServicesLine } from './MissingServicesLine';
+import { QuoteNote, QuoteTermRows } from './QuoteTermRows';
+import { TermChanges } from './TermChanges';
 
-function Consequence({ icon, text }: { icon: IconName; text: string }): ReactElement {
+type Context = { quotes: ReceivedQuote[]; wants: Service[] };
+
+/** Why this price may not be the last word, and the lowest one that is. */
+function Caveats({ quote, quotes, wants }: Context & { quote: ReceivedQuote }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const best = quotes.find(
+    (other) => other.id !== quote.id && appraise(other, quotes, wants).isBestDeal,
+  );
   return (
-    <Row align="flex-start">
-      <Icon name={icon} ink="secondary" />
-      <Text grow variant="small" ink="secondary">
-        {text}
-      </Text>
-    </Row>
+    <Notice tone="warning" title={t('comparison.mayCostMore')}>
+      <Column gap="xs">
+        <MissingServicesLine wants={wants} includes={quote.includes} />
+        {quote.extraCharges?.length !== 0 && <ExtraChargesLine charges={quote.extraCharges} />}
+        {best && (
+          <IconLine
+            icon="ribbon"
+            text={t('comparison.bestDealIs', {
+              name: best.partner.businessName,
+              price: format.won(best.priceKrw),
+            })}
+          />
+        )}
+      </Column>
+    </Notice>
   );
 }
 
-type Props = { choice: QuoteChoice; wants: Service[] };
-
-export function ChoiceDialog({ choice, wants }: Props): ReactElement | null {
+export function ChoiceDialog({
+  choice,
+  quotes,
+  wants,
+}: Context & { choice: QuoteChoice }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { quote, refused } = choice;
   if (!quote) return null;
 
   const { businessName, bizRegNo } = quote.partner;
-  const priceChange =
-    refused && refused.priceKrw !== quote.priceKrw
-      ? t('comparison.earlierPrice', { price: format.won(refused.priceKrw) })
-      : undefined;
-
-  return (
-    <ConfirmationDialog
-      visible
-      title={t('comparison.chooseQuestion')}
-      confirmLabel={t(refused ? 'comparison.acceptChanged' : 'comparison.choose')}
-      write={choice.write}
-      onConfirm={choice.confirm}
-      onCancel={choice.close}
-    >
-      {refused && (
-        <Notice tone="danger" title={t('problems.quote_changed')} message={priceChange} />
-      )}
-      <Card gap="sm">
+  const offer = (
+    <>
+      {refused && <TermChanges before={refused} after={quote} />}
+      <Column gap="xs">
         <Row>
           <Caption
             variant="bodyStrong"
@@ -64,11 +78,32 @@ export function ChoiceDialog({ choice, wants }: Props): ReactElement | null {
           />
         </Row>
         <Text variant="figureLarge">{format.won(quote.priceKrw)}</Text>
+      </Column>
+      <Divider />
+    </>
+  );
+
+  return (
+    <TapGuard watch={quote.revision}>
+      <ConfirmationDialog
+        visible
+        title={t('comparison.chooseQuestion')}
+        pinned={offer}
+        confirmLabel={t(refused ? 'comparison.acceptChanged' : 'comparison.choose')}
+        confirmDisabled={quote === refused}
+        write={choice.write}
+        onConfirm={choice.confirm}
+        onCancel={choice.close}
+      >
+        {!isAllIn(quote, wants) && <Caveats quote={quote} quotes={quotes} wants={wants} />}
+        <QuoteTermRows quote={quote} />
+        {refused?.note && refused.note !== quote.note ? (
+          <QuoteNote label={t('comparison.earlierNote')} note={refused.note} />
+        ) : null}
         <Divider />
-        <QuoteCoverage quote={quote} wants={wants} />
-      </Card>
-      <Consequence icon="eye-outline" text={t('comparison.reveals')} />
-      <Consequence icon="document-text-outline" text={t('comparison.contract')} />
-    </ConfirmationDialog>
+        <IconLine icon="eye-outline" text={t('comparison.reveals')} />
+        <IconLine icon="document-text-outline" text={t('comparison.contract')} />
+      </ConfirmationDialog>
+    </TapGuard>
   );
 }

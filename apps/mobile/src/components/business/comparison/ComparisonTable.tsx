@@ -1,9 +1,18 @@
 import { appraise, services, type ReceivedQuote, type Service } from '@moving-quotes/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, SideBySide, Text, type SideBySideRow } from '@/components/ui';
+import {
+  ClampedText,
+  Icon,
+  SideBySide,
+  StatusChip,
+  TapGuard,
+  Text,
+  type SideBySideRow,
+} from '@/components/ui';
+import type { Ink } from '@/design-system';
 import { useFormat } from '@/i18n/useFormat';
 
 import { partnerName } from '../partner/partnerName';
@@ -17,17 +26,19 @@ const LONG_PRICE = 1_000_000;
 
 type QuoteRow = SideBySideRow<ReceivedQuote>;
 
+function Fact({ text, ink }: { text: string; ink?: Ink }): ReactElement {
+  return (
+    <Text variant={ink ? 'smallStrong' : 'small'} ink={ink} align="center">
+      {text}
+    </Text>
+  );
+}
+
 /** A tick or a dash. Something wanted that is lacking is spelled out. */
 function Mark({ has, wanted }: { has: boolean; wanted?: boolean }): ReactElement {
   const { t } = useTranslation();
   const label = t(has ? 'comparison.included' : 'comparison.notIncluded');
-  if (wanted && !has) {
-    return (
-      <Text variant="smallStrong" ink="warning" align="center">
-        {label}
-      </Text>
-    );
-  }
+  if (wanted && !has) return <Fact text={label} ink="warning" />;
   return (
     <View accessible role="img" aria-label={label}>
       <Icon name={has ? 'checkmark-circle' : 'remove'} ink={has ? 'success' : 'secondary'} />
@@ -36,14 +47,7 @@ function Mark({ has, wanted }: { has: boolean; wanted?: boolean }): ReactElement
 }
 
 function factRow(label: string, factOf: (quote: ReceivedQuote) => string): QuoteRow {
-  return {
-    label,
-    cell: (quote) => (
-      <Text variant="small" align="center">
-        {factOf(quote)}
-      </Text>
-    ),
-  };
+  return { label, cell: (quote) => <Fact text={factOf(quote)} /> };
 }
 
 type Props = {
@@ -58,6 +62,22 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
   const priceStyle = quotes.some(({ priceKrw }) => priceKrw >= LONG_PRICE)
     ? 'figureSmall'
     : 'figure';
+  const isBest = (quote: ReceivedQuote): boolean => appraise(quote, quotes, wants).isBestDeal;
+  const bestTone = (quote: ReceivedQuote): 'success' | undefined =>
+    isBest(quote) ? 'success' : undefined;
+
+  function verdict(quote: ReceivedQuote): ReactNode {
+    if (quote.outdated) return <StatusChip label={t('terms.outdated')} />;
+    if (!isBest(quote))
+      return (
+        quotes.length > 1 && <PriceGap appraisal={appraise(quote, quotes, wants)} align="center" />
+      );
+    return (
+      <Text variant="tinyStrong" ink="success" align="center">
+        {t('comparison.bestDeal')}
+      </Text>
+    );
+  }
 
   function serviceRow(service: Service): QuoteRow {
     const wanted = wants.includes(service);
@@ -69,31 +89,62 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     };
   }
 
-  const head: QuoteRow = {
-    label: t('comparison.partner'),
-    cell: ({ partner }) => (
-      <PartnerLink partner={partner}>
-        <Text variant="smallStrong" ink="brand" align="center">
-          {partnerName(partner, t)}
-        </Text>
-      </PartnerLink>
-    ),
-  };
-
-  const rows: QuoteRow[] = [
+  const head: QuoteRow[] = [
+    {
+      label: t('comparison.partner'),
+      tight: true,
+      toneOf: bestTone,
+      cell: ({ partner }) => (
+        <PartnerLink partner={partner}>
+          <Text variant="smallStrong" ink="brand" align="center" numberOfLines={2}>
+            {partnerName(partner, t)}
+          </Text>
+        </PartnerLink>
+      ),
+    },
     {
       label: t('comparison.price'),
-      alignsTop: true,
+      toneOf: bestTone,
       cell: (quote) => (
         <>
-          <Text variant={priceStyle}>{format.won(quote.priceKrw)}</Text>
-          {quotes.length > 1 && (
-            <PriceGap appraisal={appraise(quote, quotes, wants)} align="center" />
-          )}
+          <Text variant={priceStyle} ink={quote.outdated ? 'secondary' : 'text'}>
+            {format.won(quote.priceKrw)}
+          </Text>
+          {verdict(quote)}
         </>
       ),
     },
+  ];
+
+  const others = services.filter((service) => !wants.includes(service));
+  const offered = others.filter((service) =>
+    quotes.some(({ includes }) => includes.includes(service)),
+  );
+  const unoffered = others.filter((service) => !offered.includes(service));
+
+  const rows: QuoteRow[] = [
+    {
+      label: t('comparison.term.extraCharges'),
+      toneOf: ({ extraCharges }) => (extraCharges?.length === 0 ? undefined : 'warning'),
+      cell: ({ extraCharges }) =>
+        extraCharges?.length ? (
+          extraCharges.map((charge) => (
+            <Fact key={charge.kind} text={format.extraCharge(charge)} ink="warning" />
+          ))
+        ) : (
+          <Fact
+            text={format.extraCharges(extraCharges)}
+            ink={extraCharges ? 'success' : 'warning'}
+          />
+        ),
+    },
     ...wants.map(serviceRow),
+factRow(t('comparison.term.crew'), ({ crew }) => format.crew(crew)),
+factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
+    {
+      label: t('comparison.term.note'),
+      cell: ({ note }) => (note ? <ClampedText text={note} lines={6} /> : <Fact text="–" />),
+    },
     {
       label: t('partners.rating'),
       cell: ({ partner }) => <RatingLine centred partner={partner} />,
@@ -104,21 +155,42 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     factRow(t('partners.years'), ({ partner }) =>
       t('partners.yearCount', { count: partner.yearsActive }),
     ),
-    factRow(t('partners.vehicle'), ({ partner }) => t(`terms.vehicleType.${partner.vehicleType}`)),
     { label: t('partners.insurance'), cell: ({ partner }) => <Mark has={partner.insured} /> },
-    {
-      label: t('comparison.decision'),
-      cell: (quote) => (
-        <View style={styles.action}>
-          <ChooseButton quote={quote} onChoose={onChoose} />
-        </View>
-      ),
-    },
-    // The rest are extras, so they come after the action, which then fits on a phone's first screen.
-    ...services.filter((service) => !wants.includes(service)).map(serviceRow),
+    ...offered.map(serviceRow),
   ];
 
-  return <SideBySide label={t('comparison.compareTitle')} items={quotes} head={head} rows={rows} />;
+  const foot: QuoteRow = {
+    label: t('comparison.decision'),
+    cell: (quote) => (
+      <View style={styles.action}>
+        {quote.outdated ? (
+          <Text variant="tiny" ink="secondary" align="center">
+            {t('comparison.awaitingPartner')}
+          </Text>
+        ) : (
+          <TapGuard watch={quotes.indexOf(quote)}>
+            <ChooseButton quote={quote} isRecommended={isBest(quote)} onChoose={onChoose} />
+          </TapGuard>
+        )}
+      </View>
+    ),
+  };
+
+  return (
+    <SideBySide
+      label={t('comparison.compareTitle')}
+      items={quotes}
+      head={head}
+      rows={rows}
+      folded={{
+        label: t('comparison.unoffered', { count: unoffered.length }),
+        rows: unoffered.map(serviceRow),
+      }}
+      foot={foot}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ action: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+});

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/ui';
-import { space } from '@/design-system';
 
 type Props = { partner: PartnerSummary; children: ReactNode };
 
@@ -19,5 +18,5 @@ export function PartnerLink({ partner, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'stretch', justifyContent: 'center', gap: space.xs },
+  link: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -1,64 +1,100 @@
 import type { Appraisal, ReceivedQuote, Service } from '@moving-quotes/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, Icon, Row, StatusChip, Text } from '@/components/ui';
+import {
+  Card,
+  ClampedText,
+  Column,
+  Divider,
+  IconLine,
+  Row,
+  StatusChip,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
-import { partnerName } from '../partner/partnerName';
-import { RatingLine } from '../partner/RatingLine';
-import { TrustChips } from '../partner/TrustChips';
-import { PartnerLink } from './PartnerLink';
+import { ChooseButton } from './ChooseButton';
+import { ExtraChargesLine } from './ExtraChargesLine';
+import { MissingServicesLine } from './MissingServicesLine';
 import { PriceGap } from './PriceGap';
-import { QuoteCoverage } from './QuoteCoverage';
+import { QuoteHeader } from './QuoteHeader';
 
 type Props = {
   quote: ReceivedQuote;
   wants: Service[];
   /** Given while there are rivals to weigh it against. */
   appraisal?: Appraisal;
-  /** Its action. */
-  children?: ReactNode;
+  onChoose: (quote: ReceivedQuote) => void;
 };
 
-export function QuoteCard({ quote, wants, appraisal, children }: Props): ReactElement {
+/** A quote that is still on offer: small enough for three to share a phone's screen. */
+export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { partner, lossReason } = quote;
-  const standsOut = quote.status === 'won' || appraisal?.isBestDeal;
+  const { crew, trucks, includes, outdated } = quote;
+  const offer = [
+    crew && format.crew(crew),
+    trucks && format.trucks(trucks),
+    format.services(includes),
+  ];
 
   return (
-    <Card testID="quote-card" accent={standsOut ? 'success' : undefined}>
-      <PartnerLink partner={partner}>
+    <Card gap="sm" testID="quote-card" accent={appraisal?.isBestDeal ? 'success' : undefined}>
+      {appraisal?.isBestDeal && (
         <Row>
-          <Text grow variant="bodyStrong">
-            {partnerName(partner, t)}
-          </Text>
-          {!partner.former && <Icon name="chevron-forward" ink="secondary" />}
+          <StatusChip tone="success" icon="ribbon" label={t('comparison.bestDeal')} />
         </Row>
-        <Row wrap>
-          <RatingLine partner={partner} />
-          <TrustChips partner={partner} />
-        </Row>
-      </PartnerLink>
-      <Row wrap>
-        <Text variant="figureLarge" ink={lossReason ? 'secondary' : 'text'}>
-          {format.won(quote.priceKrw)}
-        </Text>
-        {appraisal && <PriceGap appraisal={appraisal} />}
-      </Row>
-      <Divider />
-      {lossReason ? (
-        <Row>
-          <StatusChip label={t('terms.quoteStatus.lost')} />
-          <Text grow variant="small" ink="secondary">
-            {t(`terms.lossReason.${lossReason}`)}
-          </Text>
-        </Row>
-      ) : (
-        <QuoteCoverage quote={quote} wants={wants} />
       )}
-      {children}
+      <QuoteHeader quote={quote}>
+        {appraisal && !outdated && <PriceGap appraisal={appraisal} />}
+      </QuoteHeader>
+      <Divider />
+      <Row align="flex-end">
+        <Column grow gap="xs">
+          <ExtraChargesLine charges={quote.extraCharges} />
+          <MissingServicesLine wants={wants} includes={includes} />
+          <IconLine icon="people-outline" text={offer.filter(Boolean).join(' · ')} />
+          {quote.note ? (
+            <IconLine icon="chatbox-ellipses-outline">
+              <ClampedText text={quote.note} lines={2} />
+            </IconLine>
+          ) : null}
+        </Column>
+        {!outdated && (
+          <ChooseButton quote={quote} isRecommended={appraisal?.isBestDeal} onChoose={onChoose} />
+        )}
+      </Row>
+      {outdated && (
+        <Unavailable label={t('terms.outdated')} reason={t('comparison.outdatedDetail')} />
+      )}
+    </Card>
+  );
+}
+
+/** Why a quote cannot be chosen. */
+function Unavailable({ label, reason }: { label: string; reason: string }): ReactElement {
+  return (
+    <Row>
+      <StatusChip label={label} />
+      <Text grow variant="small" ink="secondary">
+        {reason}
+      </Text>
+    </Row>
+  );
+}
+
+export function LostQuoteCard({ quote }: { quote: ReceivedQuote }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card gap="sm" testID="quote-card">
+      <QuoteHeader quote={quote} />
+      {quote.lossReason && (
+        <Unavailable
+          label={t('terms.quoteStatus.lost')}
+          reason={t(`terms.lossReason.${quote.lossReason}`)}
+        />
+      )}
     </Card>
   );
 }

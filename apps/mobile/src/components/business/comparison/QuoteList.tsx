@@ -7,10 +7,10 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TitledGroup } from '@/components/ui';
+import { TapGuard, Text, TitledGroup } from '@/components/ui';
 
-import { ChooseButton } from './ChooseButton';
-import { QuoteCard } from './QuoteCard';
+import { BookedQuote } from './BookedQuote';
+import { LostQuoteCard, QuoteCard } from './QuoteCard';
 import { SortControl } from './SortControl';
 
 type Props = {
@@ -24,7 +24,7 @@ type Props = {
 };
 
 export function QuoteList({
-  request: { wants, actions },
+  request: { wants, actions, chosenQuoteId },
   quotes,
   sort,
   onSort,
@@ -32,35 +32,46 @@ export function QuoteList({
   contact,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const won = quotes.find(({ status }) => status === 'won');
-  const rest = quotes.filter((quote) => quote !== won);
-  const mayChoose = actions.includes('choose');
-  const hasRivals = mayChoose && rest.length > 1;
+  const count = t('requests.quotes', { count: quotes.length });
 
-  return (
-    <>
-      {won && (
-        <TitledGroup title={t('comparison.chosen')}>
-          <QuoteCard quote={won} wants={wants}>
-            {contact}
-          </QuoteCard>
-        </TitledGroup>
-      )}
-      {rest.length > 0 && (
-        <TitledGroup
-          title={won ? t('comparison.others') : t('requests.quotes', { count: rest.length })}
-          detail={mayChoose ? t('comparison.vat') : undefined}
-        >
-          {hasRivals && <SortControl sort={sort} onChange={onSort} />}
-          {rest.map((quote) => (
+  if (actions.includes('choose')) {
+    const hasRivals = quotes.length > 1;
+    return (
+      <TitledGroup
+        title={count}
+        gap="sm"
+        action={hasRivals && <SortControl sort={sort} onChange={onSort} />}
+      >
+        {quotes.map((quote, position) => (
+          <TapGuard key={quote.id} watch={position}>
             <QuoteCard
-              key={quote.id}
               quote={quote}
               wants={wants}
-              appraisal={hasRivals ? appraise(quote, rest, wants) : undefined}
-            >
-              {mayChoose && <ChooseButton quote={quote} onChoose={onChoose} />}
-            </QuoteCard>
+              appraisal={hasRivals ? appraise(quote, quotes, wants) : undefined}
+              onChoose={onChoose}
+            />
+          </TapGuard>
+        ))}
+        <Text variant="tiny" ink="secondary">
+          {t('comparison.vat')}
+        </Text>
+      </TitledGroup>
+    );
+  }
+
+  const chosen = quotes.find(({ id }) => id === chosenQuoteId);
+  const rest = quotes.filter((quote) => quote !== chosen);
+  return (
+    <>
+      {chosen && (
+        <BookedQuote quote={chosen} wants={wants}>
+          {contact}
+        </BookedQuote>
+      )}
+      {rest.length > 0 && (
+        <TitledGroup title={chosen ? t('comparison.others') : count} gap="sm">
+          {rest.map((quote) => (
+            <LostQuoteCard key={quote.id} quote={quote} />
           ))}
         </TitledGroup>
       )}

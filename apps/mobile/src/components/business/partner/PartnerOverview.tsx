@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { CheckedDocuments } from './CheckedDocuments';
 import { partnerName } from './partnerName';
 import { RatingLine } from './RatingLine';
-import { TrustChips } from './TrustChips';
+import { TrustMarks } from './TrustMarks';
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -39,8 +39,8 @@ export function PartnerOverview({ partner, regions }: Props): ReactElement {
       <Column gap="sm">
         <Intro title={partnerName(partner, t)} />
         <RatingLine partner={partner} />
-        <Row wrap gap="xs">
-          <TrustChips partner={partner} />
+        <Row wrap gap="md">
+          <TrustMarks partner={partner} />
         </Row>
       </Column>
       <Card muted>

@@ -1,4 +1,10 @@
-import { itemCount, type Address, type MoveRequest, type NewItem } from '@moving-quotes/core';
+import {
+  itemCount,
+  type Address,
+  type Distance,
+  type NewRequest,
+  type NewItem,
+} from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,13 +25,14 @@ import { useFormat } from '@/i18n/useFormat';
 import { CatalogIcon } from './CatalogIcon';
 import { streetOf } from './streetOf';
 
-export type Move = Pick<
-  MoveRequest,
-  'moveType' | 'origin' | 'destination' | 'moveDate' | 'timeSlot' | 'wants' | 'photoUrls'
-> &
-  Partial<Pick<MoveRequest, 'distanceKm' | 'approx'>> & { items: NewItem[] };
+type Place = Omit<Address, 'truckAccess'> & Pick<NewRequest['origin'], 'truckAccess'>;
 
-function Stop({ end, address }: { end: 'origin' | 'destination'; address: Address }): ReactElement {
+/** A posted request, or one about to be posted, whose distance may not be known yet. */
+export type Move = Omit<NewRequest, 'origin' | 'destination'> &
+  Record<'origin' | 'destination', Place> &
+  Partial<Distance>;
+
+function Stop({ end, address }: { end: 'origin' | 'destination'; address: Place }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -46,13 +53,15 @@ function Stop({ end, address }: { end: 'origin' | 'destination'; address: Addres
   );
 }
 
-function Item({ catalogId, qty, note }: NewItem): ReactElement {
+function Item({ catalogId, qty, note, size }: NewItem): ReactElement {
   const format = useFormat();
   return (
     <Row gap="md">
       <CatalogIcon id={catalogId} />
       <Column grow gap="none">
-        <Text>{format.item(catalogId)}</Text>
+        <Text>
+          {[format.item(catalogId), size && format.size(size)].filter(Boolean).join(' · ')}
+        </Text>
         {note ? (
           <Text variant="small" ink="secondary">
             {note}
@@ -68,7 +77,16 @@ function Item({ catalogId, qty, note }: NewItem): ReactElement {
 export function MoveSummary({ move }: { move: Move }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { distanceKm, approx = false, items, wants, photoUrls } = move;
+  const {
+    distanceKm,
+    approx = false,
+    distanceRangeKm = null,
+    crossesSea,
+    note,
+    items,
+    wants,
+    photoUrls,
+  } = move;
 
   return (
     <Column gap="xl">
@@ -76,13 +94,19 @@ export function MoveSummary({ move }: { move: Move }): ReactElement {
         <Stop end="origin" address={move.origin} />
         <Stop end="destination" address={move.destination} />
         <Divider />
-        <FactRow
-          label={t('requests.moveDate')}
-          value={`${format.day(move.moveDate)} · ${t(`terms.timeSlot.${move.timeSlot}`)}`}
-        />
-        <FactRow label={t('requests.moveType')} value={t(`terms.moveType.${move.moveType}`)} />
+        <FactRow label={t('requests.moveDate')} value={format.slot(move)} />
+        <FactRow label={t('requests.moveType')} value={format.moveType(move)} />
         {distanceKm !== undefined && (
-          <FactRow label={t('requests.distance')} value={format.distance({ distanceKm, approx })} />
+          <FactRow
+            label={t('requests.distance')}
+            value={format.distance({ distanceKm, approx, distanceRangeKm, crossesSea })}
+          >
+            {distanceRangeKm && (
+              <Text variant="tiny" ink="secondary" align="right">
+                {t('requests.whyRange')}
+              </Text>
+            )}
+          </FactRow>
         )}
       </Card>
 
@@ -106,6 +130,14 @@ export function MoveSummary({ move }: { move: Move }): ReactElement {
           </Row>
         </TitledGroup>
       )}
+
+      {note ? (
+        <TitledGroup title={t('requests.note')}>
+          <Card muted>
+            <Text selectable>{note}</Text>
+          </Card>
+        </TitledGroup>
+      ) : null}
 
       {photoUrls.length > 0 && (
         <TitledGroup title={t('requests.photos')}>

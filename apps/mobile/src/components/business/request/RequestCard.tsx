@@ -1,31 +1,27 @@
 import { itemCount, type MoveRequest } from '@moving-quotes/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconTile, Row, StatusChip, Text } from '@/components/ui';
+import { Card, Column, IconLine, IconTile, Row, StatusChip, Text } from '@/components/ui';
+import { useNow } from '@/contexts/clock';
+import { tones } from '@/design-system';
 import { useFormat } from '@/i18n/useFormat';
 
 import { Countdown } from './Countdown';
-import { requestStyle } from './requestStyle';
+import { stageOf, styleOf } from './requestStage';
 
-type Props = {
-  request: MoveRequest;
-  onPress: () => void;
-  /** Takes the place of the request's status chip. */
-  chips?: ReactNode;
-  children?: ReactNode;
-};
+type Props = { request: MoveRequest; onPress: () => void };
 
-/** A request in a list. The price is the partner's own, or the customer's chosen or lowest one. */
-export function RequestCard({ request, onPress, chips, children }: Props): ReactElement {
+/** One of a customer's requests, with the chosen price or else the lowest. */
+export function RequestCard({ request, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, quoteCount } = request;
-  const { icon, tone } = requestStyle[status];
-  const priceKrw = request.myQuote?.priceKrw ?? request.priceKrw;
-  const isLowest = status === 'open' && !request.myQuote && quoteCount > 1;
+  const { status, quoteCount, priceKrw, cancelReason } = request;
+  const stage = stageOf(request, useNow());
+  const { icon, tone, standsOut } = styleOf(request, stage);
+  const isLowest = status === 'open' && quoteCount > 1;
   const facts = [
-    t(`terms.moveType.${request.moveType}`),
+    format.moveType(request),
     t('requests.items', { count: itemCount(request.items) }),
     format.distance(request),
   ];
@@ -38,24 +34,34 @@ export function RequestCard({ request, onPress, chips, children }: Props): React
           <Text variant="bodyStrong">
             {format.region(request.origin)} → {format.region(request.destination)}
           </Text>
-          <Text variant="small">
-            {format.day(request.moveDate)} · {t(`terms.timeSlot.${request.timeSlot}`)}
-          </Text>
+          <Text variant="small">{format.slot(request)}</Text>
           <Text variant="small" ink="secondary">
             {facts.join(' · ')}
           </Text>
         </Column>
       </Row>
       <Row wrap justify="space-between">
-        <Row wrap style={{ flexShrink: 1 }}>
-          {chips ?? <StatusChip label={t(`terms.requestStatus.${status}`)} tone={tone} />}
-        </Row>
+        <StatusChip label={t(`terms.requestStatus.${status}`)} tone={tone} />
         {priceKrw ? (
           <Text variant="figure">
             {isLowest ? t('requests.from', { price: format.won(priceKrw) }) : format.won(priceKrw)}
           </Text>
         ) : null}
       </Row>
+      {standsOut && (
+        <IconLine
+          strong
+          icon={icon}
+          ink={tones[tone].ink}
+          text={t(`comparison.stage.${stage}.title`)}
+        />
+      )}
+      {cancelReason && (
+        <IconLine
+          icon="information-circle-outline"
+          text={t(`comparison.endedBy.${cancelReason}`)}
+        />
+      )}
       {status === 'open' && (
         <Row wrap justify="space-between">
           <Text variant="small" ink="secondary">
@@ -64,7 +70,6 @@ export function RequestCard({ request, onPress, chips, children }: Props): React
           <Countdown deadline={request.quoteDeadline} />
         </Row>
       )}
-      {children}
     </Card>
   );
 }

@@ -2,15 +2,21 @@ import type { MoveRequest } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmButton, Notice, type WriteStatus } from '@/components/ui';
+import { ConfirmButton, Notice } from '@/components/ui';
+import type { RequestWrites } from '@/hooks/comparison/useRequestWrites';
 
-type Props = { request: MoveRequest; write: WriteStatus; onConfirm: () => void };
+type Props = { request: MoveRequest; cancel: RequestWrites['cancel'] };
 
 /** The way to cancel, or why a booked move no longer has one. */
-export function CancelRequest({ request, write, onConfirm }: Props): ReactElement | null {
+export function CancelRequest({
+  request: { status, actions },
+  cancel,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  const isBooked = request.status === 'matched';
-  if (!request.actions.includes('cancel'))
+  const isBooked = status === 'matched';
+  // There, cancelling is one of the answers to "did it happen?".
+  if (actions.includes('confirmMove')) return null;
+  if (!actions.includes('cancel'))
     return isBooked ? <Notice message={t('problems.cancel_too_late')} /> : null;
   return (
     <ConfirmButton
@@ -20,7 +26,7 @@ export function CancelRequest({ request, write, onConfirm }: Props): ReactElemen
       cancelLabel={t('comparison.keep')}
       question={t('comparison.cancelQuestion')}
       message={t(isBooked ? 'comparison.cancelMatched' : 'comparison.cancelOpen')}
-      write={write} onConfirm={onConfirm}
+      {...cancel}
     />
   );
 }

@@ -1,0 +1,44 @@
+import type { ReceivedQuote } from '@moving-quotes/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Row, Text } from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
+
+import { partnerName } from '../partner/partnerName';
+import { RatingLine } from '../partner/RatingLine';
+import { TrustMarks } from '../partner/TrustMarks';
+import { PartnerLink } from './PartnerLink';
+
+type Props = {
+  quote: ReceivedQuote;
+  /** A remark on the price, under it. */
+  children?: ReactNode;
+};
+
+/** Who quotes and for how much. It opens the partner's profile. */
+export function QuoteHeader({ quote, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { partner } = quote;
+  return (
+    <PartnerLink partner={partner}>
+      <Row align="flex-start">
+        <Row grow gap="none">
+          <Text variant="bodyStrong">{partnerName(partner, t)}</Text>
+          {!partner.former && <Icon name="chevron-forward" size="small" ink="secondary" />}
+        </Row>
+        <Text variant="figure" ink={quote.lossReason || quote.outdated ? 'secondary' : 'text'}>
+          {format.won(quote.priceKrw)}
+        </Text>
+      </Row>
+      <Row wrap gap="none" justify="space-between">
+        <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
+          <RatingLine partner={partner} />
+          <TrustMarks partner={partner} />
+        </Row>
+        {children}
+      </Row>
+    </PartnerLink>
+  );
+}
