@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
-import { ToastOutlet } from '@/components/layout';
 import { fonts } from '@/design-system';
 import { shell } from '@/services/shell';
 import { createStore } from '@/store/createStore';
@@ -39,7 +38,6 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
       <AppearanceProvider>
         <ServerProvider>
           {children}
-          <ToastOutlet />
         </ServerProvider>
       </AppearanceProvider>
     </Provider>

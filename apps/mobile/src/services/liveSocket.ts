@@ -2,9 +2,7 @@ import type { SocketEvents } from '@moving-quotes/core';
 import { io, type Socket } from 'socket.io-client';
 
 import { apiOrigin } from '@/config/settings';
-
-const FIRST_RETRY = 1000;
-const SLOWEST_RETRY = 30_000;
+import { backoff } from '@/utils/backoff';
 
 export type LiveSocket = { socket: Socket<SocketEvents>; close: () => void };
 
@@ -18,17 +16,16 @@ export function openLiveSocket(token: string, onTurnedAway: () => void): LiveSoc
     auth: { token },
     forceNew: true,
   });
-  let delay = FIRST_RETRY;
+  let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const retryIfTurnedAway = (): void => {
     if (socket.active) return;
     onTurnedAway();
-    timer = setTimeout(() => socket.connect(), delay);
-    delay = Math.min(delay * 2, SLOWEST_RETRY);
+    timer = setTimeout(() => socket.connect(), backoff(failures++));
   };
 
-  socket.on('connect', () => (delay = FIRST_RETRY));
+  socket.on('connect', () => (failures = 0));
   socket.on('connect_error', retryIfTurnedAway);
   socket.on('disconnect', retryIfTurnedAway);
 

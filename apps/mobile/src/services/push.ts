@@ -8,7 +8,7 @@ export type Push = {
   canAsk: () => Promise<boolean>;
   /** The device's token, if the user allows push. It prompts only when `ask` is set. */
   token: (options: { channelName: string; ask: boolean }) => Promise<string | undefined>;
-  /** Stops pushes on the device itself, since a sign-out while offline never reaches the server. */
+  /** Stops and clears pushes on the device itself, since the server may hear of a sign-out late. */
   stop: () => Promise<void>;
   /** Reports taps, also the one that launched the app. Returns the way to stop. */
   onTap: (open: (target: PushTarget) => void) => () => void;
@@ -45,7 +45,10 @@ export const push: Push = {
       : undefined;
   },
 
-  stop: () => Notifications.unregisterForNotificationsAsync(),
+  async stop() {
+    await Notifications.unregisterForNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 
   onTap(open) {
     const handle = (response: Notifications.NotificationResponse | null): void => {

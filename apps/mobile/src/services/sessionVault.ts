@@ -1,28 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-export type SessionVault = {
+export type Vault = {
   read: () => Promise<string | null>;
-  write: (session: string) => Promise<void>;
+  write: (secret: string) => Promise<void>;
   erase: () => Promise<void>;
 };
 
-const KEY = 'session';
+function vault(key: string): Vault {
+  // The iOS keychain outlives the app and this mark does not, so a reinstall starts signed out.
+  const installMark = `${key}-stored`;
+  return {
+    async read(): Promise<string | null> {
+      if (await AsyncStorage.getItem(installMark)) return SecureStore.getItemAsync(key);
+      await SecureStore.deleteItemAsync(key);
+      return null;
+    },
+    async write(secret): Promise<void> {
+      await Promise.all([
+        SecureStore.setItemAsync(key, secret),
+        AsyncStorage.setItem(installMark, 'yes'),
+      ]);
+    },
+    erase: () => SecureStore.deleteItemAsync(key),
+  };
+}
 
-/** The iOS keychain outlives the app and this mark does not, so a reinstall starts signed out. */
-const INSTALL_MARK = 'session-stored';
-
-export const sessionVault: SessionVault = {
-  async read() {
-    if (await AsyncStorage.getItem(INSTALL_MARK)) return SecureStore.getItemAsync(KEY);
-    await SecureStore.deleteItemAsync(KEY);
-    return null;
-  },
-  async write(session) {
-    await Promise.all([
-      SecureStore.setItemAsync(KEY, session),
-      AsyncStorage.setItem(INSTALL_MARK, 'yes'),
-    ]);
-  },
-  erase: () => SecureStore.deleteItemAsync(KEY),
-};
+export const sessionVault = vault('session');
+export const signOutVault = vault('sign-outs');

@@ -1,9 +1,12 @@
-import type { SessionVault } from './sessionVault';
+import type { Vault } from './sessionVault';
 
-const KEY = 'session';
+function vault(key: string): Vault {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (secret) => localStorage.setItem(key, secret),
+    erase: async () => localStorage.removeItem(key),
+  };
+}
 
-export const sessionVault: SessionVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (session) => localStorage.setItem(KEY, session),
-  erase: async () => localStorage.removeItem(KEY),
-};
+export const sessionVault = vault('session');
+export const signOutVault = vault('sign-outs');

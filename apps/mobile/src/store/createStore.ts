@@ -11,14 +11,19 @@ import {
 } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 
+import { hideToast } from '@/utils/toast';
+
 import { accountResource } from './api';
 import { server } from './api/server';
-import { keepUnwatchedReplies } from './offlineCache';
+import { dropOutdated } from './cache/outdated';
+import { subscribeToSaved } from './cache/saved';
+import { closuresSlice } from './slices/closures';
 import { deviceSlice } from './slices/device';
 import { draftsSlice } from './slices/drafts';
 import { sessionSlice, signedOut, tokenRefused, userRefreshed } from './slices/session';
+import { signOutsSlice } from './slices/signOuts';
 
-const reducer = combineSlices(server, sessionSlice, deviceSlice, draftsSlice);
+const reducer = combineSlices(server, sessionSlice, deviceSlice, draftsSlice, closuresSlice, signOutsSlice);
 
 export type StoreState = ReturnType<typeof reducer>;
 export type StoreDispatch = ThunkDispatch<StoreState, unknown, UnknownAction>;
@@ -30,6 +35,7 @@ const reactions = createListenerMiddleware();
 reactions.startListening({
   matcher: isAnyOf(signedOut, tokenRefused),
   async effect(_action, { dispatch }) {
+    hideToast();
     dispatch(server.util.resetApiState());
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
@@ -47,9 +53,12 @@ for (const { matchFulfilled } of [
 }
 
 export function createStore(): Store {
-  return configureStore({
+  const store = configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults().concat(reactions.middleware, keepUnwatchedReplies, server.middleware),
+      defaults().concat(reactions.middleware, server.middleware),
   });
+  dropOutdated(store);
+  subscribeToSaved(store);
+  return store;
 }

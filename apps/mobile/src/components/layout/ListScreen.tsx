@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Column, Spinner } from '@/components/ui';
+import { Button, Column, Spinner, TapGuard } from '@/components/ui';
 import { space } from '@/design-system';
 
 import { centredColumn, Frame, type FrameProps } from './Frame';
@@ -21,6 +21,8 @@ type Props<Item> = FrameProps & {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   empty: ReactNode;
+  /** The outline of the rows, shown while they load. */
+  placeholder?: ReactNode;
   /** Scrolls with the rows, above them. */
   header?: ReactNode;
   /** Refetches whatever else the screen shows. */
@@ -33,6 +35,7 @@ export function ListScreen<Item>({
   keyOf,
   renderItem,
   empty,
+  placeholder,
   header,
   onRefresh,
   ...frame
@@ -55,7 +58,7 @@ export function ListScreen<Item>({
         tabIndex={0}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={row}>{renderItem(item)}</View>}
+        renderItem={({ item, index }) => <View style={row}><TapGuard watch={`${index}:${keyOf(item)}`}>{renderItem(item)}</TapGuard></View>}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -66,7 +69,7 @@ export function ListScreen<Item>({
             </Column>
           ) : null
         }
-        ListEmptyComponent={<View style={row}>{data ? empty : <MissingData query={query} />}</View>}
+        ListEmptyComponent={<View style={row}>{data ? empty : <MissingData query={query} placeholder={placeholder} />}</View>}
         ListFooterComponent={
           hasMore ? (
             <View style={row}>

@@ -1,81 +1,57 @@
-import type { Role } from '@moving-quotes/core';
-import { router, type Href } from 'expo-router';
+import { noticeTable, type Role } from '@moving-quotes/core';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { news } from '@/i18n/texts/news';
 import { openLiveSocket } from '@/services/liveSocket';
-import { requestResource, useStoreDispatch, useStoreSelector } from '@/store';
+import { useStoreDispatch, useStoreSelector } from '@/store';
 import { server } from '@/store/api/server';
-import { aroundRequest, aroundVerification, tagTypes, type Tag } from '@/store/api/tags';
-import { showToast } from '@/utils/toast';
+import {
+  aroundQueues,
+  aroundRequest,
+  aroundVerification,
+  tagTypes,
+  type Tag,
+} from '@/store/api/tags';
+import { contactClosed } from '@/store/slices/closures';
 
-import { useUser } from '../account/useUser';
+import { destinationOf, subjectOf } from './subjects';
+import { useNoticeToast } from './useNoticeToast';
 
-type Headline = keyof typeof news.en;
+/** No event is about the account, and the socket's handshake has just checked the session. */
+const CHANGED_BY_EVENTS = tagTypes.filter((type) => type !== 'Me');
 
-/** Keeps the cache fresh while signed in, and announces the news that the user has asked for. */
+/** Keeps the cache fresh while signed in. Only a notice is announced; other events refresh data. */
 export function useLiveUpdates(role: Role): void {
-  const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const token = useStoreSelector((state) => state.session.current?.token);
-  const toggles = useUser()?.notifications;
-
-  const announce = useEffectEvent((toggle: 'quotes' | 'status', headline: Headline, href: Href) => {
-    if (!toggles?.[toggle]) return;
-    showToast({
-      message: t(`news.${headline}`),
-      action: { label: t('common.view'), onPress: () => router.navigate(href) },
-    });
-  });
+  const announce = useEffectEvent(useNoticeToast(role));
 
   useEffect(() => {
     if (!token) return;
-    const refresh = (tags: readonly Tag[]): void =>
-      void dispatch(server.util.invalidateTags([...tags]));
+    const refresh = (tags: Tag[]): void => void dispatch(server.util.invalidateTags(tags));
     const { socket, close } = openLiveSocket(token, () => refresh(['Me']));
 
-    /** The event is the same for winner and loser; the partner's own quote tells which this is. */
-    async function announceMatch(id: string): Promise<void> {
-      const { data } = await dispatch(
-        requestResource.endpoints.getRequest.initiate(
-          { id },
-          { subscribe: false, forceRefetch: true },
-        ),
-      );
-      const outcome = data?.myQuote?.status;
-      if (outcome === 'won' || outcome === 'lost')
-        announce('status', outcome, `/partner/requests/${id}`);
-    }
-
     // Events sent while the socket was away are lost.
-    socket.on('connect', () => refresh(tagTypes));
+    socket.on('connect', () => refresh(CHANGED_BY_EVENTS));
 
-    socket.on('quote:new', ({ requestId }) => {
+    socket.on('quote:new', ({ requestId }) => refresh(aroundRequest(requestId)));
+    socket.on('quote:updated', ({ requestId }) => refresh(aroundRequest(requestId)));
+    socket.on('queues:changed', () => refresh(aroundQueues));
+
+    socket.on('request:status', ({ requestId, status }) => {
+      if (status === 'cancelled') dispatch(contactClosed(requestId));
       refresh(aroundRequest(requestId));
-      announce('quotes', 'newQuote', `/customer/requests/${requestId}`);
     });
 
-    socket.on('quote:updated', ({ requestId, status }) => {
-      refresh(aroundRequest(requestId));
-      const headline = status === 'withdrawn' ? 'quoteWithdrawn' : 'quoteEdited';
-      if (role === 'customer') announce('quotes', headline, `/customer/requests/${requestId}`);
-    });
-
-    socket.on('request:status', ({ requestId, status, partnerSuspended }) => {
-      refresh(aroundRequest(requestId));
-      if (partnerSuspended)
-        announce('status', 'partnerSuspended', `/customer/requests/${requestId}`);
-      if (role === 'operator' || status === 'open') return;
-      if (status !== 'matched') announce('status', status, `/${role}/requests/${requestId}`);
-      else if (role === 'partner') void announceMatch(requestId);
-    });
-
-    socket.on('verification:status', ({ status, submissionStatus }) => {
+    socket.on('verification:status', ({ status }) => {
+      if (role === 'partner' && status !== 'approved') dispatch(contactClosed());
       refresh(aroundVerification);
-      const outcome = submissionStatus ?? status;
-      if (role === 'partner' && outcome !== 'pending' && outcome !== 'replaced')
-        announce('status', outcome, '/partner/verification');
+    });
+
+    socket.on('notice', (notice) => {
+      // A newer server may know kinds that this release does not.
+      if (!(notice.kind in noticeTable)) return;
+      refresh(['Notice', ...destinationOf(subjectOf(notice), role).tags]);
+      announce(notice);
     });
 
     return close;

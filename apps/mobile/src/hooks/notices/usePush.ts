@@ -1,5 +1,4 @@
-import type { PushTarget, Role } from '@moving-quotes/core';
-import { router, type Href } from 'expo-router';
+import type { Role } from '@moving-quotes/core';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -8,13 +7,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { push } from '@/services/push';
 import { useRegisterDeviceMutation } from '@/store';
 
-function screenFor(target: PushTarget, role: Role): Href {
-  if (target.opens === 'inquiries') return '/settings/inquiries';
-  if (role === 'operator') return '/operator';
-  return target.opens === 'request'
-    ? `/${role}/requests/${target.requestId}`
-    : '/partner/verification';
-}
+import { useOpenSubject } from './subjects';
 
 /** Nothing waits on push, and the app works the same without it, so a failure is only logged. */
 function useRegistration(): (ask: boolean) => Promise<void> {
@@ -44,7 +37,8 @@ export function usePush(role: Role): void {
     return (): void => watching.remove();
   }, [register]);
 
-  useEffect(() => push.onTap((target) => router.navigate(screenFor(target, role))), [role]);
+  const open = useOpenSubject(role);
+  useEffect(() => push.onTap(open), [open]);
 }
 
 /** The way to ask for permission, while the system would still show its prompt. */

@@ -8,9 +8,8 @@ import type {
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ServerQuery } from './server';
-import type { Tag, tagTypes } from './tags';
+import type { Tag, TagType } from './tags';
 
-type TagType = (typeof tagTypes)[number];
 type Builder = EndpointBuilder<ServerQuery, TagType, 'server'>;
 
 /** A hook's argument, which may be left out where the route needs nothing. */

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './geo';
 export * from './inquiries';
+export * from './notices';
 export * from './operatorSupport';
 export * from './operatorVerification';
 export * from './partners';

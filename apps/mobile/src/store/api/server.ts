@@ -15,6 +15,8 @@ export const server = createApi({
   reducerPath: 'server',
   baseQuery,
   tagTypes,
+  // One slow call must not hold up the refresh of everything else.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -15,7 +15,7 @@ export const tagTypes = [
   'Recheck',
 ] as const;
 
-type TagType = (typeof tagTypes)[number];
+export type TagType = (typeof tagTypes)[number];
 
 /** A bare type stands for all of its lists and records. */
 export type Tag = TagType | { type: TagType; id: string };

@@ -1,8 +1,7 @@
 import type { Session, User } from '@moving-quotes/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** A sign-in under way. It is kept here, not in the address bar, where the number would be logged. */
-type Attempt = { phone?: string; linkToken?: string };
+import type { Attempt } from '@/services/signInAttempt';
 
 export type SessionState = { current: Session | null; expired: boolean; attempt: Attempt };
 
