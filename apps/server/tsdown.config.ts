@@ -17,7 +17,7 @@ export default defineConfig({
   fixedExtension: false,
   shims: true,
   clean: false,
-  // The package's own dependencies carry native code or WebAssembly; all else is bundled.
+  // The package's own dependencies carry native code or WebAssembly, or read their own files.
   deps: {
     neverBundle: Object.keys(manifest.dependencies),
     alwaysBundle: (id: string): boolean =>

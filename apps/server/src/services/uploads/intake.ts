@@ -13,34 +13,34 @@ const PDF_HEADER_REACH = 1024;
 
 // Beyond these, an upload waits unread, so the files on disk stay within 1.5 GB.
 const inFlight = createFairQueue({ inAll: 100, perAccount: 4 });
-// One light and one heavy file fit in memory together, and an ordinary photo waits for no heavy one.
-const lanes = {
-  light: createFairQueue({ inAll: 1, perAccount: 1 }),
-  heavy: createFairQueue({ inAll: 1, perAccount: 1 }),
-};
+const imageLane = createFairQueue({ inAll: 1, perAccount: 1 });
+const pdfLane = createFairQueue({ inAll: 1, perAccount: 1 });
 
-interface Conversion {
-  lane: keyof typeof lanes;
-  convert(bytes: Buffer): Promise<StoredImage>;
-}
+type Kind = 'pdf' | 'light' | 'heavy';
 
 /** Judges a file by its content, whatever it is called. */
-async function conversionFor(bytes: Buffer): Promise<Conversion> {
+async function kindOf(bytes: Buffer): Promise<Kind> {
   const type = await fileTypeFromBuffer(bytes).catch(refuseAsUnreadable);
-  if (type && IMAGE_TYPES.includes(type.mime)) {
-    return {
-      lane: await weighImage(bytes),
-      convert: (image) => reencode(image).catch(refuseAsUnreadable),
-    };
-  }
-  if (!bytes.subarray(0, PDF_HEADER_REACH).includes('%PDF-')) refuseAsUnreadable();
-  return { lane: 'heavy', convert: readPdf };
+  if (type && IMAGE_TYPES.includes(type.mime)) return weighImage(bytes);
+  return bytes.subarray(0, PDF_HEADER_REACH).includes('%PDF-') ? 'pdf' : refuseAsUnreadable();
 }
 
 /** Each step reads the file anew, so that a file in line takes no memory. */
 async function convertInTurn(ownerId: string, file: TemporaryFile): Promise<StoredImage> {
-  const { lane, convert } = await lanes.light(ownerId, () => file.read().then(conversionFor));
-  return lanes[lane](ownerId, () => file.read().then(convert));
+  const convertImage = (): Promise<StoredImage> =>
+    imageLane(ownerId, () =>
+      file.read().then((bytes) => reencode(bytes).catch(refuseAsUnreadable)),
+    );
+
+  switch (await imageLane(ownerId, () => file.read().then(kindOf))) {
+    case 'pdf':
+      return pdfLane(ownerId, () => file.read().then(readPdf));
+    case 'light':
+      return convertImage();
+    // A light image fits in memory beside a PDF. A heavy one fits beside nothing.
+    case 'heavy':
+      return pdfLane(ownerId, convertImage);
+  }
 }
 
 /** Takes in one file, and gives the address of its image. It counts for the day even if refused. */
