@@ -7,16 +7,19 @@ import { pickRole, signInByPhone } from './flows/sign-in';
 import { apply, approve, fixPermitAndResubmit, rejectPermit, standing } from './flows/verification';
 import { demoPhones, expect, test, uniquePhone } from './support';
 
-// Settings of its own give this test a server of its own, whose feed holds only the sample move.
+// Settings of its own give this test a server of its own, whose feed holds only the sample moves.
 test.use({ serverEnv: { LOG_LEVEL: 'error' } });
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-/** The feed is by soonest deadline, so the new move comes after the sample one. */
+/** The feed is by soonest deadline, so the new move comes after the sample ones. */
 async function quoteOnNewestMove(page: Page, price: string, leaveOut: string[] = []) {
   await tab(page, 'Requests');
   await page.getByRole('button', { name: 'Refresh' }).click();
-  await page.getByRole('button', { name: 'Gangnam-gu, Seoul → Mapo-gu, Seoul' }).click();
+  await page
+    .getByRole('button', { name: /Gangnam-gu, Seoul.*Mapo-gu, Seoul/ })
+    .last()
+    .click();
   await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();
   await fillInQuote(page, price, leaveOut);
   await expect(page.getByTestId('own-quote')).toContainText('Submitted');

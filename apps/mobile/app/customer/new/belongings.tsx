@@ -3,23 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogSection } from '@/components/business/wizard/CatalogSection';
+import { HomeSizeField } from '@/components/business/wizard/HomeSizeField';
 import { MovePhotos } from '@/components/business/wizard/MovePhotos';
+import { NextButton } from '@/components/business/wizard/NextButton';
+import { NoteField } from '@/components/business/wizard/NoteField';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { WantedServices } from '@/components/business/wizard/WantedServices';
 import { Button, Row, Text } from '@/components/ui';
-import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { withItem } from '@/hooks/wizard/moveDraft';
+import { useMovePhotos } from '@/hooks/wizard/useMovePhotos';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { withItem } from '@/hooks/wizard/moveDraft';
 
 export default function BelongingsStep(): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const wizard = useWizardStep('belongings');
   const { draft, edit, problem } = wizard;
-  const uploads = usePhotoUploads('move', (url) =>
-    edit(({ photoUrls }) => ({ photoUrls: [...photoUrls, url] })),
-  );
+  const uploads = useMovePhotos(wizard.isEditing ? 'edit' : 'new');
   const count = itemCount(draft.items);
   const uploadFailure = uploads.pending.find((photo) => photo.failure)?.failure;
   const isTooBig = problem === 'small_move_items' || problem === 'small_move_appliances';
@@ -42,16 +43,16 @@ export default function BelongingsStep(): ReactElement {
             <Text grow aria-live="polite" variant={count ? 'figure' : 'small'}>
               {count ? t('requests.items', { count }) : t('problems.no_items')}
             </Text>
-            <Button
+            <NextButton
               grow
-              label={t('common.next')}
+              wizard={wizard}
               disabled={Boolean(problem) || uploads.pending.length > 0}
-              onPress={wizard.next}
             />
           </Row>
         </>
       }
     >
+      {draft.moveType === 'home' && <HomeSizeField draft={draft} edit={edit} />}
       {catalogGroups.map((group) => (
         <CatalogSection
           key={group}
@@ -65,6 +66,13 @@ export default function BelongingsStep(): ReactElement {
         urls={draft.photoUrls}
         uploads={uploads}
         onRemove={(url) => edit({ photoUrls: draft.photoUrls.filter((kept) => kept !== url) })}
+      />
+      <NoteField
+        multiline
+        label={t('wizard.moveNote')}
+        placeholder={t('wizard.moveNoteExample')}
+        value={draft.note}
+        onChangeText={(note) => edit({ note })}
       />
     </StepScreen>
   );

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MoveCalendar } from '@/components/business/wizard/MoveCalendar';
+import { NextButton } from '@/components/business/wizard/NextButton';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
-import { Button, Segments, TitledGroup } from '@/components/ui';
+import { Segments, TitledGroup } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
@@ -20,7 +21,7 @@ export default function DateStep(): ReactElement {
     <StepScreen
       wizard={wizard}
       error={draft.moveDate && problemText(problem)}
-      footer={<Button label={t('common.next')} disabled={Boolean(problem)} onPress={wizard.next} />}
+      footer={<NextButton wizard={wizard} disabled={Boolean(problem)} />}
     >
       <MoveCalendar
         selected={draft.moveDate}

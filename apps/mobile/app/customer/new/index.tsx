@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDraftDialog } from '@/components/business/wizard/DiscardDraftDialog';
+import { NextButton } from '@/components/business/wizard/NextButton';
 import { OpenCapNotice } from '@/components/business/wizard/OpenCapNotice';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { MissingData } from '@/components/layout';
-import { Button, ChoiceCard, Column } from '@/components/ui';
+import { ChoiceCard, Column } from '@/components/ui';
 import { useIsAtOpenCap } from '@/hooks/wizard/useIsAtOpenCap';
 import { useRepost } from '@/hooks/wizard/useRepost';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
@@ -18,15 +19,12 @@ export default function MoveTypeStep(): ReactElement {
   const { t } = useTranslation();
   const wizard = useWizardStep('type');
   const { awaited, question } = useRepost(wizard);
-  const isAtCap = useIsAtOpenCap(useListRequestsInfiniteQuery().data);
+  const isAtCap = useIsAtOpenCap(useListRequestsInfiniteQuery().currentData);
   const isBlocked = Boolean(wizard.problem ?? awaited);
 
   return (
-    <StepScreen
-      wizard={wizard}
-      footer={<Button label={t('common.next')} disabled={isBlocked} onPress={wizard.next} />}
-    >
-      {isAtCap && <OpenCapNotice />}
+    <StepScreen wizard={wizard} footer={<NextButton wizard={wizard} disabled={isBlocked} />}>
+      {isAtCap && !wizard.isEditing && <OpenCapNotice />}
       {awaited ? (
         <MissingData query={awaited} />
       ) : (

@@ -3,44 +3,35 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CompleteButton } from '@/components/business/quoting/CompleteButton';
-import { CustomerContact } from '@/components/business/quoting/CustomerContact';
-import { QuoteChip } from '@/components/business/quoting/QuoteChip';
-import { RequestCard } from '@/components/business/request/RequestCard';
-import { ListScreen } from '@/components/layout';
+import { DayHeading } from '@/components/business/quoting/DayHeading';
+import { JobCard } from '@/components/business/quoting/JobCard';
+import { ListScreen, shownData } from '@/components/layout';
 import { Column, EmptyView, IconButton, Segments, Text } from '@/components/ui';
-import { useCompleteJob } from '@/hooks/quoting/useCompleteJob';
 import { useListJobsInfiniteQuery } from '@/store';
 
 const TABS = ['all', ...jobGroups] as const;
 
-function JobRow({ job }: { job: Job }): ReactElement {
-  const { t } = useTranslation();
-  const { request, lossReason } = job;
-  const complete = useCompleteJob(request.id);
-  return (
-    <Column gap="sm" testID={`job-${request.id}`}>
-      <RequestCard
-        request={request}
-        chips={<QuoteChip quote={job} request={request} />}
-        onPress={() => router.push(`/partner/requests/${request.id}`)}
-      >
-        {lossReason && (
-          <Text variant="small" ink="secondary">
-            {t(`terms.lossReason.${lossReason}`)}
-          </Text>
-        )}
-      </RequestCard>
-      {request.status === 'matched' && <CustomerContact withAddresses request={request} />}
-      {request.actions.includes('complete') && <CompleteButton write={complete} />}
-    </Column>
-  );
+function hasEnded({ status, request }: Job): boolean {
+  return status !== 'submitted' && !(status === 'won' && request.status === 'matched');
+}
+
+/** Jobs under way come soonest first, and then those that have ended, so a day can come twice. */
+function dayOf(job: Job | undefined): string | undefined {
+  return job && `${hasEnded(job)}/${job.request.moveDate}`;
 }
 
 export default function Jobs(): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<JobGroup | 'all'>('all');
-  const jobs = useListJobsInfiniteQuery({ query: { group: tab === 'all' ? undefined : tab } });
+  const query = useListJobsInfiniteQuery({
+    query: { group: tab === 'all' ? undefined : tab, sort: 'soonest' },
+  });
+  const jobs = shownData(query)?.pages.flatMap((page) => page.items) ?? [];
+  const firstOfDay = new Set(
+    jobs.filter((job, index) => dayOf(job) !== dayOf(jobs[index - 1])).map((job) => job.id),
+  );
+  const firstEnded = tab === 'all' ? jobs.find(hasEnded) : undefined;
+
   return (
     <ListScreen
       title={t('tabs.jobs')}
@@ -59,10 +50,20 @@ export default function Jobs(): ReactElement {
           onChange={setTab}
         />
       }
-      query={jobs}
+      query={query}
       keyOf={(job) => job.id}
-      // The key keeps a recycled row from carrying an open dialog over to another job.
-      renderItem={(job) => <JobRow key={job.id} job={job} />}
+      renderItem={(job) => (
+        // The key keeps a recycled row from carrying an open dialog over to another job.
+        <Column key={job.id}>
+          {job.id === firstEnded?.id && (
+            <Text variant="smallStrong" ink="secondary">
+              {t('quotes.ended')}
+            </Text>
+          )}
+          {firstOfDay.has(job.id) && <DayHeading day={job.request.moveDate} />}
+          <JobCard job={job} onPress={() => router.push(`/partner/requests/${job.requestId}`)} />
+        </Column>
+      )}
       empty={
         <EmptyView
           icon="briefcase-outline"

@@ -1,15 +1,17 @@
 import {
+  catalog,
   catalogIds,
   itemCount,
+  itemSizeIds,
   moveDateProblem,
   moveTypes,
   placeSchema,
   services,
   timeSlots,
+  truckAccesses,
   type Address,
   type Instant,
   type MoveRequest,
-  type NewItem,
 } from '@moving-quotes/core';
 import { z } from 'zod';
 
@@ -20,9 +22,19 @@ const stopSchema = z.object({
   detail: z.string(),
   floor: z.string(),
   hasElevator: z.boolean().optional(),
+  truckAccess: z.enum(truckAccesses).optional(),
 });
 /** One end of a move, as far as it has been filled in. */
 export type Stop = z.infer<typeof stopSchema>;
+
+const lineSchema = z.object({
+  catalogId: z.enum(catalogIds),
+  qty: z.number(),
+  note: z.string(),
+  size: z.enum(itemSizeIds).optional(),
+});
+/** All of one catalog item. */
+export type Line = z.infer<typeof lineSchema>;
 
 export const moveDraftSchema = z.object({
   moveType: z.enum(moveTypes).optional(),
@@ -30,19 +42,25 @@ export const moveDraftSchema = z.object({
   destination: stopSchema,
   moveDate: z.iso.date().optional(),
   timeSlot: z.enum(timeSlots),
-  items: z.array(z.object({ catalogId: z.enum(catalogIds), qty: z.number(), note: z.string() })),
+  items: z.array(lineSchema),
   wants: z.array(z.enum(services)),
   photoUrls: z.array(z.string()),
+  note: z.string().default(''),
+  homeSize: z.string().default(''),
   /** The request that this draft was filled in from. */
   repostOf: z.string().optional(),
-  /** The last body sent and its Idempotency-Key, so that a retry is harmless after a restart too. */
-  sent: z.object({ body: z.string(), key: z.string() }).optional(),
+  /** The request that this draft changes, and what it held at that revision. */
+  editOf: z.object({ id: z.string(), revision: z.number(), body: z.string() }).optional(),
+  /** The bodies that got no answer. They share one Idempotency-Key, so at most one was taken. */
+  sent: z
+    .object({ key: z.string(), body: z.string(), earlier: z.array(z.string()).default([]) })
+    .optional(),
   /** What the server refused, until the next edit. */
   refusal: z.object({ field: z.string(), code: z.string() }).optional(),
 });
 export type MoveDraft = z.infer<typeof moveDraftSchema>;
 
-const blankStop: Stop = { search: '', detail: '', floor: '' };
+export const blankStop: Stop = { search: '', detail: '', floor: '' };
 
 export const blankDraft: MoveDraft = {
   origin: blankStop,
@@ -51,46 +69,62 @@ export const blankDraft: MoveDraft = {
   items: [],
   wants: [],
   photoUrls: [],
+  note: '',
+  homeSize: '',
 };
 
 function stopFrom(address: Address): Stop {
-  const { label = '', detail = '', floor, hasElevator } = address;
+  const { label = '', detail = '', floor, hasElevator, truckAccess } = address;
   return {
     search: label,
     place: placeSchema.safeParse(address).data,
     detail,
     floor: floor < 0 ? `B${-floor}` : String(floor),
     hasElevator,
+    truckAccess: truckAccess ?? undefined,
   };
 }
 
-/** A request may hold several lines for one item; the wizard has one. */
-function oneLineEach(items: NewItem[]): NewItem[] {
+/** A request may hold several lines for one item; the wizard has one, of the largest size. */
+function oneLineEach(items: MoveRequest['items']): Line[] {
   return [...new Set(items.map((item) => item.catalogId))].map((catalogId) => {
     const lines = items.filter((item) => item.catalogId === catalogId);
     const notes = lines.map((line) => line.note).filter(Boolean);
-    return { catalogId, qty: itemCount(lines), note: notes.join(', ') };
+    const sizes = catalog[catalogId].sizes?.filter((size) =>
+      lines.some((line) => line.size === size),
+    );
+    return { catalogId, qty: itemCount(lines), note: notes.join(', '), size: sizes?.pop() };
   });
 }
 
-/** An earlier request, ready to post again. A date that is no longer possible is left out. */
-export function draftFrom(request: MoveRequest, now: Instant): MoveDraft {
-  const { id, moveType, moveDate, timeSlot, wants, photoUrls } = request;
+export function draftFrom(request: MoveRequest): MoveDraft {
+  const { moveType, moveDate, timeSlot, wants, photoUrls } = request;
   return {
-    repostOf: id,
     moveType,
     origin: stopFrom(request.origin),
     destination: stopFrom(request.destination),
-    moveDate: moveDateProblem(moveDate, now) ? undefined : moveDate,
+    moveDate,
     timeSlot,
     items: oneLineEach(request.items),
     wants,
     photoUrls,
+    note: request.note ?? '',
+    homeSize: String(request.homeSizePyeong ?? ''),
+  };
+}
+
+/** An earlier request, ready to post again. A date that is no longer possible is left out. */
+export function repostDraftFrom(request: MoveRequest, now: Instant): MoveDraft {
+  const { id, moveDate } = request;
+  return {
+    ...draftFrom(request),
+    repostOf: id,
+    moveDate: moveDateProblem(moveDate, now) ? undefined : moveDate,
   };
 }
 
 /** Adds, replaces or, at a quantity of 0, removes an item's line. */
-export function withItem(items: NewItem[], item: NewItem): NewItem[] {
+export function withItem(items: Line[], item: Line): Line[] {
   const at = items.findIndex((line) => line.catalogId === item.catalogId);
   const lines = at < 0 ? [...items, item] : items.map((line, i) => (i === at ? item : line));
   return lines.filter((line) => line.qty > 0);

@@ -2,22 +2,23 @@ import {
   isSameAddress,
   loadProblem,
   moveDateProblem,
-  newAddressSchema,
-  newItemSchema,
   newRequestSchema,
-  typedFloorField,
-  withProblemCodes,
   type Instant,
   type NewRequest,
 } from '@moving-quotes/core';
+import type { Href } from 'expo-router';
 
+import { readHomeSize, readStop } from './moveBody';
 import type { MoveDraft, Stop } from './moveDraft';
 
 export const steps = ['type', 'addresses', 'date', 'belongings', 'review'] as const;
 export type Step = (typeof steps)[number];
 
-export function pathOfStep(step: Step): '/customer/new' | `/customer/new/${Exclude<Step, 'type'>}` {
-  return step === 'type' ? '/customer/new' : `/customer/new/${step}`;
+/** An open request is edited in the wizard's own steps, around a review of its own. */
+export function pathOfStep(step: Step, editedId?: string): Href {
+  if (step === 'review' && editedId) return `/customer/requests/${editedId}/edit`;
+  const path = step === 'type' ? '/customer/new' : (`/customer/new/${step}` as const);
+  return editedId ? `${path}?edit=${editedId}` : path;
 }
 
 const STEP_OF_FIELD: Partial<Record<string, Step>> = {
@@ -29,17 +30,13 @@ const STEP_OF_FIELD: Partial<Record<string, Step>> = {
   items: 'belongings',
   wants: 'belongings',
   photoUrls: 'belongings',
+  note: 'belongings',
+  homeSizePyeong: 'belongings',
 } satisfies Record<keyof NewRequest, Step>;
 
 /** The step that asks for a field, given its dotted path. */
 export function stepOfField(path: string): Step {
   return STEP_OF_FIELD[path.split('.')[0] ?? ''] ?? 'review';
-}
-
-const typedAddressSchema = newAddressSchema.extend({ floor: typedFloorField });
-
-function readStop({ place, ...typed }: Stop): ReturnType<typeof typedAddressSchema.safeParse> {
-  return typedAddressSchema.safeParse({ ...place, ...typed }, withProblemCodes);
 }
 
 export type StopProblems = Partial<Record<'label' | 'detail' | 'floor' | 'hasElevator', string>>;
@@ -56,9 +53,16 @@ function addressesProblem(draft: MoveDraft): string | undefined {
   return isSameAddress(origin, destination) ? 'same_address' : undefined;
 }
 
-function belongingsProblem({ moveType = 'home', items }: MoveDraft): string | undefined {
+export function fieldProblem(field: keyof NewRequest, value: unknown): string | undefined {
+  return newRequestSchema.shape[field].safeParse(value).error?.issues[0]?.message;
+}
+
+function belongingsProblem(draft: MoveDraft): string | undefined {
   return (
-    loadProblem(moveType, items) ?? newItemSchema.array().safeParse(items).error?.issues[0]?.message
+    loadProblem(draft.moveType ?? 'home', draft.items) ??
+    fieldProblem('items', draft.items) ??
+    fieldProblem('homeSizePyeong', readHomeSize(draft)) ??
+    fieldProblem('note', draft.note)
   );
 }
 
@@ -80,13 +84,4 @@ export function stepProblem(step: Step, draft: MoveDraft, now: Instant): string 
 
 export function firstUnfinishedStep(draft: MoveDraft, now: Instant): Step {
   return steps.find((step) => stepProblem(step, draft, now)) ?? 'review';
-}
-
-/** The body to post, once the draft makes a whole one. */
-export function requestFrom(draft: MoveDraft): NewRequest | undefined {
-  return newRequestSchema.safeParse({
-    ...draft,
-    origin: readStop(draft.origin).data,
-    destination: readStop(draft.destination).data,
-  }).data;
 }

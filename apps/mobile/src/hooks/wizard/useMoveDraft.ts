@@ -1,8 +1,14 @@
+import { useDraft, type DraftKind } from '../forms/useDraft';
 import { blankDraft, moveDraftSchema, type MoveDraft } from './moveDraft';
 
-import { useDraft, type DraftKind } from '../forms/useDraft';
-
-const MOVE: DraftKind<MoveDraft> = { name: 'move', version: 1, schema: moveDraftSchema, blank: blankDraft };
+const NEW: DraftKind<MoveDraft> = {
+  name: 'move',
+  version: 1,
+  schema: moveDraftSchema,
+  blank: blankDraft,
+};
+const KINDS = { new: NEW, edit: { ...NEW, name: 'moveEdit' } };
+export type MoveDraftKind = keyof typeof KINDS;
 
 export type MoveDraftStore = {
   /** Blank until something has been entered. */
@@ -13,9 +19,9 @@ export type MoveDraftStore = {
   discard: () => void;
 };
 
-/** The move that the customer is preparing, saved on the device at every change. */
-export function useMoveDraft(): MoveDraftStore {
-  const { draft, save, discard } = useDraft(MOVE);
+/** A new move, or the changes to an open one. Each is saved on the device at every change. */
+export function useMoveDraft(kind: MoveDraftKind = 'new'): MoveDraftStore {
+  const { draft, save, discard } = useDraft(KINDS[kind]);
   return {
     draft: draft ?? blankDraft,
     isStarted: draft !== undefined,

@@ -1,43 +1,70 @@
-import type { NewRequest } from '@moving-quotes/core';
+import type { MoveRequest, NewRequest } from '@moving-quotes/core';
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { WriteStatus } from '@/components/ui';
 import { useCreateRequestMutation } from '@/store';
-import { pathOfStep, stepOfField } from './moveSteps';
+import { isTransient } from '@/utils/apiError';
+import { showToast } from '@/utils/toast';
 
-import type { MoveDraftStore } from './useMoveDraft';
 import { useWrite } from '../forms/useWrite';
+import { bodyOfDraft, bodyOfRequest, editOf } from './moveBody';
+import { pathOfStep } from './moveSteps';
+import { noteRefusal } from './refusal';
+import { useMoveDraft, type MoveDraftStore } from './useMoveDraft';
+import { usePostedRequest } from './usePostedRequest';
 
 /** Posts the draft and opens the new request, or leads back to the step that was refused. */
-export function usePostMove({ draft, edit, discard }: MoveDraftStore): {
+export function usePostMove(store: MoveDraftStore): {
   post: (request: NewRequest) => void;
   write: WriteStatus;
 } {
+  const { t } = useTranslation();
+  const { draft, edit, discard } = store;
+  const edits = useMoveDraft('edit');
+  const posted = usePostedRequest(draft);
+
+  function open({ id }: MoveRequest): void {
+    router.dismissTo('/customer');
+    router.push(`/customer/requests/${id}`);
+    discard();
+  }
+
   const write = useWrite(useCreateRequestMutation(), {
-    onDone({ id }) {
-      router.dismissTo('/customer');
-      router.push(`/customer/requests/${id}`);
-      discard();
-    },
-    onFailed({ code, fields = {} }) {
-      const [field = ''] = Object.keys(fields);
-      const step = stepOfField(field);
-      if (step === 'review') return false;
-      edit({
-        refusal: { field, code: fields[field] ?? code },
-        photoUrls: draft.photoUrls.filter((_, index) => field !== `photoUrls.${index}`),
-      });
-      router.dismissTo(pathOfStep(step));
-      return true;
+    onDone: open,
+    onFailed(failure) {
+      if (isTransient(failure)) return false;
+      const { sent } = draft;
+      // This body was not taken, but an earlier one may have been.
+      const [body, ...earlier] = sent?.earlier ?? [];
+      edit({ sent: sent && body ? { ...sent, body, earlier } : undefined });
+      const step = noteRefusal(store, failure);
+      if (step) router.dismissTo(pathOfStep(step));
+      return step !== undefined;
     },
   });
 
+  // What the customer changed after a post whose reply was lost becomes an edit of that request.
+  const openPosted = useEffectEvent((request: MoveRequest) => {
+    write.dismiss();
+    open(request);
+    if (bodyOfDraft(draft) === bodyOfRequest(request) || !request.actions.includes('edit')) return;
+    edits.replace({ ...draft, sent: undefined, editOf: editOf(request) });
+    router.push(pathOfStep('review', request.id));
+    showToast({ tone: 'warning', message: t('wizard.alreadyPosted') });
+  });
+  useEffect(() => {
+    if (posted && !write.busy) openPosted(posted);
+  }, [posted, write.busy]);
+
   function post(request: NewRequest): void {
-    const body = JSON.stringify(request);
-    const sent = draft.sent?.body === body ? draft.sent : { body, key: nanoid() };
-    edit({ sent });
-    write.run({ body: request, idempotencyKey: sent.key });
+    const { sent } = draft;
+    const key = sent?.key ?? nanoid();
+    const earlier = sent ? [...new Set([sent.body, ...sent.earlier])] : [];
+    edit({ sent: { key, body: bodyOfDraft(draft), earlier } });
+    write.run({ body: request, idempotencyKey: key });
   }
 
   return { post, write };

@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useNow } from '@/contexts/clock';
 import { useGetRequestQuery } from '@/store';
-import { draftFrom } from './moveDraft';
 
+import { repostDraftFrom } from './moveDraft';
 import type { MoveDraftStore } from './useMoveDraft';
 
 type Repost = {
@@ -26,7 +26,7 @@ export function useRepost({ draft, isStarted, replace }: MoveDraftStore): Repost
   const leaveBe = (): void => router.setParams({ from: undefined });
 
   function fillIn(): void {
-    if (earlier) replace(draftFrom(earlier, now));
+    if (earlier) replace(repostDraftFrom(earlier, now));
     leaveBe();
   }
 

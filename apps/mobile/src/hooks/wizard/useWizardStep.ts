@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState } from 'react';
 
 import { useNow } from '@/contexts/clock';
+
 import type { MoveDraft } from './moveDraft';
 import {
   firstUnfinishedStep,
@@ -11,13 +12,14 @@ import {
   steps,
   type Step,
 } from './moveSteps';
-
 import { useMoveDraft, type MoveDraftStore } from './useMoveDraft';
 
 export type WizardStep = MoveDraftStore & {
   step: Step;
-  /** An earlier step that must be finished first, as when this one was opened by its address. */
-  detour?: Step;
+  /** The step changes an open request, and leads back to that edit's review. */
+  isEditing: boolean;
+  /** Where to go first, as when this step was opened by its address. */
+  detour?: Href;
   problem?: string;
   /** What the server refused on this step. */
   refusal: MoveDraft['refusal'];
@@ -27,21 +29,35 @@ export type WizardStep = MoveDraftStore & {
 
 /** Each step is a route of its own, so every way of going back leads to the one before. */
 export function useWizardStep(step: Step): WizardStep {
-  const store = useMoveDraft();
+  const { edit: editedId } = useLocalSearchParams<{ edit?: string }>();
+  const store = useMoveDraft(editedId ? 'edit' : 'new');
   const now = useNow();
   const { draft } = store;
   const position = steps.indexOf(step);
   const previous = steps[position - 1];
-  // Judged on arrival only: posting empties the draft while the steps are still closing.
-  const [unfinished] = useState(() => firstUnfinishedStep(draft, now));
+  const review = pathOfStep('review', editedId);
+
+  // Judged on arrival only: sending empties the draft while the steps are still closing.
+  const [detour] = useState(() => {
+    if (editedId) return draft.editOf?.id === editedId && step !== 'review' ? undefined : review;
+    const unfinished = firstUnfinishedStep(draft, now);
+    return steps.indexOf(unfinished) < position ? pathOfStep(unfinished) : undefined;
+  });
+
+  const moves = editedId
+    ? { next: (): void => router.dismissTo(review), back: (): void => router.dismissTo(review) }
+    : {
+        next: (): void => router.navigate(pathOfStep(steps[position + 1] ?? step)),
+        back: (): void => (previous ? router.dismissTo(pathOfStep(previous)) : router.back()),
+      };
 
   return {
     ...store,
+    ...moves,
     step,
-    detour: steps.indexOf(unfinished) < position ? unfinished : undefined,
+    isEditing: Boolean(editedId),
+    detour,
     problem: stepProblem(step, draft, now),
     refusal: stepOfField(draft.refusal?.field ?? '') === step ? draft.refusal : undefined,
-    next: () => router.navigate(pathOfStep(steps[position + 1] ?? step)),
-    back: () => (previous ? router.dismissTo(pathOfStep(previous)) : router.back()),
   };
 }

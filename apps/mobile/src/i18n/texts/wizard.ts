@@ -18,6 +18,7 @@ export const wizard = bilingual({
       discard: { question: 'Discard this draft?', confirm: 'Discard' },
       restart: { question: 'Start over with a new move?', confirm: 'Start over' },
       repost: { question: 'Replace your draft with this move?', confirm: 'Replace' },
+      edit: { question: 'Leave without saving?', confirm: 'Leave' },
     },
     steps: {
       type: {
@@ -28,9 +29,14 @@ export const wizard = bilingual({
       addresses: {
         name: 'Addresses',
         question: 'Where are you moving?',
-        detail: 'Until you choose a mover, they see only the district, floor and elevator.',
+        detail:
+          'Until you choose a mover, they see only the district, floor, elevator and parking.',
       },
-      date: { name: 'Date', question: 'When is the move?', detail: 'Dates are in Korean time.' },
+      date: {
+        name: 'Date',
+        question: 'When is the move?',
+        detail: 'Pick a day within the next three months.',
+      },
       belongings: {
         name: 'Belongings',
         question: 'What are you taking?',
@@ -82,12 +88,29 @@ export const wizard = bilingual({
     month: '{{month}} {{year}}',
     lastMonth: 'Previous month',
     nextMonth: 'Next month',
+    luckyDay: 'Lucky day (손 없는 날)',
+    busyDays: 'Many people move on lucky days and weekends, so prices rise.',
     timeSlot: 'Time of day',
 
     groups: { furniture: 'Furniture', appliances: 'Appliances', other: 'Boxes and more' },
     addItem: 'Add {{name}}',
     note: 'Note: {{name}}',
-    noteExample: 'Size, or how to handle it',
+    noteExample: 'How to handle it',
+    size: 'Size: {{name}}',
+    sizeHint: 'Size (optional)',
+    largestSize: 'Largest size (optional)',
+    homeSize: 'Home size in pyeong (optional)',
+    homeSizeHint:
+      'Add the furniture and appliances only. Dishes, clothes and other small things need not be counted.',
+    moveNote: 'Anything else movers should know (optional)',
+    moveNoteExample: 'A narrow alley, a time that you must leave by…',
+    hidden: 'Hidden from movers until you choose one',
+    plan: 'Level of service',
+    plans: {
+      basic: { name: 'Transport (일반)', detail: 'You pack and unpack. They carry.' },
+      semi: { name: 'Semi-packed (반포장)', detail: 'They pack and carry. You unpack.' },
+      full: { name: 'Fully packed (포장)', detail: 'They pack, carry and put away.' },
+    },
     switchToHome: 'Switch to Home',
     wantsDetail: 'Optional. A quote that leaves one out is flagged.',
     photosDetail: 'Optional, up to {{most}}. They help movers quote accurately.',
@@ -96,16 +119,40 @@ export const wizard = bilingual({
       'Photo access is off, so you can go on without photos. They help movers judge the load and keep to their price. To add some, allow access in your settings.',
     photoLost:
       'Photo {{number}} is no longer stored, so it was taken out. Add it again, or go on without it.',
+    photosUploading: 'You can send this once your photos have uploaded.',
+    photoFailed: 'A photo did not upload. Retry it or remove it under Belongings.',
 
     editStep: 'Edit: {{name}}',
     quotesUntil: 'Quotes come in until {{time}}',
     privacy: 'Only the mover you choose sees your street address and phone number.',
     submit: 'Request quotes',
+    alreadyPosted: 'This request had already been posted. Save to add your later changes.',
+
+    edit: {
+      title: 'Edit request',
+      question: 'What has changed?',
+      detail: 'Editing does not extend the time for quotes.',
+      outdates_one:
+        'Your quote becomes outdated. You can choose it again once its mover confirms or reprices.',
+      outdates_other:
+        'Your {{count}} quotes become outdated. You can choose each again once its mover confirms or reprices.',
+      finish: 'Check this before saving: {{name}}',
+      save: 'Save changes',
+      unchanged: 'No changes yet',
+      saved: 'Your request was updated.',
+      discardDetail: 'Your request stays as it was.',
+      keepEditing: 'Keep editing',
+      conflict: 'This request was edited on another device',
+      conflictDetail: 'Saving what you see here would replace that edit.',
+      keepMine: 'Keep mine',
+      takeTheirs: 'Use the latest',
+      closed: 'This request can no longer be edited',
+    },
   },
   ko: {
     pitch: '한 번 올리고, 견적은 한눈에',
     pitchDetail: '인증된 이사 업체의 견적을 최대 {{most}}개까지 비교해 보세요.',
-    start: '이사 시작하기',
+    start: '견적 받기',
     myMoves: '내 이사',
     noMoves: '아직 이사 내역이 없어요',
     noMovesDetail: '요청한 이사와 받은 견적이 여기에 보여요.',
@@ -119,6 +166,7 @@ export const wizard = bilingual({
       discard: { question: '작성 중인 요청을 삭제할까요?', confirm: '삭제' },
       restart: { question: '처음부터 새로 작성할까요?', confirm: '새로 작성' },
       repost: { question: '이 이사 내용으로 바꿀까요?', confirm: '바꾸기' },
+      edit: { question: '저장하지 않고 나갈까요?', confirm: '나가기' },
     },
     steps: {
       type: {
@@ -129,9 +177,13 @@ export const wizard = bilingual({
       addresses: {
         name: '주소',
         question: '어디에서 어디로 가세요?',
-        detail: '업체를 선택하기 전에는 시/군/구와 층, 엘리베이터 여부만 공개돼요.',
+        detail: '업체를 선택하기 전에는 시/군/구와 층, 엘리베이터, 주차 여부만 공개돼요.',
       },
-      date: { name: '날짜', question: '언제 이사하세요?', detail: '날짜는 한국 시간 기준이에요.' },
+      date: {
+        name: '날짜',
+        question: '언제 이사하세요?',
+        detail: '석 달 뒤 날짜까지 고를 수 있어요.',
+      },
       belongings: {
         name: '옮길 짐',
         question: '어떤 짐을 옮기세요?',
@@ -180,12 +232,28 @@ export const wizard = bilingual({
     month: '{{year}}년 {{month}}',
     lastMonth: '이전 달',
     nextMonth: '다음 달',
+    luckyDay: '손 없는 날',
+    busyDays: '손 없는 날과 주말에는 이사가 몰려 비용이 올라요.',
     timeSlot: '시간대',
 
     groups: { furniture: '가구', appliances: '가전', other: '박스와 그 밖의 짐' },
     addItem: '{{name}} 담기',
     note: '{{name}} 메모',
-    noteExample: '크기나 주의할 점',
+    noteExample: '옮길 때 주의할 점',
+    size: '{{name}} 크기',
+    sizeHint: '크기 (선택)',
+    largestSize: '가장 큰 것 (선택)',
+    homeSize: '집 평수 (선택)',
+    homeSizeHint: '가구와 가전만 담아 주세요. 그릇이나 옷 같은 잔짐은 세지 않아도 돼요.',
+    moveNote: '요청 사항 (선택)',
+    moveNoteExample: '예: 골목이 좁아요, 11시까지 집을 비워야 해요',
+    hidden: '업체를 선택하기 전까지 가려 드려요',
+    plan: '이사 방식',
+    plans: {
+      basic: { name: '일반 이사', detail: '포장과 정리는 직접, 운반만 맡겨요.' },
+      semi: { name: '반포장 이사', detail: '포장과 운반은 맡기고, 정리는 직접 해요.' },
+      full: { name: '포장 이사', detail: '포장부터 정리까지 모두 맡겨요.' },
+    },
     switchToHome: '가정 이사로 바꾸기',
     wantsDetail: '선택 사항이에요. 고른 서비스가 빠진 견적은 따로 표시해 드려요.',
     photosDetail: '선택 사항이에요. {{most}}장까지 올리면 견적이 더 정확해져요.',
@@ -194,10 +262,31 @@ export const wizard = bilingual({
       '사진 권한이 꺼져 있어 사진 없이 진행해요. 사진이 있으면 업체가 짐의 양을 보고 더 정확한 견적을 낼 수 있어요. 올리려면 설정에서 권한을 허용해 주세요.',
     photoLost:
       '{{number}}번째 사진은 보관 기간이 지나서 뺐어요. 다시 올리거나 그대로 진행해 주세요.',
+    photosUploading: '사진을 다 올리면 보낼 수 있어요.',
+    photoFailed: '올리지 못한 사진이 있어요. 옮길 짐에서 다시 올리거나 지워 주세요.',
 
     editStep: '{{name}} 수정',
     quotesUntil: '{{time}}까지 견적을 받아요',
     privacy: '상세 주소와 전화번호는 선택한 업체에만 공개돼요.',
     submit: '견적 요청하기',
+    alreadyPosted: '앞서 보낸 요청이 이미 접수됐어요. 그 뒤에 바꾼 내용은 저장하면 반영돼요.',
+
+    edit: {
+      title: '요청 수정',
+      question: '무엇을 바꿀까요?',
+      detail: '수정해도 견적 받는 기간은 늘어나지 않아요.',
+      outdates_other: '수정하면 받은 견적 {{count}}개는 업체가 다시 확인한 뒤에 선택할 수 있어요.',
+      finish: '{{name}} 항목을 확인해 주세요',
+      save: '수정 내용 저장',
+      unchanged: '바뀐 내용이 없어요',
+      saved: '요청을 수정했어요.',
+      discardDetail: '바꾼 내용은 사라지고, 요청은 그대로 남아요.',
+      keepEditing: '계속 수정',
+      conflict: '다른 기기에서 이 요청을 수정했어요',
+      conflictDetail: '이대로 저장하면 그 내용을 덮어써요.',
+      keepMine: '이 내용 유지',
+      takeTheirs: '최신 내용 보기',
+      closed: '더 이상 수정할 수 없는 요청이에요',
+    },
   },
 });

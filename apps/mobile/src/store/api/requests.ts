@@ -15,9 +15,16 @@ export const requestResource = server.injectEndpoints({
       endpoints.createRequest,
       [listOf('Request')],
     ),
+    editRequest: write(build, endpoints.editRequest, ({ id }) => aroundRequest(id)),
     chooseQuote: write(build, endpoints.chooseQuote, ({ id }) => aroundRequest(id)),
     cancelRequest: write(build, endpoints.cancelRequest, ({ id }) => aroundRequest(id)),
     completeRequest: write(build, endpoints.completeRequest, ({ id }) => aroundRequest(id)),
+    reopenRequest: write(build, endpoints.reopenRequest, ({ id }) => [
+      ...aroundRequest(id),
+      'Partner',
+    ]),
+    confirmMove: write(build, endpoints.confirmMove, ({ id }) => [...aroundRequest(id), 'Partner']),
+    backOut: write(build, endpoints.backOut, ({ id }) => aroundRequest(id)),
   }),
 });
 
@@ -25,7 +32,11 @@ export const {
   useListRequestsInfiniteQuery,
   useGetRequestQuery,
   useCreateRequestMutation,
+  useEditRequestMutation,
   useChooseQuoteMutation,
   useCancelRequestMutation,
   useCompleteRequestMutation,
+  useReopenRequestMutation,
+  useConfirmMoveMutation,
+  useBackOutMutation,
 } = requestResource;

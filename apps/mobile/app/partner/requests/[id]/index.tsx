@@ -1,29 +1,75 @@
-import { limits, type MoveRequest } from '@moving-quotes/core';
+import { isBeforeMove, limits, type MoveRequest } from '@moving-quotes/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { CompleteButton } from '@/components/business/quoting/CompleteButton';
+import { ConfirmQuoteButton } from '@/components/business/quoting/ConfirmQuoteButton';
 import { CustomerContact } from '@/components/business/quoting/CustomerContact';
 import { GateNotice } from '@/components/business/quoting/GateNotice';
+import { JobActions } from '@/components/business/quoting/JobActions';
+import { MoveChanges } from '@/components/business/quoting/MoveChanges';
 import { OwnQuote } from '@/components/business/quoting/OwnQuote';
+import { SameDayNotice } from '@/components/business/quoting/SameDayNotice';
+import { WithdrawButton } from '@/components/business/quoting/WithdrawButton';
 import { Countdown } from '@/components/business/request/Countdown';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, Notice, Row, Text } from '@/components/ui';
-import { useCompleteJob } from '@/hooks/quoting/useCompleteJob';
+import { useNow } from '@/contexts/clock';
 import { useGetRequestQuery, useGetVerificationQuery } from '@/store';
 
-function MainAction({ request: { id, actions } }: { request: MoveRequest }): ReactElement {
+function useMainAction(request: MoveRequest | undefined): ReactElement | null {
   const { t } = useTranslation();
-  const complete = useCompleteJob(id);
-  if (actions.includes('complete')) return <CompleteButton write={complete} />;
+  const now = useNow();
+  if (!request) return null;
+  const { id, actions, myQuote } = request;
+  const openForm = (): void => router.push(`/partner/requests/${id}/quote`);
+
+  if (myQuote && actions.includes('confirmQuote')) {
+    return (
+      <Row align="stretch">
+        <Button needsNetwork variant="secondary" label={t('quotes.reprice')} onPress={openForm} />
+        <ConfirmQuoteButton quote={myQuote} requestRevision={request.revision} />
+      </Row>
+    );
+  }
+  if (actions.includes('quote'))
+    return <Button needsNetwork label={t('quotes.write')} onPress={openForm} />;
+  if (actions.includes('editQuote'))
+    return <Button needsNetwork label={t('quotes.edit')} onPress={openForm} />;
+  const isDue = actions.includes('complete') && !isBeforeMove(request.moveDate, now);
+  return isDue ? <CompleteButton request={request} /> : null;
+}
+
+function Details({ request }: { request: MoveRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { myQuote, actions, quoteCount } = request;
+  const isOpen = request.status === 'open';
+  const mayWithdraw = actions.includes('withdrawQuote');
   return (
-    <Button
-      needsNetwork
-      label={t(actions.includes('quote') ? 'quotes.write' : 'quotes.edit')}
-      onPress={() => router.push(`/partner/requests/${id}/quote`)}
-    />
+    <>
+      {isOpen && (
+        <Row wrap justify="space-between">
+          <Countdown variant="figure" deadline={request.quoteDeadline} />
+          <Text variant="small" ink="secondary">
+            {t('quotes.places', { taken: quoteCount, places: limits.quotesPerRequest })}
+          </Text>
+        </Row>
+      )}
+      <MoveChanges request={request} />
+      {mayWithdraw && !actions.includes('editQuote') && (
+        <Notice tone="warning" message={t('problems.move_not_served')} />
+      )}
+      <SameDayNotice request={request} />
+      <CustomerContact customer={request.customer} />
+      {myQuote && <OwnQuote quote={myQuote} request={request} />}
+      <MoveSummary move={request} />
+      {isOpen && <Notice icon="lock-closed" message={t('quotes.masked')} />}
+      {mayWithdraw && myQuote?.outdated && <WithdrawButton quote={myQuote} />}
+      {myQuote?.id === request.chosenQuoteId && <JobActions request={request} />}
+    </>
   );
 }
 
@@ -31,44 +77,25 @@ export default function RequestView(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetRequestQuery({ id });
-  const profile = useGetVerificationQuery().currentData;
+  const profile = shownData(useGetVerificationQuery());
   const shown = shownData(query);
+
+  // What has changed, or how the move ended, shows at the top.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [shown?.status, shown?.revision]);
 
   return (
     <Screen
       title={t('quotes.request')}
       back="/partner"
+      scrollRef={scroll}
       onRefresh={query.refetch}
-      footer={shown?.actions.length ? <MainAction request={shown} /> : undefined}
+      footer={useMainAction(shown)}
     >
       {profile !== undefined && <GateNotice profile={profile} />}
-      <QueryView query={query}>
-        {(request) => (
-          <>
-            {request.status === 'open' && (
-              <Row wrap justify="space-between">
-                <Countdown
-                  variant="figure"
-                  deadline={request.quoteDeadline}
-                  onElapsed={query.refetch}
-                />
-                <Text variant="small" ink="secondary">
-                  {t('quotes.places', {
-                    taken: request.quoteCount,
-                    places: limits.quotesPerRequest,
-                  })}
-                </Text>
-              </Row>
-            )}
-            <CustomerContact request={request} />
-            {request.myQuote && <OwnQuote quote={request.myQuote} request={request} />}
-            <MoveSummary move={request} />
-            {request.status === 'open' && (
-              <Notice icon="lock-closed" message={t('quotes.masked')} />
-            )}
-          </>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(request) => <Details request={request} />}</QueryView>
     </Screen>
   );
 }

@@ -1,20 +1,43 @@
+import { isBeforeMove, type MoveRequest } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmButton, type WriteStatus } from '@/components/ui';
+import { ConfirmButton, Notice } from '@/components/ui';
+import { useNow } from '@/contexts/clock';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { useFormat } from '@/i18n/useFormat';
+import { useCompleteRequestMutation } from '@/store';
 
-export function CompleteButton({
-  write,
-}: {
-  write: WriteStatus & { run: () => void };
-}): ReactElement {
+/** The main action from the day of the move. Before it, it is quiet, and its dialog warns. */
+export function CompleteButton({ request }: { request: MoveRequest }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { id, moveDate, customer } = request;
+  const isEarly = isBeforeMove(moveDate, useNow());
+  const write = useWrite(useCompleteRequestMutation(), {
+    lostReply: { provenBy: ['request_completed'] },
+  });
+  const day = format.day(moveDate);
+  const route = `${format.region(request.origin)} → ${format.region(request.destination)}`;
   return (
     <ConfirmButton
+      compact={isEarly}
+      variant={isEarly ? 'plain' : 'primary'}
       label={t('quotes.complete')}
       question={t('quotes.completeQuestion')}
-      message={t('quotes.completeDetail')}
-      write={write} onConfirm={write.run}
-    />
+      message={`${route}\n${[day, customer?.displayName].filter(Boolean).join(' · ')}`}
+      write={write}
+      onConfirm={() => write.run({ id })}
+    >
+      {isEarly ? (
+        <Notice
+          tone="warning"
+          title={t('quotes.early', { day })}
+          message={t('quotes.earlyDetail')}
+        />
+      ) : (
+        <Notice message={t('quotes.completeDetail')} />
+      )}
+    </ConfirmButton>
   );
 }

@@ -2,27 +2,29 @@ import type { MoveRequest, Quote } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Row, Text, TitledGroup } from '@/components/ui';
+import { Card, Divider, Row, StatusChip, Text, TitledGroup } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
-import { QuoteChip } from './QuoteChip';
+import { QuoteTermRows } from '../comparison/QuoteTermRows';
+import { lossText, quoteStanding } from './quoteStanding';
 
 export function OwnQuote({ quote, request }: { quote: Quote; request: MoveRequest }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const included = quote.includes.map((service) => t(`terms.service.${service}`)).join(' · ');
+  const loss = lossText(quote, request, t);
   return (
     <TitledGroup title={t('quotes.yours')}>
       <Card gap="sm" testID="own-quote">
         <Row wrap justify="space-between">
-          <QuoteChip quote={quote} request={request} />
+          <StatusChip {...quoteStanding(quote, request, t)} />
           <Text variant="figureLarge">{format.won(quote.priceKrw)}</Text>
         </Row>
-        {quote.lossReason && <Text>{t(`terms.lossReason.${quote.lossReason}`)}</Text>}
-        <Text variant="small" ink="secondary">
-          {included || t('quotes.transportOnly')}
-        </Text>
-        {quote.note ? <Text variant="small">{quote.note}</Text> : null}
+        {loss ? <Text>{loss}</Text> : null}
+        {request.cancelNote ? (
+          <Text variant="small">{t('quotes.reason', { reason: request.cancelNote })}</Text>
+        ) : null}
+        <Divider />
+        <QuoteTermRows quote={quote} />
       </Card>
     </TitledGroup>
   );

@@ -1,52 +1,37 @@
-import {
-  missingServices,
-  priceInWords,
-  quoteTermsSchema,
-  readPrice,
-  services,
-  typedPriceField,
-  type QuoteTerms,
-  type Service,
-} from '@moving-quotes/core';
+import { missingServices, services, type Service } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
 import { CheckRow, FormTextField, Notice, TitledGroup } from '@/components/ui';
+import type { QuoteForm } from '@/hooks/quoting/useQuoteValues';
 import { useFormat } from '@/i18n/useFormat';
 
-export const quoteFormSchema = quoteTermsSchema.extend({ priceKrw: typedPriceField });
+import { CrewFields } from './CrewFields';
+import { ExtraChargeFields } from './ExtraChargeFields';
+import { PriceField } from './PriceField';
 
-type Props = {
-  control: Control<z.input<typeof quoteFormSchema>, unknown, QuoteTerms>;
-  wants: Service[];
-};
-
-export function QuoteFields({ control, wants }: Props): ReactElement {
+export function QuoteFields({ form, wants }: { form: QuoteForm; wants: Service[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const price = readPrice(useWatch({ control, name: 'priceKrw' }));
-  const { value: includes = [], onChange } = useController({ control, name: 'includes' }).field;
-  const leftOut = missingServices(wants, includes).map((service) => t(`terms.service.${service}`));
+  const { control } = form;
+  const { value: includes, onChange } = useController({ control, name: 'includes' }).field;
+  const leftOut = missingServices(wants, includes);
 
   const toggle = (service: Service, isOn: boolean): void =>
     onChange(services.filter((other) => (other === service ? isOn : includes.includes(other))));
 
   return (
     <>
-      <FormTextField
-        control={control}
+      <PriceField
+        form={form}
         name="priceKrw"
         label={t('quotes.price')}
-        placeholder="250,000"
-        inputMode="numeric"
-        hint={
-          price
-            ? t('quotes.priceEcho', { words: priceInWords(price), price: format.won(price) })
-            : t('quotes.priceHint')
-        }
+        placeholder="250000"
+        hint={t('quotes.priceHint')}
       />
+      <ExtraChargeFields form={form} />
+      <CrewFields form={form} />
       <TitledGroup title={t('quotes.includes')} gap="none">
         {services.map((service) => (
           <CheckRow
@@ -59,7 +44,10 @@ export function QuoteFields({ control, wants }: Props): ReactElement {
         ))}
       </TitledGroup>
       {leftOut.length > 0 && (
-        <Notice tone="warning" message={t('quotes.leftOut', { services: leftOut.join(', ') })} />
+        <Notice
+          tone="warning"
+          message={t('quotes.leftOut', { services: format.services(leftOut) })}
+        />
       )}
       <FormTextField
         multiline

@@ -1,15 +1,16 @@
-import { catalog, catalogIds, type CatalogGroup, type NewItem } from '@moving-quotes/core';
+import { catalog, catalogIds, type CatalogGroup } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, TitledGroup } from '@/components/ui';
 import { space } from '@/design-system';
+import type { Line } from '@/hooks/wizard/moveDraft';
 
 import { CatalogTile } from './CatalogTile';
 import { ItemLine } from './ItemLine';
 
-type Props = { group: CatalogGroup; items: NewItem[]; onChange: (item: NewItem) => void };
+type Props = { group: CatalogGroup; items: Line[]; onChange: (item: Line) => void };
 
 /** One group's tiles, and under them the items chosen from it. */
 export function CatalogSection({ group, items, onChange }: Props): ReactElement {

@@ -1,15 +1,16 @@
-import { limits, type NewItem } from '@moving-quotes/core';
+import { limits } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
 import { corners, sizes, space, usePalette } from '@/design-system';
+import type { Line } from '@/hooks/wizard/moveDraft';
 import { useFormat } from '@/i18n/useFormat';
 
 import { CatalogIcon } from '../request/CatalogIcon';
 
-type Props = { item: NewItem; onChange: (item: NewItem) => void };
+type Props = { item: Line; onChange: (item: Line) => void };
 
 /** A quarter of the catalog's width. Each tap adds one. */
 export function CatalogTile({ item, onChange }: Props): ReactElement {

@@ -1,16 +1,30 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ItemRow, Row, StepProgress } from '@/components/ui';
-import { useFormat } from '@/i18n/useFormat';
+import { bodyOfDraft, bodyOfRequest } from '@/hooks/wizard/moveBody';
 import type { MoveDraft } from '@/hooks/wizard/moveDraft';
 import { steps, type Step } from '@/hooks/wizard/moveSteps';
+import { useMoveDraft } from '@/hooks/wizard/useMoveDraft';
+import { usePostedRequest } from '@/hooks/wizard/usePostedRequest';
+import { useFormat } from '@/i18n/useFormat';
 
 type Props = { draft: MoveDraft; step: Step; onContinue: () => void; onDiscard: () => void };
 
 export function DraftCard({ draft, step, onContinue, onDiscard }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { discard } = useMoveDraft();
+  const posted = usePostedRequest(draft);
+  const isFocused = useIsFocused();
+  // A post whose reply was lost is finished all the same, once Home lists it.
+  const isFinished =
+    isFocused && posted !== undefined && bodyOfRequest(posted) === bodyOfDraft(draft);
+  useEffect(() => {
+    if (isFinished) discard();
+  }, [isFinished, discard]);
+
   const { moveType, origin, destination, moveDate } = draft;
   const lines = [
     [origin, destination].flatMap(({ place }) => (place ? format.region(place) : [])).join(' → '),

@@ -1,20 +1,24 @@
-import { limits, noteText, type NewItem } from '@moving-quotes/core';
+import { catalog, limits } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption, Column, IconButton, QuantityStepper, Row, TextField } from '@/components/ui';
+import { Caption, ChoiceChip, Column, IconButton, QuantityStepper, Row } from '@/components/ui';
+import type { Line } from '@/hooks/wizard/moveDraft';
 import { useFormat } from '@/i18n/useFormat';
-import { useProblemText } from '@/i18n/useProblemText';
 
-type Props = { item: NewItem; onChange: (item: NewItem) => void };
+import { NoteField } from './NoteField';
 
-/** A chosen item, with its quantity and its note. */
+type Props = { item: Line; onChange: (item: Line) => void };
+
+/** A chosen item, with its quantity, its size and its note. */
 export function ItemLine({ item, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const problemText = useProblemText();
-  const name = useFormat().item(item.catalogId);
+  const format = useFormat();
+  const name = format.item(item.catalogId);
+  const { sizes } = catalog[item.catalogId];
   const [hasNoteField, setHasNoteField] = useState(item.note !== '');
   const noteLabel = t('wizard.note', { name });
+  const sizeHint = sizes && t(item.qty > 1 ? 'wizard.largestSize' : 'wizard.sizeHint');
 
   return (
     <Column gap="sm">
@@ -22,7 +26,7 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
         <Caption
           variant="bodyStrong"
           title={name}
-          detail={item.qty >= limits.itemQuantity ? t('problems.quantity_range') : undefined}
+          detail={item.qty >= limits.itemQuantity ? t('problems.quantity_range') : sizeHint}
         />
         {!hasNoteField && (
           <IconButton
@@ -39,13 +43,25 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
           onChange={(qty) => onChange({ ...item, qty })}
         />
       </Row>
+      {sizes && (
+        <Row wrap role="radiogroup" aria-label={t('wizard.size', { name })}>
+          {sizes.map((size) => (
+            <ChoiceChip
+              key={size}
+              role="radio"
+              label={format.size(size)}
+              selected={item.size === size}
+              onPress={() => onChange({ ...item, size: item.size === size ? undefined : size })}
+            />
+          ))}
+        </Row>
+      )}
       {hasNoteField && (
-        <TextField
+        <NoteField
           autoFocus={item.note === ''}
           label={noteLabel}
           placeholder={t('wizard.noteExample')}
           value={item.note}
-          error={problemText(noteText.safeParse(item.note).error?.issues[0]?.message)}
           onChangeText={(note) => onChange({ ...item, note })}
         />
       )}

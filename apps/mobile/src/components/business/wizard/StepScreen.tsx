@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Intro, Notice, StepProgress } from '@/components/ui';
+import { steps } from '@/hooks/wizard/moveSteps';
 import type { WizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { pathOfStep, steps } from '@/hooks/wizard/moveSteps';
 
 type Props = {
-  wizard: Pick<WizardStep, 'step' | 'detour' | 'refusal' | 'back'>;
+  wizard: Pick<WizardStep, 'step' | 'isEditing' | 'detour' | 'refusal' | 'back'>;
   /** Why the customer cannot go on. It stays in view, above the footer's button. */
   error?: string;
   footer: ReactNode;
@@ -19,8 +19,8 @@ type Props = {
 export function StepScreen({ wizard, error, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { step, detour, refusal, back } = wizard;
-  if (detour) return <Redirect href={pathOfStep(detour)} />;
+  const { step, isEditing, detour, refusal, back } = wizard;
+  if (detour) return <Redirect href={detour} />;
 
   const [, lostPhoto] = /^photoUrls\.(\d+)$/.exec(refusal?.field ?? '') ?? [];
   const refused = lostPhoto
@@ -32,7 +32,7 @@ export function StepScreen({ wizard, error, footer, children }: Props): ReactEle
     <Screen
       title={t(`wizard.steps.${step}.name`)}
       back={back}
-      pinned={<StepProgress step={steps.indexOf(step) + 1} total={steps.length} />}
+      pinned={!isEditing && <StepProgress step={steps.indexOf(step) + 1} total={steps.length} />}
       footer={
         <>
           {message ? <Notice tone="danger" message={message} /> : null}

@@ -2,7 +2,8 @@ import { services, type Service } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip, Row, TitledGroup } from '@/components/ui';
+import { ChoiceCard, ChoiceChip, Column, Row, TitledGroup } from '@/components/ui';
+import { planOf, servicePlans, withPlan } from '@/hooks/wizard/servicePlans';
 
 type Props = { wants: Service[]; onChange: (wants: Service[]) => void };
 
@@ -12,6 +13,17 @@ export function WantedServices({ wants, onChange }: Props): ReactElement {
     onChange(services.filter((other) => wants.includes(other) !== (other === service)));
   return (
     <TitledGroup title={t('requests.wants')} detail={t('wizard.wantsDetail')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('wizard.plan')}>
+        {servicePlans.map((plan) => (
+          <ChoiceCard
+            key={plan}
+            label={t(`wizard.plans.${plan}.name`)}
+            detail={t(`wizard.plans.${plan}.detail`)}
+            selected={planOf(wants) === plan}
+            onSelect={() => onChange(withPlan(wants, plan))}
+          />
+        ))}
+      </Column>
       <Row wrap>
         {services.map((service) => (
           <ChoiceChip

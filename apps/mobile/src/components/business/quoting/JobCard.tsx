@@ -1,0 +1,59 @@
+import { itemCount, type Job } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption, Card, Column, Divider, IconTile, Row, Tappable, Text } from '@/components/ui';
+import { tones } from '@/design-system';
+import { useFormat } from '@/i18n/useFormat';
+
+import { PhoneActions } from '../contact/PhoneActions';
+import { CompleteButton } from './CompleteButton';
+import { lossText, quoteStanding } from './quoteStanding';
+import { RouteLines } from './RouteLines';
+
+/** One of a mover's quotes. A booked job also holds what its day needs: the streets and the phone. */
+export function JobCard({ job, onPress }: { job: Job; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { request } = job;
+  const { label, tone, icon } = quoteStanding(job, request, t);
+  const customer = request.status === 'matched' ? request.customer : undefined;
+  const slot = t(`terms.timeSlot.${request.timeSlot}`);
+
+  return (
+    <Card testID={`job-${request.id}`} accent={customer && 'success'}>
+      <Tappable onPress={() => onPress()}>
+        <Column>
+          <Row gap="md">
+            <IconTile icon={icon} tone={tone} />
+            <Caption
+              variant="bodyStrong"
+              ink={tones[tone].ink}
+              title={label}
+              detail={`${slot} · ${t('requests.items', { count: itemCount(request.items) })}`}
+            />
+            <Text variant="figure">{format.won(job.priceKrw)}</Text>
+          </Row>
+          {customer ? (
+            <RouteLines request={request} />
+          ) : (
+            <Row>
+              <Caption
+                title={`${format.region(request.origin)} → ${format.region(request.destination)}`}
+                detail={lossText(job, request, t)}
+              />
+            </Row>
+          )}
+        </Column>
+      </Tappable>
+      {customer && (
+        <Column gap="xs" testID="customer-contact">
+          <Divider />
+          <Text variant="smallStrong">{t('quotes.customer', { name: customer.displayName })}</Text>
+          <PhoneActions showsNumber variant="secondary" phone={customer.phone} />
+        </Column>
+      )}
+      {request.actions.includes('complete') && <CompleteButton request={request} />}
+    </Card>
+  );
+}
