@@ -12,16 +12,26 @@ async function rowsOf(query: ReturnType<typeof sql>) {
   );
 }
 
-/** Those of the given values that any row of any table still holds, the job queue's included. */
-async function stillStored(values: string[]) {
+/** The rows of every table as text, the job queue's included. */
+async function dump() {
   const tables = await rowsOf(
-    sql`select format('%I.%I', schemaname, tablename) as text from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`,
+    sql`select format('%I.%I', schemaname, tablename) as text from pg_tables where schemaname not in ('pg_catalog', 'information_schema') order by 1`,
   );
-  const rows = await Promise.all(
-    tables.map((table) => rowsOf(sql`select to_jsonb(t)::text as text from ${sql.raw(table)} t`)),
+  return Promise.all(
+    tables.map(async (table) => ({
+      table: table.replace('public.', ''),
+      text: (await rowsOf(sql`select to_jsonb(t)::text as text from ${sql.raw(table)} t`)).join(),
+    })),
   );
-  const everything = rows.flat().join('\n');
-  return values.filter((value) => everything.includes(value));
+}
+
+async function stillStored(values: string[]) {
+  const tables = await dump();
+  return values.filter((value) => tables.some(({ text }) => text.includes(value)));
+}
+
+async function tablesHolding(value: string) {
+  return (await dump()).filter(({ text }) => text.includes(value)).map(({ table }) => table);
 }
 
 const idOf = (url: string) => url.split('/').at(-1)!;
@@ -32,6 +42,7 @@ test("an operator erases a customer from every table, and the review stays as a 
   const request = {
     origin: { ...addresses.gangnam, label: '강남구 지울로 1', detail: '지울호', lat: 37.501234 },
     items: [{ catalogId: 'bed' as const, qty: 1, note: '지울메모' }],
+    note: '지울요청',
     photoUrls: [photo],
   };
   const { partner, request: done } = await make.completedJob({ customer, request });
@@ -39,7 +50,9 @@ test("an operator erases a customer from every table, and the review stays as a 
     body: { requestId: done.id, stars: 5, text: '남아 있어야 하는 후기예요.' },
   });
   await customer.call('reportReview', { id: review.id, body: { reason: '지울신고' } });
-  await customer.call('createInquiry', { body: { body: '지울문의' } });
+  await customer.call('createInquiry', { body: { body: '지울문의', requestId: done.id } });
+  const dropped = await make.matchedJob({ customer, partner });
+  await partner.call('backOut', { id: dropped.request.id, body: { reason: '지울사유' } });
   await customer.call('registerDevice', { body: { token: 'ExponentPushToken[erased]' } });
   const personal = [
     customer.user.phone,
@@ -48,11 +61,16 @@ test("an operator erases a customer from every table, and the review stays as a 
     '지울호',
     '37.501234',
     '지울메모',
+    '지울요청',
+    '지울사유',
     '지울신고',
     '지울문의',
     idOf(photo),
   ];
   expect(await stillStored(personal)).toEqual(personal);
+  expect(await tablesHolding(customer.id)).toEqual(
+    expect.arrayContaining(['notices', 'daily_usage']),
+  );
 
   const { id } = await customer.call('deleteAccount');
   expect((await customer.attempt('getMe')).status).toBe(401);
@@ -62,7 +80,20 @@ test("an operator erases a customer from every table, and the review stays as a 
   await (await make.operator()).call('finishDeletion', { id });
 
   expect(await stillStored(personal)).toEqual([]);
+  expect(await tablesHolding(customer.id)).toEqual(['deletions', 'requests', 'reviews', 'users']);
   expect((await make.signIn(customer.user.phone)).id).not.toBe(customer.id);
+});
+
+test("a sign-in that was never finished leaves its number's hash for a day", async () => {
+  const phone = '+821098765432';
+  await make.anonymous.call('startPhoneSignIn', { body: { phone } });
+  await make.anonymous.attempt('verifyPhoneSignIn', { body: { phone, code: '111111' } });
+  expect(await tablesHolding(phone)).toEqual([]);
+  expect(await tablesHolding(context.hash(phone))).toEqual(['sign_in_codes', 'wrong_tries']);
+
+  clock.advance(DAY);
+  await runTimers();
+  expect(await tablesHolding(context.hash(phone))).toEqual([]);
 });
 
 test('the timer erases a suspended partner on day 28, and their number stays flagged', async () => {

@@ -1,39 +1,19 @@
 import type { DeletionRequest } from '@moving-quotes/core';
 import { eq } from 'drizzle-orm';
-import type { Db } from '../../db/database';
 import {
   dailyUsage,
   deletions,
   inquiries,
   notices,
-  quotes,
-  requests,
   reviewReports,
   uploads,
   users,
 } from '../../db/schema';
 import { firstOrNotFound } from '../../errors';
 import type { Transaction } from '../context';
+import { eraseMoveData } from '../requests/erasure';
 import { eraseVerification } from '../verification/departure';
 import { deletionView } from './deletion';
-
-async function eraseRequests(db: Db, customerId: string): Promise<void> {
-  for (const { id, move } of await db
-    .select()
-    .from(requests)
-    .where(eq(requests.customerId, customerId))) {
-    const items = move.items.map((item) => ({ ...item, note: '' }));
-    await db
-      .update(requests)
-      .set({
-        streets: null,
-        move: { ...move, items, photoUrls: [] },
-        idempotencyKey: null,
-        bodyHash: null,
-      })
-      .where(eq(requests.id, id));
-  }
-}
 
 /** Erases a deleted account's personal data. Its reviews stay, as those of a former user. */
 export async function finishDeletion(tx: Transaction, id: string): Promise<DeletionRequest> {
@@ -44,8 +24,7 @@ export async function finishDeletion(tx: Transaction, id: string): Promise<Delet
   const { userId } = deletion;
   await db.update(users).set({ displayName: '' }).where(eq(users.id, userId));
   await eraseVerification(tx, userId);
-  await db.update(quotes).set({ note: '' }).where(eq(quotes.partnerId, userId));
-  await eraseRequests(db, userId);
+  await eraseMoveData(db, userId);
   await db.delete(uploads).where(eq(uploads.ownerId, userId));
   await db.delete(inquiries).where(eq(inquiries.userId, userId));
   await db.delete(reviewReports).where(eq(reviewReports.reporterId, userId));

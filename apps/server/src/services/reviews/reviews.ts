@@ -2,17 +2,18 @@ import {
   FORMER_USER,
   maskPhoneNumbers,
   publicName,
-  statusAt,
   type NewReview,
   type Page,
   type Review,
 } from '@moving-quotes/core';
 import { and, eq } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import { requests, reviews, users } from '../../db/schema';
-import { firstOrNotFound, refuse } from '../../errors';
+import { reviews, users } from '../../db/schema';
+import { refuse } from '../../errors';
+import { requireOwnRequest } from '../access';
 import { lockUser, type UserRow } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
+import { lockChosenPartner, lockRequest } from '../requests/state';
 import { iso } from '../wire-time';
 import { refreshRating, visibleReviewsOf } from '../partners/ratings';
 
@@ -54,14 +55,9 @@ export async function createReview(
   review: NewReview,
 ): Promise<Review> {
   const author = await lockUser(tx, customerId);
-  const request = firstOrNotFound(
-    await tx.db
-      .select()
-      .from(requests)
-      .where(and(eq(requests.id, review.requestId), eq(requests.customerId, customerId))),
-  );
-  const partnerId = request.chosenPartnerId;
-  if (!partnerId || statusAt(request, tx.now()) !== 'completed') refuse('move_not_completed');
+  const partnerId = await lockChosenPartner(tx, review.requestId);
+  const { status } = requireOwnRequest(customerId, await lockRequest(tx, review.requestId));
+  if (!partnerId || status !== 'completed') refuse('move_not_completed');
 
   const [created] = await tx.db
     .insert(reviews)

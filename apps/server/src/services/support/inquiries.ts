@@ -1,8 +1,9 @@
 import type { Inquiry, NewInquiry, Page } from '@moving-quotes/core';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
-import { inquiries, requests } from '../../db/schema';
+import { inquiries } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
+import { isPartyTo } from '../access';
 import { lockUser } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
 import { countTowardsDailyLimit } from '../daily-limits';
@@ -24,11 +25,6 @@ export function inquiryView(row: typeof inquiries.$inferSelect): Inquiry {
     createdAt: iso(row.createdAt),
     answeredAt: isoOrNull(row.answeredAt),
   };
-}
-
-async function isPartyTo({ db }: Scope, userId: string, requestId: string): Promise<boolean> {
-  const isParty = or(eq(requests.customerId, userId), eq(requests.chosenPartnerId, userId));
-  return (await db.$count(requests, and(eq(requests.id, requestId), isParty))) > 0;
 }
 
 /** Sending an unanswered inquiry again, as a retry does, adds no second one. */

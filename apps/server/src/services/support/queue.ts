@@ -37,7 +37,7 @@ async function loadMoves(scope: Scope, requestIds: string[]): Promise<ReportedMo
       destination: findRegion(request.destinationRegion) ?? null,
       customer: person(request.customerId),
       partner: quote && person(quote.partnerId),
-      quote: quote && quoteView(quote, status),
+      quote: quote && quoteView(quote, { ...request, status }),
     };
   });
 }
