@@ -22,8 +22,17 @@ import { deviceSlice } from './slices/device';
 import { draftsSlice } from './slices/drafts';
 import { sessionSlice, signedOut, tokenRefused, userRefreshed } from './slices/session';
 import { signOutsSlice } from './slices/signOuts';
+import { uploadsSlice } from './slices/uploads';
 
-const reducer = combineSlices(server, sessionSlice, deviceSlice, draftsSlice, closuresSlice, signOutsSlice);
+const reducer = combineSlices(
+  server,
+  sessionSlice,
+  deviceSlice,
+  draftsSlice,
+  closuresSlice,
+  signOutsSlice,
+  uploadsSlice,
+);
 
 export type StoreState = ReturnType<typeof reducer>;
 export type StoreDispatch = ThunkDispatch<StoreState, unknown, UnknownAction>;
@@ -55,8 +64,7 @@ for (const { matchFulfilled } of [
 export function createStore(): Store {
   const store = configureStore({
     reducer,
-    middleware: (defaults) =>
-      defaults().concat(reactions.middleware, server.middleware),
+    middleware: (defaults) => defaults().concat(reactions.middleware, server.middleware),
   });
   dropOutdated(store);
   subscribeToSaved(store);
