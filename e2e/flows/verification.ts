@@ -12,7 +12,8 @@ export const REQUIRED_TICKS = [
 ];
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const standing = (page: Page) => page.getByTestId('standing').filter({ visible: true });
+export const standing = (page: Page) =>
+  page.getByTestId('verification-status').filter({ visible: true });
 
 /** Leaves the step, once any upload has finished. */
 export async function next(page: Page) {
@@ -21,10 +22,13 @@ export async function next(page: Page) {
 
 export async function fillInBusiness(page: Page, businessName: string) {
   await field(page, 'Business name').fill(businessName);
-  await field(page, 'Business registration number').fill(uniqueRegistrationNumber());
+  const bizRegNo = uniqueRegistrationNumber();
+  await field(page, 'Business registration number').fill(bizRegNo);
   await field(page, 'Representative’s name').fill('박도윤');
   await field(page, 'Opening date').fill('2019년 3월 5일');
   await field(page, 'Business phone').fill('02-123-4567');
+  await field(page, 'Permit number').fill(`제2019-${bizRegNo}호`);
+  await page.getByRole('radio', { name: 'Carrier' }).click();
 }
 
 /** Searches the picker for a region, and ticks it. */

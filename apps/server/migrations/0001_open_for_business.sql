@@ -68,6 +68,8 @@ CREATE TABLE "daily_usage" (
 	CONSTRAINT "daily_usage_user_id_action_pk" PRIMARY KEY("user_id","action")
 );
 --> statement-breakpoint
+DROP INDEX "partners_name";--> statement-breakpoint
+DROP INDEX "submissions_number";--> statement-breakpoint
 DROP INDEX "requests_matched";--> statement-breakpoint
 /* 
     Unfortunately in current drizzle-kit version we can't automatically get name for primary key.
@@ -125,10 +127,47 @@ CREATE INDEX "partners_former_number" ON "partners" USING btree ("former_number_
 CREATE INDEX "partners_checked" ON "partners" USING btree ("verified_at") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "partners_insured" ON "partners" USING btree ("insured_until") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "partners_to_remind" ON "partners" USING btree ("remind_on") WHERE verification = 'approved' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "submissions_fingerprints" ON "submissions" USING gin ("fingerprints") WHERE not superseded;--> statement-breakpoint
+CREATE INDEX "submissions_name" ON "submissions" USING gin (string_to_array(replace(lower(normalize((application ->> 'businessName'), nfkc)), ' ', ''), null)) WHERE not superseded;--> statement-breakpoint
+CREATE INDEX "submissions_number_runs" ON "submissions" USING gin ((array[substr((application ->> 'bizRegNo'), 1, 3), substr((application ->> 'bizRegNo'), 2, 3), substr((application ->> 'bizRegNo'), 3, 3), substr((application ->> 'bizRegNo'), 4, 3), substr((application ->> 'bizRegNo'), 5, 3), substr((application ->> 'bizRegNo'), 6, 3), substr((application ->> 'bizRegNo'), 7, 3), substr((application ->> 'bizRegNo'), 8, 3)])) WHERE not superseded;--> statement-breakpoint
 CREATE INDEX "requests_booked" ON "requests" USING btree ("chosen_partner_id","move_date") WHERE status = 'matched';--> statement-breakpoint
 CREATE INDEX "requests_irregular" ON "requests" USING btree ("chosen_partner_id") WHERE completed_early or cancel_note is not null or cancel_reason = 'partner_backed_out';--> statement-breakpoint
 CREATE INDEX "review_reports_order" ON "review_reports" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "reviews_hidden" ON "reviews" USING btree ("seq") WHERE hiding is not null;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
 UPDATE "requests" SET "completed_early" = true WHERE "completed_at" < ("move_date"::timestamp AT TIME ZONE 'UTC') - interval '9 hours';--> statement-breakpoint
-UPDATE "requests" SET "on_hold" = true, "lapses_at" = "lapses_at" - interval '24 hours' FROM "partners" WHERE "partners"."user_id" = "chosen_partner_id" AND "status" = 'matched' AND "verification" = 'suspended';
+UPDATE "requests" SET "on_hold" = true, "lapses_at" = "lapses_at" - interval '24 hours' FROM "partners" WHERE "partners"."user_id" = "chosen_partner_id" AND "status" = 'matched' AND "verification" = 'suspended';--> statement-breakpoint
+-- A partner's current submissions are the newest, and the newest approved one.
+update submissions set superseded = true
+where exists (
+  select from submissions as later
+  where later.partner_id = submissions.partner_id and later.seq > submissions.seq
+    and (submissions.status <> 'approved' or later.status = 'approved')
+);
+--> statement-breakpoint
+update submissions set digests = coalesce((
+  select jsonb_object_agg(document ->> 'kind', encode(sha256(uploads."full"), 'hex'))
+  from jsonb_array_elements(application -> 'documents') as document
+  join uploads on uploads.id = right(document ->> 'url', 36)::uuid
+), '{}');
+--> statement-breakpoint
+update submissions set fingerprints =
+  array['bizRegNo:' || (application ->> 'bizRegNo'), 'businessPhone:' || (application ->> 'businessPhone')]
+  || array(select 'document:' || value from jsonb_each_text(digests));
+--> statement-breakpoint
+update submissions
+set application = application
+  || jsonb_build_object('vehicleType', vehicle_type, 'moveTypes', move_types, 'regions', regions)
+from partners
+where partners.user_id = submissions.partner_id and submissions.status = 'pending';
+--> statement-breakpoint
+-- The name in force at a step is the last approved one, or until then the last submitted one.
+update verification_log set business_name = (
+  select application ->> 'businessName'
+  from verification_log as step join submissions on submissions.id = step.submission_id
+  where step.partner_id = verification_log.partner_id and step.seq <= verification_log.seq
+  order by step.event = 'approve' desc, step.seq desc
+  limit 1
+);
+--> statement-breakpoint
+update partners set remind_on = insured_until - 30 where insured_until is not null;

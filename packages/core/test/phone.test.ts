@@ -21,6 +21,6 @@ test.each([
   expect(businessPhoneField.parse(stored)).toBe(stored);
 });
 
-test.each(['010-234-5678', '1234-5678', '02-2123-4567~'])('%s is no business phone', (typed) => {
+test.each(['010-234-5678', '1234-5678', '2123-4567~8'])('%s is no business phone', (typed) => {
   expect(businessPhoneField.safeParse(typed).success).toBe(false);
 });

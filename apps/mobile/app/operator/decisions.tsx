@@ -1,8 +1,8 @@
 import type { LoggedDecision } from '@moving-quotes/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openPartner, openSubmission } from '@/components/business/operator/links';
 import { groundsText, whenAndWho } from '@/components/business/verification/describe';
 import { eventStyle } from '@/components/business/verification/statusStyle';
 import { ListScreen } from '@/components/layout';
@@ -13,20 +13,18 @@ import { useListDecisionsInfiniteQuery } from '@/store';
 function DecisionCard({ decision }: { decision: LoggedDecision }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { event, submissionId, partnerId } = decision;
-  const open = (): void =>
-    router.push(
-      submissionId ? `/operator/verifications/${submissionId}` : `/operator/partners/${partnerId}`,
-    );
+  const { event, submissionId, partnerId, former } = decision;
+  const grounds = groundsText(decision, t);
+  const open = (): void => (submissionId ? openSubmission(submissionId) : openPartner(partnerId));
   return (
-    <Card gap="sm" onPress={open}>
+    <Card gap="sm" onPress={former ? undefined : open}>
       <ItemRow
         {...eventStyle[event]}
-        title={decision.businessName}
+        title={former ? t('terms.formerUser') : decision.businessName}
         detail={whenAndWho(decision, format)}
       />
       <Text variant="smallStrong">{t(`terms.verificationEvent.${event}`)}</Text>
-      <Text variant="small">{groundsText(decision, t)}</Text>
+      {grounds ? <Text variant="small">{grounds}</Text> : null}
     </Card>
   );
 }

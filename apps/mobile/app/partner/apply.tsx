@@ -1,15 +1,16 @@
 import type { IssueTarget, PartnerProfile } from '@moving-quotes/core';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicationSummary } from '@/components/business/verification/ApplicationSummary';
 import { BusinessFields } from '@/components/business/verification/BusinessFields';
-import { faultsText } from '@/components/business/verification/describe';
+import { faultsText, targetsText } from '@/components/business/verification/describe';
 import { DocumentFields } from '@/components/business/verification/DocumentFields';
+import { ProfileGate, STATUS_SCREEN } from '@/components/business/verification/ProfileGate';
 import { ServiceFields } from '@/components/business/verification/ServiceFields';
-import { goBack, MissingData, Screen, shownData } from '@/components/layout';
+import { goBack, Screen } from '@/components/layout';
 import {
   ConfirmButton,
   Button,
@@ -19,11 +20,9 @@ import {
   Notice,
   StepProgress,
 } from '@/components/ui';
-import { useApplication } from '@/hooks/verification/useApplication';
-import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
 import { fieldsOfStep } from '@/hooks/verification/applicationForm';
-
-const STATUS = '/partner/verification';
+import { useApplication } from '@/hooks/verification/useApplication';
+import { useListRegionsQuery } from '@/store';
 
 function ApplicationForm({ profile }: { profile: PartnerProfile | null }): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +30,9 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
   const { step: openAt } = useLocalSearchParams<{ step?: string }>();
   const application = useApplication(profile, {
     openAt,
-    onSent: (): void => router.dismissTo(STATUS),
+    onSent: (): void => router.dismissTo(STATUS_SCREEN),
   });
-  const { form, steps, step, goTo, edited } = application;
+  const { form, steps, step, goTo, edited, repeated, unfixed } = application;
 
   const position = steps.indexOf(step);
   const previous = steps[position - 1];
@@ -43,14 +42,13 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
   const nothingNew = isLast && profile !== null && !profile.rejectReason && edited.length === 0;
   const invalid = fieldsOfStep[step].find((field) => form.formState.errors[field]);
 
-  const faultOf = (target: IssueTarget): string | undefined => {
-    const faults = edited.includes(target) ? '' : faultsText(profile?.issues ?? [], target, t);
-    return faults ? t('verification.toFix', { faults }) : undefined;
-  };
-  const unfixed = fieldsOfStep[step].filter(faultOf).map((field) => t(`terms.target.${field}`));
-  const reminder =
-    unfixed.length > 0 ? t('verification.stillToFix', { names: unfixed.join(', ') }) : undefined;
-  const leave = (): void => goBack(STATUS);
+  const faultOf = (target: IssueTarget): string | undefined =>
+    profile && unfixed.includes(target)
+      ? t('verification.toFix', { faults: faultsText(profile.issues, target, t) })
+      : undefined;
+  const names = targetsText(isLast ? unfixed : fieldsOfStep[step].filter(faultOf), t);
+  const reminder = names ? t('verification.stillToFix', { names }) : undefined;
+  const leave = (): void => goBack(STATUS_SCREEN);
 
   return (
     <FormProvider {...form}>
@@ -92,13 +90,18 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
         {step === 'business' && <BusinessFields faultOf={faultOf} />}
         {step === 'service' && <ServiceFields regions={regions} faultOf={faultOf} />}
         {step === 'documents' && (
-          <DocumentFields uploads={application.uploads} lost={application.lost} faultOf={faultOf} />
+          <DocumentFields
+            uploads={application.uploads}
+            lost={application.lost}
+            repeated={repeated}
+            faultOf={faultOf}
+          />
         )}
         {isLast && (
           <ApplicationSummary
             steps={steps}
             regions={regions.data?.items}
-            edited={edited}
+            edits={application}
             faultOf={faultOf}
             onEdit={goTo}
           />
@@ -111,7 +114,10 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
             label={t('verification.discard')}
             question={t('verification.discardQuestion')}
             message={t('verification.discardDetail')}
-onConfirm={() => {application.discard(); leave();}}
+            onConfirm={() => {
+              application.discard();
+              leave();
+            }}
           />
         )}
       </Screen>
@@ -121,17 +127,9 @@ onConfirm={() => {application.discard(); leave();}}
 
 export default function Apply(): ReactElement {
   const { t } = useTranslation();
-  const query = useGetVerificationQuery();
-  const profile = shownData(query);
-
-  if (profile === undefined) {
-    return (
-      <Screen title={t('verification.applyTitle')} back={STATUS}>
-        <MissingData query={query} />
-      </Screen>
-    );
-  }
-  if (profile?.verification === 'suspended') return <Redirect href={STATUS} />;
-  // A new submission or a decision changes what the form starts from.
-  return <ApplicationForm key={profile?.history.length} profile={profile} />;
+  return (
+    <ProfileGate title={t('verification.applyTitle')}>
+      {(profile) => <ApplicationForm profile={profile} />}
+    </ProfileGate>
+  );
 }

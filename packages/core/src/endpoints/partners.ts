@@ -1,14 +1,10 @@
 import { z } from 'zod';
 import { addressText } from '../input/text';
 import { verificationStatuses } from '../vocabulary';
-import { pageOf, pageQuerySchema } from '../wire/common';
+import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
+import { partnerDetailSchema, partnerRowSchema, recheckSchema } from '../wire/console';
 import { publicPartnerSchema } from '../wire/partner';
-import {
-  offeringSchema,
-  partnerProfileSchema,
-  partnerRowSchema,
-  reasonSchema,
-} from '../wire/verification';
+import { offeringSchema, partnerProfileSchema, reasonSchema } from '../wire/verification';
 import type { Endpoints } from './endpoint';
 
 export const partnerEndpoints = {
@@ -30,7 +26,7 @@ export const partnerEndpoints = {
   listPartners: {
     method: 'GET',
     path: '/admin/partners',
-    summary: 'Partners, newest first; `q` finds a business name or registration number',
+    summary: 'Partners, newest first; `q` finds part of a name or registration number',
     access: ['operator'],
     query: pageQuerySchema.extend({
       q: addressText.optional(),
@@ -41,9 +37,9 @@ export const partnerEndpoints = {
   getPartnerProfile: {
     method: 'GET',
     path: '/admin/partners/:id',
-    summary: "A partner's profile and history",
+    summary: "A partner's profile and history, with the account behind it",
     access: ['operator'],
-    reply: partnerProfileSchema,
+    reply: partnerDetailSchema,
   },
   suspendPartner: {
     method: 'POST',
@@ -59,6 +55,30 @@ export const partnerEndpoints = {
     summary: 'Return a suspended partner to their earlier state',
     access: ['operator'],
     body: reasonSchema,
+    reply: partnerProfileSchema,
+  },
+  revokePartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/revoke',
+    summary: 'End an approval: suspend the partner and free their registration number',
+    access: ['operator'],
+    body: reasonSchema,
+    reply: partnerProfileSchema,
+  },
+  listRechecks: {
+    method: 'GET',
+    path: '/admin/rechecks',
+    summary: 'Partners whose approval is a year old, or whose insurance is about to end',
+    access: ['operator'],
+    query: pageQuerySchema,
+    reply: pageOf(recheckSchema),
+  },
+  recheckPartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/recheck',
+    summary: 'Confirm that an approved business is still active',
+    access: ['operator'],
+    body: emptySchema,
     reply: partnerProfileSchema,
   },
 } as const satisfies Endpoints;

@@ -1,13 +1,19 @@
-import { pageOf, pageQuerySchema } from '../wire/common';
+import { z } from 'zod';
+import { documentKinds } from '../vocabulary';
+import { emptySchema, pageOf, pageQuerySchema } from '../wire/common';
+import {
+  decisionOutcomeSchema,
+  loggedDecisionSchema,
+  queueCountsSchema,
+  queueEntrySchema,
+  submissionReviewSchema,
+} from '../wire/console';
 import {
   applicationSchema,
   approvalSchema,
-  decisionOutcomeSchema,
-  loggedDecisionSchema,
+  documentUrlsSchema,
   partnerProfileSchema,
-  queueEntrySchema,
   rejectionSchema,
-  submissionReviewSchema,
 } from '../wire/verification';
 import type { Endpoints } from './endpoint';
 
@@ -26,6 +32,29 @@ export const verificationEndpoints = {
     summary: 'Your profile, newest submission and history; 404 before applying',
     access: ['partner'],
     reply: partnerProfileSchema,
+  },
+  withdrawChange: {
+    method: 'POST',
+    path: '/partners/verification/withdraw',
+    summary: 'Drop a pending or rejected change, which leaves the approved details',
+    access: ['partner'],
+    body: emptySchema,
+    reply: partnerProfileSchema,
+  },
+  findRepeatedDocuments: {
+    method: 'GET',
+    path: '/partners/verification/repeats',
+    summary: 'Which of these uploads are the same file as in your newest submission',
+    access: ['partner'],
+    query: documentUrlsSchema,
+    reply: z.object({ kinds: z.array(z.enum(documentKinds)) }),
+  },
+  getQueueCounts: {
+    method: 'GET',
+    path: '/admin/queues',
+    summary: 'How many items wait in each queue, counted up to 100',
+    access: ['operator'],
+    reply: queueCountsSchema,
   },
   listVerificationQueue: {
     method: 'GET',
@@ -61,7 +90,7 @@ export const verificationEndpoints = {
   listDecisions: {
     method: 'GET',
     path: '/admin/decisions',
-    summary: 'Every approval, rejection, suspension and reinstatement, newest first',
+    summary: 'Every decision on a partner, newest first',
     access: ['operator'],
     query: pageQuerySchema,
     reply: pageOf(loggedDecisionSchema),

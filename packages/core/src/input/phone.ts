@@ -22,6 +22,8 @@ const LINE_TYPES: (PhoneNumberType | undefined)[] = [
   'TOLL_FREE',
   'PERSONAL_NUMBER',
 ];
+// With no area code, 2123-4567 would be read as 02-123-4567, which is someone else's.
+const LOCAL = /^[2-7]/;
 // A business card writes consecutive lines as 02-2123-4567~8.
 const FURTHER_LINES = /[~〜∼]\d{1,4}$/;
 // It groups these forwarding numbers as 050-71234-5678.
@@ -31,6 +33,7 @@ function readKoreanNumber(
   digits: string,
   accepts: (phone: PhoneNumber) => boolean,
 ): string | undefined {
+  if (LOCAL.test(digits)) return undefined;
   const options = { defaultCountry: 'KR', extract: false } as const;
   const phone = parsePhoneNumberFromString(digits, options, metadata);
   return phone?.country === 'KR' && !phone.ext && accepts(phone) ? phone.number : undefined;

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import type { ProblemCode } from '../problems';
 import { ungrouped } from './typing';
 
+export const REGISTRATION_DIGITS = 10;
+
 function registrationProblem(digits: string): ProblemCode | undefined {
   if (digits === '') return 'required';
-  if (!/^\d{10}$/.test(digits)) return 'registration_length';
+  if (digits.length !== REGISTRATION_DIGITS || /\D/.test(digits)) return 'registration_length';
   const result = validate(digits);
   if (result.isValid) return undefined;
   return result.error.name === 'InvalidChecksum'

@@ -1,44 +1,56 @@
 import { koreanDay, type Day, type Instant } from '../calendar';
+import { permitKey } from '../input/permit-number';
 import type { ProblemCode } from '../problems';
 import {
   businessFields,
   documentKinds,
+  issueTargets,
   requiredDocumentKinds,
+  type BusinessField,
   type DocumentKind,
   type IssueTarget,
 } from '../vocabulary';
-import type { Business, PartnerDocument } from '../wire/verification';
+import type { Application, PartnerDocument } from '../wire/verification';
 
 export function openingDateProblem(openedOn: Day, now: Instant): ProblemCode | undefined {
   return openedOn > koreanDay(now) ? 'opened_in_future' : undefined;
-}
-
-/** A policy covers the whole of its last day. */
-export function isInsured(insuredUntil: Day | null, today: Day): boolean {
-  return insuredUntil !== null && today <= insuredUntil;
 }
 
 export function isRequiredDocument(kind: DocumentKind): boolean {
   return requiredDocumentKinds.some((required) => required === kind);
 }
 
-type Reviewed = Business & { documents: PartnerDocument[] };
+export function isBusinessField(target: IssueTarget): target is BusinessField {
+  return businessFields.some((field) => field === target);
+}
+
+export function isDocumentKind(target: IssueTarget): target is DocumentKind {
+  return documentKinds.some((kind) => kind === target);
+}
 
 export function findDocument(
-  { documents }: Pick<Reviewed, 'documents'>,
+  { documents }: Pick<Application, 'documents'>,
   kind: DocumentKind,
 ): PartnerDocument | undefined {
   return documents.find((document) => document.kind === kind);
 }
 
-/** The reviewed fields and documents in which an application differs from an earlier one. */
-export function changesBetween(before: Reviewed, after: Reviewed): IssueTarget[] {
-  const documentChanged = (kind: DocumentKind): boolean => {
-    const [old, current] = [findDocument(before, kind), findDocument(after, kind)];
-    return old?.url !== current?.url || old?.expiresOn !== current?.expiresOn;
-  };
-  return [
-    ...businessFields.filter((field) => before[field] !== after[field]),
-    ...documentKinds.filter(documentChanged),
-  ];
+/** A file is known by its digest where that is at hand, since each upload of it has a new URL. */
+export type ComparedApplication = Application & { digests?: Partial<Record<DocumentKind, string>> };
+
+function comparable(application: ComparedApplication, target: IssueTarget): string {
+  if (isDocumentKind(target)) {
+    const document = findDocument(application, target);
+    return [application.digests?.[target] ?? document?.url, document?.expiresOn].join();
+  }
+  if (target === 'permitNo') return permitKey(application.permitNo ?? '');
+  return [application[target] ?? ''].flat().sort().join();
+}
+
+/** Where an application differs from an earlier one in more than how it was typed or uploaded. */
+export function changesBetween(
+  before: ComparedApplication,
+  after: ComparedApplication,
+): IssueTarget[] {
+  return issueTargets.filter((target) => comparable(before, target) !== comparable(after, target));
 }

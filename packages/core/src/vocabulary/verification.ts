@@ -1,11 +1,30 @@
 export const verificationStatuses = ['pending', 'approved', 'rejected', 'suspended'] as const;
 export type VerificationStatus = (typeof verificationStatuses)[number];
 
-export const submissionStatuses = ['pending', 'approved', 'rejected', 'replaced'] as const;
+export const submissionStatuses = [
+  'pending',
+  'approved',
+  'rejected',
+  'replaced',
+  'withdrawn',
+] as const;
 export type SubmissionStatus = (typeof submissionStatuses)[number];
 
-export const verificationEvents = ['submit', 'approve', 'reject', 'suspend', 'reinstate'] as const;
+export const verificationEvents = [
+  'submit',
+  'withdraw',
+  'approve',
+  'reject',
+  'suspend',
+  'reinstate',
+  'revoke',
+  'recheck',
+] as const;
 export type VerificationEvent = (typeof verificationEvents)[number];
+
+/** 운송사업, which carries goods itself, and 운송주선사업, which arranges carriage. */
+export const permitTypes = ['carrier', 'broker'] as const;
+export type PermitType = (typeof permitTypes)[number];
 
 export const businessFields = [
   'businessName',
@@ -13,8 +32,12 @@ export const businessFields = [
   'representativeName',
   'openedOn',
   'businessPhone',
+  'permitNo',
+  'permitType',
 ] as const;
 export type BusinessField = (typeof businessFields)[number];
+
+export const offeringFields = ['vehicleType', 'moveTypes', 'regions'] as const;
 
 export const requiredDocumentKinds = ['business_registration', 'transport_permit'] as const;
 export const documentKinds = [
@@ -24,13 +47,7 @@ export const documentKinds = [
 ] as const;
 export type DocumentKind = (typeof documentKinds)[number];
 
-export const issueTargets = [
-  ...businessFields,
-  'vehicleType',
-  'regions',
-  'moveTypes',
-  ...documentKinds,
-] as const;
+export const issueTargets = [...businessFields, ...offeringFields, ...documentKinds] as const;
 export type IssueTarget = (typeof issueTargets)[number];
 
 export const issueCodes = [
@@ -45,6 +62,10 @@ export const issueCodes = [
   'other',
 ] as const;
 export type IssueCode = (typeof issueCodes)[number];
+
+/** What two accounts can have in common that two businesses cannot. */
+export const sharedDetails = ['bizRegNo', 'permitNo', 'businessPhone', 'document'] as const;
+export type SharedDetail = (typeof sharedDetails)[number];
 
 export const requiredChecks = [
   'registration_matches',

@@ -23,9 +23,9 @@ export const publicPartnerSchema = partnerSummarySchema.extend({
   businessPhone: z.string(),
   regions: z.array(z.string()),
   moveTypes: z.array(z.enum(moveTypes)),
-  /** What the operator checked, and when. */
+  /** What the operator checked, and when. Nothing, once the approval is revoked. */
   checks: z.array(z.enum(approvalChecks)),
-  verifiedAt: instantSchema,
+  verifiedAt: instantSchema.nullable(),
   insuredUntil: replyDaySchema.nullable(),
   /** How many visible reviews gave 1, 2, 3, 4 and 5 stars. */
   ratingBreakdown: z.array(z.number()),

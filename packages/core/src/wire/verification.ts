@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema } from '../input/day';
+import { permitNumberField } from '../input/permit-number';
 import { businessPhoneField } from '../input/phone';
 import { registrationNumberField } from '../input/registration-number';
 import { nameText, reasonText } from '../input/text';
@@ -10,12 +11,14 @@ import {
   issueCodes,
   issueTargets,
   moveTypes,
+  permitTypes,
   requiredChecks,
   requiredDocumentKinds,
   submissionStatuses,
   vehicleTypes,
   verificationEvents,
   verificationStatuses,
+  type DocumentKind,
 } from '../vocabulary';
 import { idSchema, instantSchema, replyDaySchema, setOf, uploadUrlSchema } from './common';
 import { regionCodeSchema } from './geo';
@@ -27,6 +30,8 @@ export const businessSchema = z.object({
   representativeName: nameText,
   openedOn: daySchema,
   businessPhone: businessPhoneField,
+  permitNo: permitNumberField.nullish(),
+  permitType: z.enum(permitTypes).nullish(),
 });
 export type Business = z.infer<typeof businessSchema>;
 
@@ -81,9 +86,11 @@ const storedBusinessShape = {
   representativeName: z.string(),
   openedOn: replyDaySchema,
   businessPhone: z.string(),
+  permitNo: z.string().nullable(),
+  permitType: z.enum(permitTypes).nullable(),
 };
 
-/** An application as it was sent. It never changes; a correction is a new submission. */
+/** An application as it was sent; a correction is a new one. While it waits, its offering is the one in force. */
 export const submissionSchema = z.object({
   submissionId: idSchema,
   partnerId: idSchema,
@@ -117,6 +124,8 @@ export const partnerProfileSchema = z.object({
   verifiedAt: instantSchema.nullable(),
   insuredUntil: replyDaySchema.nullable(),
   suspendReason: z.string().nullable(),
+  /** Suspended because the approval was revoked. */
+  revoked: z.boolean(),
   yearsActive: z.number(),
   jobsCompleted: z.number(),
   ratingAvg: z.number(),
@@ -126,6 +135,8 @@ export const partnerProfileSchema = z.object({
   /** The newest submission, which for an approved partner may be a change under review. */
   submission: submissionSchema,
   submissionId: idSchema,
+  /** The one whose details and documents are in force. */
+  approvedSubmission: submissionSchema.nullable(),
   rejectReason: z.string().nullable(),
   issues: z.array(issueSchema),
   /** Oldest first. */
@@ -133,45 +144,10 @@ export const partnerProfileSchema = z.object({
 });
 export type PartnerProfile = z.infer<typeof partnerProfileSchema>;
 
-export const partnerRowSchema = partnerProfileSchema.pick({
-  userId: true,
-  businessName: true,
-  bizRegNo: true,
-  verification: true,
-  jobsCompleted: true,
-  ratingAvg: true,
-  ratingCount: true,
-});
-export type PartnerRow = z.infer<typeof partnerRowSchema>;
-
-export const queueEntrySchema = submissionSchema
-  .pick({
-    submissionId: true,
-    partnerId: true,
-    submittedAt: true,
-    businessName: true,
-    bizRegNo: true,
-  })
-  .extend({ kind: z.enum(['first', 'resubmission', 'change']) });
-export type QueueEntry = z.infer<typeof queueEntrySchema>;
-
-export const submissionReviewSchema = z.object({
-  submission: submissionSchema,
-  partner: partnerProfileSchema,
-  /** What differs from the previous submission or the approved one, and the earlier text. */
-  changes: z.array(z.object({ target: z.enum(issueTargets), before: z.string().optional() })),
-  /** Other accounts that hold or have applied with the same registration number. */
-  duplicates: z.array(partnerRowSchema),
-  /** The number belonged to an account that was deleted while suspended. */
-  numberFlagged: z.boolean(),
-});
-export type SubmissionReview = z.infer<typeof submissionReviewSchema>;
-
-export const decisionOutcomeSchema = z.object({ nextSubmissionId: idSchema.nullable() });
-export type DecisionOutcome = z.infer<typeof decisionOutcomeSchema>;
-
-export const loggedDecisionSchema = historyEntrySchema.extend({
-  partnerId: idSchema,
-  businessName: z.string(),
-});
-export type LoggedDecision = z.infer<typeof loggedDecisionSchema>;
+export const documentUrlsSchema = z.object({
+  business_registration: uploadUrlSchema.optional(),
+  transport_permit: uploadUrlSchema.optional(),
+  vehicle_registration: uploadUrlSchema.optional(),
+  cargo_insurance: uploadUrlSchema.optional(),
+} satisfies Record<DocumentKind, z.ZodType>);
+export type DocumentUrls = z.infer<typeof documentUrlsSchema>;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openSubmission } from '@/components/business/operator/links';
 import { QueueCard } from '@/components/business/operator/QueueCard';
 import { ListScreen } from '@/components/layout';
 import { EmptyView, IconButton } from '@/components/ui';
@@ -31,10 +32,7 @@ export default function Queue(): ReactElement {
       query={query}
       keyOf={(entry) => entry.submissionId}
       renderItem={(entry) => (
-        <QueueCard
-          entry={entry}
-          onPress={() => router.push(`/operator/verifications/${entry.submissionId}`)}
-        />
+        <QueueCard entry={entry} onPress={() => openSubmission(entry.submissionId)} />
       )}
       empty={
         <EmptyView

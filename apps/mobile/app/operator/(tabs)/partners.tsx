@@ -2,20 +2,18 @@ import { verificationStatuses, type VerificationStatus } from '@moving-quotes/co
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { PartnerItem } from '@/components/business/operator/PartnerItem';
 import { ListScreen } from '@/components/layout';
 import { ChoiceChip, EmptyView, Row, TextField } from '@/components/ui';
+import { useSettledText } from '@/hooks/address/useSettledText';
 import { useListPartnersInfiniteQuery } from '@/store';
-
-const TYPING_PAUSE = 250;
 
 export default function Partners(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [verification, setVerification] = useState<VerificationStatus>();
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE);
+  const q = useSettledText(typed);
   const query = useListPartnersInfiniteQuery({ query: { q, verification } });
   const isFiltered = q !== '' || verification !== undefined;
 

@@ -1,9 +1,14 @@
-import { reasonSchema } from '@moving-quotes/core';
+import type { IssueTarget, PartnerDetail } from '@moving-quotes/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountHolder } from '@/components/business/operator/AccountHolder';
+import { HometaxButton } from '@/components/business/operator/HometaxButton';
+import { openSubmission } from '@/components/business/operator/links';
 import { PartnerHeader } from '@/components/business/operator/PartnerHeader';
+import { RecheckButton } from '@/components/business/operator/RecheckButton';
+import { SanctionButton } from '@/components/business/operator/SanctionButton';
 import {
   BusinessFacts,
   DocumentFacts,
@@ -11,62 +16,46 @@ import {
 } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { QueryView, Screen, shownData } from '@/components/layout';
-import { Button, ConfirmationDialog, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import {
-  useGetPartnerProfileQuery,
-  useListRegionsQuery,
-  useReinstatePartnerMutation,
-  useSuspendPartnerMutation,
-} from '@/store';
-import { showToast } from '@/utils/toast';
+import { Column, Row } from '@/components/ui';
+import { useGetPartnerProfileQuery, useListRegionsQuery } from '@/store';
 
-type Sanction = 'suspend' | 'reinstate';
-
-function SanctionButton({ id, sanction }: { id: string; sanction: Sanction }): ReactElement {
+function Sanctions({ partner }: { partner: PartnerDetail }): ReactElement {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
-  const mutations = {
-    suspend: useSuspendPartnerMutation(),
-    reinstate: useReinstatePartnerMutation(),
-  };
-  const write = useWrite(mutations[sanction], {
-    form,
-    onDone: () => {
-      setAsking(false);
-      showToast({ tone: 'success', message: t(`operator.${sanction}.done`) });
-    },
-  });
-  const label = t(`operator.${sanction}.action`);
+  const { userId, verification, verifiedAt, revoked } = partner;
+  const sanction = verification === 'suspended' ? 'reinstate' : 'suspend';
+  return (
+    <Row>
+      {verifiedAt && <SanctionButton partnerId={userId} sanction="revoke" />}
+      <SanctionButton
+        key={sanction}
+        partnerId={userId}
+        sanction={sanction}
+        message={revoked ? t('operator.reinstate.afterRevocation') : undefined}
+      />
+    </Row>
+  );
+}
 
+function Details({ partner }: { partner: PartnerDetail }): ReactElement {
+  const { t } = useTranslation();
+  const regions = useListRegionsQuery();
+  const { approvedSubmission: approved, account, representativeName } = partner;
+  const markOf = (target: IssueTarget): ReactNode =>
+    target === 'representativeName' && <AccountHolder {...{ account, representativeName }} />;
   return (
     <>
-      <Button
-        needsNetwork
-        variant={sanction === 'suspend' ? 'plainDanger' : 'primary'}
-        label={label}
-        onPress={() => setAsking(true)}
+      <PartnerHeader partner={partner} />
+      <Column gap="sm">
+        <BusinessFacts business={partner} markOf={markOf} />
+        <HometaxButton bizRegNo={partner.bizRegNo} />
+        {partner.verification === 'approved' && <RecheckButton partner={partner} />}
+      </Column>
+      <ServiceFacts offering={partner} regions={regions.data?.items} />
+      <DocumentFacts
+        title={t(approved ? 'verification.approvedDocuments' : 'operator.sentDocuments')}
+        documents={(approved ?? partner.submission).documents}
       />
-      <ConfirmationDialog
-        visible={asking}
-        destructive={sanction === 'suspend'}
-        title={t(`operator.${sanction}.question`)}
-        message={t(`operator.${sanction}.detail`)}
-        confirmLabel={label}
-        write={write}
-        onCancel={() => setAsking(false)}
-        onConfirm={form.handleSubmit((body) => write.run({ id, body }))}
-      >
-        <FormTextField
-          multiline
-          control={form.control}
-          name="reason"
-          label={t('operator.reason')}
-          hint={t('operator.reasonHint')}
-        />
-      </ConfirmationDialog>
+      <History profile={partner} onOpen={openSubmission} />
     </>
   );
 }
@@ -75,28 +64,15 @@ export default function PartnerRecord(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetPartnerProfileQuery({ id });
-  const regions = useListRegionsQuery();
-  const status = shownData(query)?.verification;
-  const sanction = status === 'suspended' ? 'reinstate' : 'suspend';
-
+  const shown = shownData(query);
   return (
     <Screen
       title={t('operator.partner')}
       back="/operator/partners"
       onRefresh={query.refetch}
-      footer={status && <SanctionButton key={sanction} id={id} sanction={sanction} />}
+      footer={shown && <Sanctions partner={shown} />}
     >
-      <QueryView query={query}>
-        {(profile) => (
-          <>
-            <PartnerHeader profile={profile} />
-            <BusinessFacts business={profile} />
-            <ServiceFacts offering={profile} regions={regions.data?.items} />
-            <DocumentFacts documents={profile.submission.documents} />
-            <History profile={profile} />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(partner) => <Details partner={partner} />}</QueryView>
     </Screen>
   );
 }

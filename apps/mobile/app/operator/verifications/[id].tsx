@@ -1,17 +1,13 @@
-import {
-  approvalSchema,
-  rejectionSchema,
-  type ApprovalCheck,
-  type DecisionOutcome,
-  type SubmissionReview,
-} from '@moving-quotes/core';
+import { approvalSchema, type ApprovalCheck, type SubmissionReview } from '@moving-quotes/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApprovalChecks } from '@/components/business/operator/ApprovalChecks';
+import { ChangeMark } from '@/components/business/operator/ChangeMark';
 import { ClosedNotice } from '@/components/business/operator/ClosedNotice';
 import { DocumentSheets } from '@/components/business/operator/DocumentSheets';
+import { openPartner, openSubmission } from '@/components/business/operator/links';
 import { RejectSheet } from '@/components/business/operator/RejectSheet';
 import { ReviewFlags } from '@/components/business/operator/ReviewFlags';
 import { TypedFields } from '@/components/business/operator/TypedFields';
@@ -19,14 +15,8 @@ import { ServiceFacts } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { MissingData, Screen, shownData, SplitScreen, useIsWide } from '@/components/layout';
 import { Button, FieldMessage, IconButton, Row } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import {
-  useApproveSubmissionMutation,
-  useGetSubmissionReviewQuery,
-  useListRegionsQuery,
-  useRejectSubmissionMutation,
-} from '@/store';
+import { useDecision } from '@/hooks/verification/useDecision';
+import { useGetSubmissionReviewQuery, useListRegionsQuery } from '@/store';
 import { showToast } from '@/utils/toast';
 
 const QUEUE = '/operator';
@@ -36,27 +26,18 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
   const isWide = useIsWide();
   const regions = useListRegionsQuery();
   const { submission, partner } = review;
-  const { submissionId: id, businessName: name } = submission;
+  const name = submission.businessName;
   const isOpen = submission.status === 'pending' && partner.verification !== 'suspended';
 
   const [checks, setChecks] = useState<ApprovalCheck[]>([]);
   const [rejecting, setRejecting] = useState(false);
-  const form = useSchemaForm(rejectionSchema, {
-    mode: 'onSubmit',
-    defaultValues: { reason: '', issues: [] },
-  });
   const mayApprove = approvalSchema.safeParse({ checks }).success;
-
-  const openNext =
-    (outcome: 'approved' | 'rejected') =>
-    ({ nextSubmissionId }: DecisionOutcome): void => {
-      setRejecting(false);
-      showToast({ tone: 'success', message: t(`operator.${outcome}`, { name }) });
-      if (nextSubmissionId) router.replace(`/operator/verifications/${nextSubmissionId}`);
-      else router.dismissTo(QUEUE);
-    };
-  const approve = useWrite(useApproveSubmissionMutation(), { onDone: openNext('approved') });
-  const reject = useWrite(useRejectSubmissionMutation(), { form, onDone: openNext('rejected') });
+  const decision = useDecision(review, (verdict, nextId) => {
+    setRejecting(false);
+    showToast({ tone: 'success', message: t(`operator.decision.${verdict}`, { name }) });
+    if (nextId) router.replace(`/operator/verifications/${nextId}`);
+    else router.dismissTo(QUEUE);
+  });
 
   const decisionButtons = (
     <>
@@ -67,15 +48,15 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
           needsNetwork
           variant="secondary"
           label={t('operator.reject')}
-          disabled={approve.busy}
+          disabled={decision.approval.busy}
           onPress={() => setRejecting(true)}
         />
         <Button
           grow
           label={t('operator.approve')}
           disabled={!mayApprove}
-          write={approve}
-          onPress={() => approve.run({ id, body: { checks } })}
+          write={decision.approval}
+          onPress={() => decision.approve(checks)}
         />
       </Row>
     </>
@@ -88,7 +69,7 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
       <IconButton
         icon="person-circle-outline"
         label={t('operator.partner')}
-        onPress={() => router.push(`/operator/partners/${partner.userId}`)}
+        onPress={() => openPartner(partner.userId)}
       />
     ),
   } as const;
@@ -99,15 +80,19 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
       <ReviewFlags review={review} />
       <TypedFields review={review} />
       {!isWide && documents}
-      {isOpen && <ApprovalChecks submission={submission} checks={checks} onChange={setChecks} />}
-      <ServiceFacts offering={submission} regions={regions.data?.items} />
-      <History profile={partner} />
+      {isOpen && <ApprovalChecks review={review} checks={checks} onChange={setChecks} />}
+      <ServiceFacts
+        offering={submission}
+        regions={regions.data?.items}
+        markOf={(target) => <ChangeMark review={review} target={target} />}
+      />
+      <History profile={partner} onOpen={openSubmission} />
       {isOpen && rejecting && (
         <RejectSheet
           submission={submission}
-          control={form.control}
-          write={reject}
-          onReject={form.handleSubmit((body) => reject.run({ id, body }))}
+          control={decision.rejectionForm.control}
+          write={decision.rejection}
+          onReject={decision.reject}
           onClose={() => setRejecting(false)}
         />
       )}

@@ -11,11 +11,13 @@ import {
 } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { Invitation } from '@/components/business/verification/Invitation';
+import { Reminders } from '@/components/business/verification/Reminders';
 import {
   displayStatusOf,
   type DisplayStatus,
 } from '@/components/business/verification/statusStyle';
 import { VerificationStatusCard } from '@/components/business/verification/VerificationStatusCard';
+import { WithdrawChange } from '@/components/business/verification/WithdrawChange';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { usePushOffer } from '@/hooks/notices/usePush';
@@ -28,6 +30,7 @@ const NEXT_STEP = {
   changePending: { action: 'browse', href: '/partner' },
   rejected: { action: 'fix', href: '/partner/apply' },
   changeRejected: { action: 'fix', href: '/partner/apply' },
+  revoked: { action: 'contact', href: '/settings/inquiries' },
   suspended: { action: 'contact', href: '/settings/inquiries' },
 } as const satisfies Record<DisplayStatus | 'none', { action: string; href: Href }>;
 
@@ -35,11 +38,11 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
   const pushOffer = usePushOffer();
-  const standing = displayStatusOf(profile);
-  const hasChange = standing === 'changePending' || standing === 'changeRejected';
+  const { submission, approvedSubmission: approved } = profile;
+  const hasChange = approved !== null && approved.submissionId !== submission.submissionId;
 
   const editButton = (part: 'business' | 'service' | 'documents'): ReactElement | false =>
-    standing !== 'suspended' && (
+    profile.verification !== 'suspended' && (
       <Button
         compact
         variant="plain"
@@ -54,6 +57,8 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   return (
     <>
       <VerificationStatusCard profile={profile} />
+      {hasChange && profile.verification === 'approved' && <WithdrawChange />}
+      <Reminders profile={profile} />
       {pushOffer && <PushOffer {...pushOffer} />}
       <History profile={profile} />
       <ServiceFacts
@@ -61,13 +66,25 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
         regions={regions.data?.items}
         action={editButton('service')}
       />
-      {hasChange && <BusinessFacts title={t('verification.inForce')} business={profile} />}
       <BusinessFacts
-        title={hasChange ? t('verification.sentForReview') : undefined}
-        business={profile.submission}
+        title={hasChange ? t('verification.sentDetails') : undefined}
+        business={submission}
         action={editButton('business')}
       />
-      <DocumentFacts documents={profile.submission.documents} action={editButton('documents')} />
+      <DocumentFacts
+        title={hasChange ? t('verification.sentDocuments') : undefined}
+        documents={submission.documents}
+        action={editButton('documents')}
+      />
+      {hasChange && (
+        <>
+          <BusinessFacts title={t('verification.approvedDetails')} business={approved} />
+          <DocumentFacts
+            title={t('verification.approvedDocuments')}
+            documents={approved.documents}
+          />
+        </>
+      )}
     </>
   );
 }
@@ -92,7 +109,16 @@ export default function Verification(): ReactElement {
       }
     >
       <QueryView query={query}>
-        {(profile) => (profile ? <Details profile={profile} /> : <Invitation />)}
+        {(profile) =>
+          profile ? (
+            <Details profile={profile} />
+          ) : (
+            <>
+              <Reminders profile={null} />
+              <Invitation />
+            </>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -6,8 +6,11 @@ import {
   formatPhone,
   formatRegistrationNumber,
   moveTypes,
+  offeringFields,
   offeringSchema,
   openingDateProblem,
+  permitNumberField,
+  permitTypes,
   problem,
   typedDayField,
   vehicleTypes,
@@ -27,13 +30,13 @@ export type ApplicationStep = (typeof applicationSteps)[number];
 /** The form's fields are named as rejections name them, so that an issue finds its field. */
 export const fieldsOfStep: Record<ApplicationStep, readonly IssueTarget[]> = {
   business: businessFields,
-  service: ['vehicleType', 'moveTypes', 'regions'],
+  service: offeringFields,
   documents: documentKinds,
   review: [],
 };
 
 /** An empty slot has an empty `url`. */
-const slotSchema = z.object({ url: z.string(), expiresOn: z.string() });
+export const slotSchema = z.object({ url: z.string(), expiresOn: z.string() });
 type Slot = z.infer<typeof slotSchema>;
 
 /** The form as it is typed, which may be half filled. */
@@ -43,6 +46,8 @@ export const applicationValuesSchema = z.object({
   representativeName: z.string(),
   openedOn: z.string(),
   businessPhone: z.string(),
+  permitNo: z.string(),
+  permitType: z.enum(permitTypes).nullable(),
   vehicleType: z.enum(vehicleTypes).nullable(),
   moveTypes: z.array(z.enum(moveTypes)),
   regions: z.array(z.string()),
@@ -57,7 +62,7 @@ function requiredSlot(kind: 'business_registration' | 'transport_permit'): typeo
   return slotSchema.extend({ url: z.string().min(1, problem(`${kind}_missing`)) });
 }
 
-const insuranceSlot = slotSchema.transform((slot, context): Slot => {
+export const insuranceSlot = slotSchema.transform((slot, context): Slot => {
   if (!slot.url) return slot;
   const day = typedDayField.safeParse(slot.expiresOn);
   if (day.success) return { ...slot, expiresOn: day.data };
@@ -74,6 +79,8 @@ export function applicationFormSchema(now: Instant): z.ZodType<Application, Appl
         (day) => !openingDateProblem(day, now),
         problem('opened_in_future'),
       ),
+      permitNo: permitNumberField,
+      permitType: applicationValuesSchema.shape.permitType.pipe(z.enum(permitTypes)),
       vehicleType: applicationValuesSchema.shape.vehicleType.pipe(offeringSchema.shape.vehicleType),
       business_registration: requiredSlot('business_registration'),
       transport_permit: requiredSlot('transport_permit'),
@@ -110,6 +117,8 @@ export function valuesOf(profile: PartnerProfile | null): ApplicationValues {
     representativeName: sent?.representativeName ?? '',
     openedOn: sent?.openedOn ?? '',
     businessPhone: sent ? formatPhone(sent.businessPhone) : '',
+    permitNo: sent?.permitNo ?? '',
+    permitType: sent?.permitType ?? null,
     ...(profile ? offeringOf(profile) : { vehicleType: null, moveTypes: [], regions: [] }),
     business_registration: slot('business_registration'),
     transport_permit: slot('transport_permit'),

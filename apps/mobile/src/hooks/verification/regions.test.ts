@@ -1,4 +1,4 @@
-import { searchRegions, toggleRegion } from './regions';
+import { toggleRegion } from './regions';
 
 const regions = [
   { code: '11', name: '서울특별시', nameEn: 'Seoul' },
@@ -7,19 +7,6 @@ const regions = [
   { code: '43', name: '충청북도', nameEn: 'Chungcheongbuk-do' },
   { code: '43111', name: '충북 청주시 상당구', nameEn: 'Sangdang-gu, Cheongju-si' },
 ];
-
-test.each([
-  ['서울시 강남구', ['11680']],
-  ['강나', ['11680']],
-  ['강남'.normalize('NFD'), ['11680']],
-  [' GANGNAM gu ', ['11680']],
-  ['청주시상당구', ['43111']],
-  ['충북', ['43', '43111']],
-  ['충청북도', ['43', '43111']],
-  ['역삼동', []],
-])('searching for %s finds %j', (typed, codes) => {
-  expect(searchRegions(typed, regions).map(({ code }) => code)).toEqual(codes);
-});
 
 test.each([
   ['a province replaces its districts', '11', ['11680', '43'], ['11', '43']],

@@ -3,13 +3,14 @@ import { useState } from 'react';
 
 import type { WriteStatus } from '@/components/ui';
 import { useSubmitVerificationMutation } from '@/store';
-import { documentsIn, fieldsOfStep } from './applicationForm';
 import type { ApiError } from '@/utils/apiError';
 
+import { useWrite } from '../forms/useWrite';
+import type { PhotoUploads } from '../photos/usePhotoUploads';
+import { documentsIn, fieldsOfStep } from './applicationForm';
+import { hasReceived } from './edits';
 import { useApplicationDraft, type ApplicationDraft } from './useApplicationDraft';
 import { useDocumentUploads } from './useDocumentUploads';
-import type { PhotoUploads } from '../photos/usePhotoUploads';
-import { useWrite } from '../forms/useWrite';
 
 type ApplicationFlow = ApplicationDraft & {
   uploads: Record<DocumentKind, PhotoUploads>;
@@ -44,13 +45,16 @@ export function useApplication(
     return gone.length > 0;
   }
 
+  function finish(): void {
+    draft.discard();
+    onSent();
+  }
+
   const submit = useWrite(useSubmitVerificationMutation(), {
     form,
     onFailed: showRefusal,
-    onDone: () => {
-      draft.discard();
-      onSent();
-    },
+    onDone: finish,
+    lostReply: { isDone: ({ body }) => hasReceived(profile, body), onDone: finish },
   });
   const send = form.handleSubmit(
     (body) => submit.run({ body }),

@@ -1,55 +1,49 @@
 import {
-  issueTargets,
+  offeringFields,
   type Application,
   type IssueTarget,
   type PartnerProfile,
 } from '@moving-quotes/core';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useNow } from '@/contexts/clock';
+
+import { useSchemaForm } from '../forms/useSchemaForm';
 import {
   applicationFormSchema,
   applicationSteps,
-  applicationValuesSchema,
   fieldsOfStep,
-  offeringOf,
   valuesOf,
   type ApplicationStep,
   type ApplicationValues,
 } from './applicationForm';
+import { touchedFields } from './edits';
+import { useEdits, type Edits } from './useEdits';
+import { useSavedApplication } from './useSavedApplication';
 
-import { useDraft } from '../forms/useDraft';
-import { useSchemaForm } from '../forms/useSchemaForm';
+type Form = UseFormReturn<ApplicationValues, unknown, Application>;
 
-const APPLICATION_DRAFT = {
-  name: 'application',
-  version: 1,
-  schema: z.object({
-    /** The submission that the draft started from. A newer one makes the draft obsolete. */
-    basedOn: z.string().optional(),
-    step: z.enum(applicationSteps),
-    values: applicationValuesSchema,
-  }),
-};
-
-export type ApplicationDraft = {
-  form: UseFormReturn<ApplicationValues, unknown, Application>;
+export type ApplicationDraft = Edits & {
+  form: Form;
   steps: ApplicationStep[];
   step: ApplicationStep;
   goTo: (step: ApplicationStep) => void;
   /** Opens the first step that holds one of these fields. */
   goToFields: (fields: string[]) => void;
-  /** What differs from the newest submission. */
-  edited: IssueTarget[];
+  /** What the operator asked to have fixed, and has not been. */
+  unfixed: IssueTarget[];
   discard: () => void;
 };
 
-function editedIn(values: Record<string, unknown>, profile: PartnerProfile | null): IssueTarget[] {
-  if (!profile) return [];
-  const sent = valuesOf(profile);
-  return issueTargets.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(sent[name]));
+/** Takes into the open form whatever changes on the server, and leaves the other edits alone. */
+function useServerChanges(form: Form, profile: PartnerProfile | null): void {
+  const base = useRef(valuesOf(profile));
+  useEffect(() => {
+    const latest = valuesOf(profile);
+    for (const name of touchedFields(base.current, latest)) form.setValue(name, latest[name]);
+    base.current = latest;
+  }, [form, profile]);
 }
 
 /** The application form and its current step, saved on the device at every change. */
@@ -57,35 +51,32 @@ export function useApplicationDraft(
   profile: PartnerProfile | null,
   openAt?: string,
 ): ApplicationDraft {
-  const { draft, save, discard } = useDraft(APPLICATION_DRAFT);
-  const basedOn = profile?.submissionId;
-  const resumed = draft?.basedOn === basedOn ? draft : undefined;
-
-  // An approved partner changes their service elsewhere, without review.
-  const isApproved = profile?.verification === 'approved';
-  const steps = applicationSteps.filter((step) => !isApproved || step !== 'service');
-  const stepOf = (fields: string[]): ApplicationStep | undefined =>
-    steps.find((step) => fieldsOfStep[step].some((field) => fields.includes(field)));
-
+  const { unsent, save, discard } = useSavedApplication(profile);
   const now = useNow();
   const schema = useMemo(() => applicationFormSchema(now), [now]);
-  const form = useSchemaForm(schema, {
-    defaultValues: {
-      ...(resumed?.values ?? valuesOf(profile)),
-      ...(isApproved && offeringOf(profile)),
-    },
-  });
-  const edited = editedIn(useWatch({ control: form.control }), profile);
+  const form = useSchemaForm(schema, { defaultValues: unsent?.values ?? valuesOf(profile) });
+  useServerChanges(form, profile);
 
+  const edits = useEdits(profile, useWatch({ control: form.control, compute: (values) => values }));
+  const faulty = profile?.issues.map(({ target }) => target) ?? [];
+  const unfixed = faulty.filter((target) => !edits.edited.includes(target));
+
+  // An approved partner changes their service elsewhere, unless they had begun to change it here.
+  const [steps] = useState(() => {
+    const hasService =
+      profile?.verification !== 'approved' ||
+      offeringFields.some((field) => edits.edited.includes(field) || faulty.includes(field));
+    return applicationSteps.filter((step) => hasService || step !== 'service');
+  });
+  const stepOf = (fields: string[]): ApplicationStep | undefined =>
+    steps.find((step) => fieldsOfStep[step].some((field) => fields.includes(field)));
   const [step, setStep] = useState(() => {
-    const faulty = profile?.issues.map(({ target }) => target) ?? [];
-    const unfixed = faulty.filter((target) => !edited.includes(target));
-    const wanted = openAt ?? stepOf(unfixed) ?? resumed?.step;
+    const wanted = openAt ?? stepOf(unfixed) ?? unsent?.step;
     return steps.find((other) => other === wanted) ?? 'business';
   });
 
   const onEdit = useEffectEvent(() => {
-    save({ basedOn, step, values: form.getValues() });
+    save({ step, values: form.getValues() });
     // An error goes as soon as it is put right, without waiting for its field to be left.
     void form.trigger(fieldsOfStep[step].filter((name) => form.getFieldState(name).invalid));
   });
@@ -96,16 +87,17 @@ export function useApplicationDraft(
 
   function goTo(next: ApplicationStep): void {
     setStep(next);
-    save({ basedOn, step: next, values: form.getValues() });
+    save({ step: next, values: form.getValues() });
   }
 
   return {
+    ...edits,
     form,
     steps,
     step,
     goTo,
     goToFields: (fields) => goTo(stepOf(fields) ?? step),
-    edited,
+    unfixed,
     discard,
   };
 }

@@ -29,7 +29,10 @@ export const verification = bilingual({
     numberHint: '10 digits, with or without dashes.',
     numberValid: 'The format and check digit are correct.',
     dateHint: 'Year, month and day, such as 20190305.',
-    phoneHint: 'Customers call this number: mobile, landline, 070 or 15xx.',
+    phoneHint: 'Customers call this number: mobile, landline, 050, 070 or nationwide.',
+    permitHint: 'As printed at the top of your transport permit.',
+    permitTypeHint: 'The permit’s title says which it is.',
+    notStated: 'Not stated',
     moveType: { small: 'One-room or office-residence', home: 'A whole household' },
     regions: {
       choose: 'Choose regions',
@@ -69,6 +72,8 @@ export const verification = bilingual({
     toFix: 'Needs a fix: {{faults}}',
     stillToFix: 'Still to fix: {{names}}',
     changed: 'Changed',
+    same: 'Same as before',
+    sameFile: 'This is the file that you sent last time.',
     edit: 'Edit: {{name}}',
     send: 'Send for review',
     incomplete: 'An earlier step is not complete. Sending will take you to it.',
@@ -90,7 +95,7 @@ export const verification = bilingual({
       review: 'An operator checks them',
       quote: 'Quote with a verified badge',
     },
-    standing: {
+    status: {
       pending: {
         title: 'We are checking your documents',
         detail:
@@ -108,6 +113,11 @@ export const verification = bilingual({
         title: 'Your account is suspended',
         detail:
           'Your live quotes were withdrawn, and you cannot see requests or quote. If this seems wrong, please contact us.',
+      },
+      revoked: {
+        title: 'Your verification was revoked',
+        detail:
+          'Your badge is gone and your live quotes were withdrawn. If this seems wrong, please contact us.',
       },
       changePending: {
         title: 'Your changes are under review',
@@ -127,11 +137,35 @@ export const verification = bilingual({
     reason: 'From the operator',
     history: 'History',
     awaitingDecision: 'Waiting for a decision',
-    inForce: 'Approved details',
-    sentForReview: 'Details you sent',
+    approvedDetails: 'Approved details',
+    approvedDocuments: 'Approved documents',
+    sentDetails: 'Details you sent',
+    sentDocuments: 'Documents you sent',
+    draft: {
+      title: 'A draft is waiting',
+      detail: 'It is saved on this device and has not been sent for review.',
+      action: 'Continue the draft',
+    },
+    withdraw: {
+      action: 'Drop this change',
+      question: 'Drop this change?',
+      detail: 'Your approved details and documents stay as they are.',
+      keep: 'Keep it',
+    },
+    renewal: {
+      name: 'Renew insurance',
+      ending: 'Your insurance ends on {{date}}',
+      ended: 'Your insurance ended on {{date}}',
+      why: 'Customers see “Insured” only for moves within your cover.',
+      action: 'Send the renewed policy',
+      title: 'Add your renewed policy',
+      detail: 'Nothing else needs sending again, and you keep quoting during the review.',
+      joinsPending:
+        'This is added to your change that is waiting, and both join the end of the queue.',
+    },
   },
   ko: {
-    applyTitle: '파트너 인증 신청',
+    applyTitle: '업체 인증 신청',
     changeTitle: '사업자 정보 변경',
     step: {
       business: {
@@ -146,7 +180,7 @@ export const verification = bilingual({
       },
       documents: {
         name: '서류',
-        title: '서류 사진을 올려 주세요',
+        title: '서류를 올려 주세요',
         detail: '서류는 본인과 운영자만 볼 수 있어요.',
       },
       review: {
@@ -158,7 +192,10 @@ export const verification = bilingual({
     numberHint: '숫자 10자리예요. 하이픈은 없어도 돼요.',
     numberValid: '올바른 형식의 번호예요.',
     dateHint: '20190305처럼 연, 월, 일 순서로 입력해 주세요.',
-    phoneHint: '고객이 전화할 번호예요. 휴대폰, 유선, 070, 15xx 모두 돼요.',
+    phoneHint: '고객이 전화할 번호예요. 휴대폰, 유선, 대표번호 모두 괜찮아요.',
+    permitHint: '운송 허가증 위쪽에 적힌 번호예요.',
+    permitTypeHint: '허가증 제목에서 확인할 수 있어요.',
+    notStated: '미입력',
     moveType: { small: '원룸, 오피스텔', home: '아파트, 빌라, 주택 살림 전체' },
     regions: {
       choose: '지역 고르기',
@@ -194,15 +231,17 @@ export const verification = bilingual({
     check: '{{name}} 항목을 확인해 주세요.',
     toFix: '보완 필요: {{faults}}',
     stillToFix: '보완할 항목: {{names}}',
-    changed: '변경됨',
+    changed: '변경',
+    same: '이전과 같음',
+    sameFile: '지난번에 보낸 것과 같은 파일이에요.',
     edit: '{{name}} 수정',
     send: '심사 요청하기',
     incomplete: '앞 단계에 빠진 내용이 있어요. 심사 요청을 누르면 그 단계로 안내해 드려요.',
     nothingNew: '지난번에 보낸 내용에서 바뀐 곳이 없어요.',
     keepsQuoting: '심사 중에도 지금 승인된 정보로 계속 견적을 보낼 수 있어요.',
     replacesPending: '다시 보내면 대기 중인 신청을 대신하고, 심사 순서는 맨 뒤가 돼요.',
-    discard: '수정 내용 버리기',
-    discardQuestion: '수정한 내용을 버릴까요?',
+    discard: '수정 내용 지우기',
+    discardQuestion: '수정한 내용을 지울까요?',
     discardDetail: '지난번에 보낸 내용은 그대로 남아요.',
     noReview: '심사 없이 바로 적용돼요.',
     serviceSaved: '서비스 정보를 바꿨어요.',
@@ -215,7 +254,7 @@ export const verification = bilingual({
       review: '운영자 심사',
       quote: '인증 배지를 달고 견적 보내기',
     },
-    standing: {
+    status: {
       pending: {
         title: '서류를 확인하고 있어요',
         detail: '접수된 순서대로 심사해요. 기다리는 동안 내 지역의 요청을 미리 볼 수 있어요.',
@@ -231,7 +270,12 @@ export const verification = bilingual({
       suspended: {
         title: '활동이 정지됐어요',
         detail:
-          '진행 중이던 견적은 철회됐고, 요청을 보거나 견적을 보낼 수 없어요. 이의가 있으면 고객센터로 알려 주세요.',
+          '진행 중이던 견적은 취소됐고, 요청을 보거나 견적을 보낼 수 없어요. 이의가 있으면 고객센터로 알려 주세요.',
+      },
+      revoked: {
+        title: '인증이 취소됐어요',
+        detail:
+          '인증 배지가 내려갔고 진행 중이던 견적은 취소됐어요. 이의가 있으면 고객센터로 알려 주세요.',
       },
       changePending: {
         title: '변경 내용을 심사하고 있어요',
@@ -245,13 +289,36 @@ export const verification = bilingual({
     action: {
       apply: '인증 신청하기',
       browse: '견적 요청 보러 가기',
-      fix: '고쳐서 다시 제출하기',
+      fix: '고쳐서 다시 보내기',
       contact: '고객센터에 문의하기',
     },
     reason: '운영자가 남긴 사유',
     history: '진행 내역',
     awaitingDecision: '심사 결과 대기 중',
-    inForce: '승인된 정보',
-    sentForReview: '변경 신청한 정보',
+    approvedDetails: '승인된 정보',
+    approvedDocuments: '승인된 서류',
+    sentDetails: '변경 신청한 정보',
+    sentDocuments: '변경 신청한 서류',
+    draft: {
+      title: '작성 중인 신청서가 있어요',
+      detail: '이 기기에 저장돼 있고, 아직 심사를 요청하지 않았어요.',
+      action: '이어서 작성하기',
+    },
+    withdraw: {
+      action: '변경 신청 취소',
+      question: '변경 신청을 취소할까요?',
+      detail: '이미 승인된 정보와 서류는 그대로 유지돼요.',
+      keep: '그대로 두기',
+    },
+    renewal: {
+      name: '보험 갱신',
+      ending: '보험이 {{date}}에 끝나요',
+      ended: '보험이 {{date}}에 끝났어요',
+      why: '보험 기간 안의 이사에만 ‘보험 가입’ 배지가 보여요.',
+      action: '갱신한 증권 올리기',
+      title: '갱신한 증권을 올려 주세요',
+      detail: '다른 서류는 다시 내지 않아도 돼요. 심사 중에도 견적은 계속 보낼 수 있어요.',
+      joinsPending: '심사를 기다리는 변경 신청과 합쳐지고, 심사 순서는 맨 뒤가 돼요.',
+    },
   },
 });

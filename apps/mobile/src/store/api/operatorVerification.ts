@@ -14,6 +14,10 @@ export const {
   useGetPartnerProfileQuery,
   useSuspendPartnerMutation,
   useReinstatePartnerMutation,
+  useRevokePartnerMutation,
+  useListRechecksInfiniteQuery,
+  useRecheckPartnerMutation,
+  useGetQueueCountsQuery,
 } = server.injectEndpoints({
   endpoints: (build) => ({
     listVerificationQueue: readPages(build, endpoints.listVerificationQueue, [
@@ -21,6 +25,8 @@ export const {
     ]),
     getSubmissionReview: read(build, endpoints.getSubmissionReview, ({ id }) => [
       one('Submission', id),
+      // Its flags and the service in force change with the queue around it.
+      listOf('Submission'),
     ]),
     approveSubmission: write(build, endpoints.approveSubmission, aroundVerification),
     rejectSubmission: write(build, endpoints.rejectSubmission, aroundVerification),
@@ -29,5 +35,9 @@ export const {
     getPartnerProfile: read(build, endpoints.getPartnerProfile, ({ id }) => [one('Partner', id)]),
     suspendPartner: write(build, endpoints.suspendPartner, aroundVerification),
     reinstatePartner: write(build, endpoints.reinstatePartner, aroundVerification),
+    revokePartner: write(build, endpoints.revokePartner, aroundVerification),
+    listRechecks: readPages(build, endpoints.listRechecks, [listOf('Recheck')]),
+    recheckPartner: write(build, endpoints.recheckPartner, aroundVerification),
+    getQueueCounts: read(build, endpoints.getQueueCounts, ['QueueCounts']),
   }),
 });

@@ -1,16 +1,17 @@
-import type {
-  Application,
-  ApprovalCheck,
-  DocumentKind,
-  Issue,
-  MoveType,
-  QueueEntry,
-  SubmissionStatus,
-  VehicleType,
-  VerificationEvent,
-  VerificationStatus,
+import {
+  REGISTRATION_DIGITS,
+  type Application,
+  type ApprovalCheck,
+  type DocumentKind,
+  type Issue,
+  type MoveType,
+  type QueueEntry,
+  type SubmissionStatus,
+  type VehicleType,
+  type VerificationEvent,
+  type VerificationStatus,
 } from '@moving-quotes/core';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -27,8 +28,8 @@ import { users } from './accounts';
 import { idColumn, instant, seqColumn } from './columns';
 
 /** A name as searches compare it. */
-export function searchable(name: Column | string): SQL {
-  return sql`lower(normalize(${name}, nfkc))`;
+export function searchable(name: SQL | string): SQL {
+  return sql`replace(lower(normalize(${name}, nfkc)), ' ', '')`;
 }
 
 /** Hangul has thousands of syllables, so an index of characters narrows a search for any part of a name. */
@@ -36,7 +37,20 @@ export function charactersOf(text: SQL): SQL {
   return sql`string_to_array(${text}, null)`;
 }
 
-const IN_BUSINESS = sql`verification = 'approved' and deleted_at is null`;
+/** There are only ten digits, so a number is indexed by its runs of three. */
+export function trigramsOf(digits: SQL, length: number): SQL {
+  const runs = Array.from(
+    { length: length - 2 },
+    (_, at) => sql`substr(${digits}, ${sql.raw(`${at + 1}`)}, 3)`,
+  );
+  return sql`(array[${sql.join(runs, sql`, `)}])`;
+}
+
+export const submittedName = sql<string>`(application ->> 'businessName')`;
+export const submittedNumber = sql<string>`(application ->> 'bizRegNo')`;
+export const isCurrent = sql`not superseded`;
+
+export const isInBusiness = sql`verification = 'approved' and deleted_at is null`;
 
 /** The profile in force: the approved one, or until a first approval the newest application. */
 export const partners = pgTable(
@@ -79,13 +93,12 @@ export const partners = pgTable(
     index('partners_number').on(table.bizRegNo),
     index('partners_newest').on(table.seq),
     index('partners_by_status').on(table.verification, table.seq),
-    index('partners_name').using('gin', charactersOf(searchable(table.businessName))),
     index('partners_former_number')
       .on(table.formerNumberHash)
       .where(sql`former_number_hash is not null`),
-    index('partners_checked').on(table.verifiedAt).where(IN_BUSINESS),
-    index('partners_insured').on(table.insuredUntil).where(IN_BUSINESS),
-    index('partners_to_remind').on(table.remindOn).where(IN_BUSINESS),
+    index('partners_checked').on(table.verifiedAt).where(isInBusiness),
+    index('partners_insured').on(table.insuredUntil).where(isInBusiness),
+    index('partners_to_remind').on(table.remindOn).where(isInBusiness),
     index('partners_regions').using('gin', table.regions),
   ],
 );
@@ -117,7 +130,13 @@ export const submissions = pgTable(
     index('submissions_queue')
       .on(table.seq)
       .where(sql`status = 'pending'`),
-    index('submissions_number').on(sql`(application ->> 'bizRegNo')`),
+    index('submissions_fingerprints').using('gin', table.fingerprints).where(isCurrent),
+    index('submissions_name')
+      .using('gin', charactersOf(searchable(submittedName)))
+      .where(isCurrent),
+    index('submissions_number_runs')
+      .using('gin', trigramsOf(submittedNumber, REGISTRATION_DIGITS))
+      .where(isCurrent),
   ],
 );
 

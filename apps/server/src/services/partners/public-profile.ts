@@ -2,7 +2,7 @@ import { koreanDay, type PublicPartner } from '@moving-quotes/core';
 import { partners } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope } from '../context';
-import { iso } from '../wire-time';
+import { isoOrNull } from '../wire-time';
 import { ratingBreakdown } from './ratings';
 import { isPartner } from './records';
 import { summaryView } from './summary';
@@ -12,6 +12,7 @@ export async function getPublicProfile(scope: Scope, partnerId: string): Promise
   const partner = firstOrNotFound(
     await scope.db.select().from(partners).where(isPartner(partnerId)),
   );
+  if (partner.verifiedAt === null && !partner.suspension?.revoked) refuse('not_found');
   const { businessPhone, regions, moveTypes, checks, insuredUntil } = partner;
   return {
     ...summaryView(partner, koreanDay(scope.now())),
@@ -20,7 +21,7 @@ export async function getPublicProfile(scope: Scope, partnerId: string): Promise
     moveTypes,
     checks,
     insuredUntil,
-    verifiedAt: iso(partner.verifiedAt ?? refuse('not_found')),
+    verifiedAt: isoOrNull(partner.verifiedAt),
     ratingBreakdown: await ratingBreakdown(scope, partnerId),
   };
 }

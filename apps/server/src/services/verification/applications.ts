@@ -4,16 +4,25 @@ import {
   type Offering,
   type PartnerProfile,
 } from '@moving-quotes/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { partners, submissions } from '../../db/schema';
 import { firstOrNotFound, refuse, refuseIf } from '../../errors';
 import { findRegion } from '../../geo';
 import { lockUser } from '../accounts/users';
 import type { Transaction } from '../context';
-import { attachUploads } from '../uploads/storage';
-import { recordStep } from './history';
-import { getOwnProfile, type SubmissionRecord } from './profiles';
+import { countTowardsDailyLimit } from '../daily-limits';
 import { findPartnerForUpdate, lockPartner, type PartnerRecord } from '../partners/records';
+import { attachUploads } from '../uploads/storage';
+import { digestsOf, fingerprintsOf } from './fingerprints';
+import { recordStep } from './history';
+import { getOwnProfile } from './profiles';
+import {
+  approvedSubmissionId,
+  businessColumnsOf,
+  currentSubmissions,
+  supersede,
+  type SubmissionRecord,
+} from './submissions';
 import { statusAfter } from './transitions';
 
 function checkRegions(codes: string[] = []): void {
@@ -30,46 +39,49 @@ export async function submitApplication(
   partnerId: string,
   application: Application,
 ): Promise<PartnerProfile> {
-  const { documents, vehicleType, moveTypes, regions, ...business } = application;
+  const { documents, vehicleType, moveTypes, regions } = application;
   await lockUser(tx, partnerId);
   const partner = await findPartnerForUpdate(tx, partnerId);
-  const verification = statusAfter(partner, 'submit', 'partner_suspended');
+  const verification = statusAfter(partner, 'submit', 'partner');
+  const kind = kindOf(partner);
 
-  refuseIf(openingDateProblem(business.openedOn, tx.now()), 'openedOn');
+  refuseIf(openingDateProblem(application.openedOn, tx.now()), 'openedOn');
   checkRegions(regions);
   const urls = documents.map(({ url }) => url);
   await attachUploads(tx, partnerId, urls, (index) => `documents.${index}.url`);
+  await countTowardsDailyLimit(tx, partnerId, 'application');
 
   // An approved partner keeps the approved business fields until the new ones are approved too.
   const immediate = { vehicleType, moveTypes, regions, verification };
+  const whole = { ...businessColumnsOf(application), ...immediate };
   await tx.db
     .insert(partners)
-    .values({ userId: partnerId, ...business, ...immediate })
-    .onConflictDoUpdate({
-      target: partners.userId,
-      set: verification === 'approved' ? immediate : { ...business, ...immediate },
-    });
+    .values({ userId: partnerId, ...whole })
+    .onConflictDoUpdate({ target: partners.userId, set: kind === 'change' ? immediate : whole });
 
-  await replacePendingSubmission(tx, partnerId);
+  const keep = kind === 'change' ? await approvedSubmissionId(tx, partnerId) : undefined;
+  await supersede(tx, partnerId, { keep });
+  const digests = await digestsOf(tx, partnerId, documents);
+  const fingerprints = fingerprintsOf(application, digests);
   const { id: submissionId } = firstOrNotFound(
     await tx.db
       .insert(submissions)
-      .values({ partnerId, application, kind: kindOf(partner), submittedAt: tx.now() })
+      .values({ partnerId, application, kind, digests, fingerprints, submittedAt: tx.now() })
       .returning(),
   );
   await recordStep(tx, verification, { event: 'submit', partnerId, submissionId });
   return getOwnProfile(tx, partnerId);
 }
 
-/** Takes a partner's waiting submission out of the queue; a decision on it is then refused. */
-export async function replacePendingSubmission(
-  { db }: Transaction,
-  partnerId: string,
-): Promise<void> {
-  await db
-    .update(submissions)
-    .set({ status: 'replaced' })
-    .where(and(eq(submissions.partnerId, partnerId), eq(submissions.status, 'pending')));
+/** Drops an approved partner's pending or rejected change. With none, there is nothing to do. */
+export async function withdrawChange(tx: Transaction, partnerId: string): Promise<PartnerProfile> {
+  const verification = statusAfter(await lockPartner(tx, partnerId), 'withdraw', 'partner');
+  const [change, approved] = await currentSubmissions(tx, partnerId);
+  if (change && approved) {
+    await supersede(tx, partnerId, { keep: approved.id, waiting: 'withdrawn' });
+    await recordStep(tx, verification, { event: 'withdraw', partnerId, submissionId: change.id });
+  }
+  return getOwnProfile(tx, partnerId);
 }
 
 export async function updateOffering(
@@ -84,5 +96,13 @@ export async function updateOffering(
     .update(partners)
     .set({ ...changes, verification })
     .where(eq(partners.userId, partnerId));
+
+  // The operator decides on what is in force, and the submission records what they saw.
+  const waiting = await tx.db
+    .update(submissions)
+    .set({ application: sql`application || ${JSON.stringify(changes)}::jsonb` })
+    .where(and(eq(submissions.partnerId, partnerId), eq(submissions.status, 'pending')))
+    .returning({ id: submissions.id });
+  if (waiting.length > 0) tx.raise({ type: 'queuesChanged' });
   return getOwnProfile(tx, partnerId);
 }

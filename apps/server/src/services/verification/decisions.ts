@@ -1,19 +1,28 @@
 import {
+  coverAfterApproval,
   findDocument,
+  insuranceNoticeDays,
+  isInsured,
+  koreanDay,
+  requiredChecks,
+  type Application,
   type ApprovalCheck,
   type DecisionOutcome,
+  type ProblemCode,
   type Rejection,
+  type SubmissionStatus,
   type VerificationStatus,
 } from '@moving-quotes/core';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import { advisoryLock } from '../../db/database';
 import { partners, submissions } from '../../db/schema';
-import { firstOrNotFound, refuse } from '../../errors';
+import { refuse, refuseIf } from '../../errors';
 import type { Transaction } from '../context';
+import { notify } from '../notices/notify';
+import { lockPartner, type PartnerRecord } from '../partners/records';
 import { recordStep } from './history';
-import type { SubmissionRecord } from './profiles';
 import { listQueue } from './queue';
-import { lockPartner } from '../partners/records';
+import { businessColumnsOf, getSubmission, supersede } from './submissions';
 import { statusAfter } from './transitions';
 
 interface Decision {
@@ -21,27 +30,30 @@ interface Decision {
   operatorId: string;
 }
 
+const whyClosed: Record<SubmissionStatus, ProblemCode | undefined> = {
+  pending: undefined,
+  approved: 'submission_decided',
+  rejected: 'submission_decided',
+  replaced: 'submission_replaced',
+  withdrawn: 'submission_withdrawn',
+};
+
 /** Claims a waiting submission. Of two operators deciding at once, the second is refused here. */
 async function decide(
   tx: Transaction,
   submissionId: string,
   event: 'approve' | 'reject',
-): Promise<SubmissionRecord & { verification: VerificationStatus }> {
-  const byId = eq(submissions.id, submissionId);
-  const read = async (): Promise<SubmissionRecord> =>
-    firstOrNotFound(await tx.db.select().from(submissions).where(byId));
+): Promise<{ partner: PartnerRecord; application: Application; verification: VerificationStatus }> {
+  const partner = await lockPartner(tx, (await getSubmission(tx, submissionId)).partnerId);
+  const { status, application } = await getSubmission(tx, submissionId);
+  refuseIf(whyClosed[status]);
 
-  const partner = await lockPartner(tx, (await read()).partnerId);
-  const submission = await read();
-  if (submission.status === 'replaced') refuse('submission_replaced');
-  if (submission.status !== 'pending') refuse('submission_decided');
-
-  const verification = statusAfter(partner, event, 'already_suspended');
+  const verification = statusAfter(partner, event, 'operator');
   await tx.db
     .update(submissions)
     .set({ status: event === 'approve' ? 'approved' : 'rejected' })
-    .where(byId);
-  return { ...submission, verification };
+    .where(eq(submissions.id, submissionId));
+  return { partner, application, verification };
 }
 
 async function checkNumberIsFree(
@@ -62,6 +74,21 @@ async function checkNumberIsFree(
   if (holders > 0) refuse('registration_taken');
 }
 
+function insuranceAfter(
+  partner: PartnerRecord,
+  application: Application,
+  ticks: ApprovalCheck[],
+): Pick<PartnerRecord, 'insuredUntil' | 'remindOn'> {
+  const insuredUntil = coverAfterApproval({
+    policyEnd: findDocument(application, 'cargo_insurance')?.expiresOn,
+    ticked: ticks.includes('insurance_valid'),
+    // A policy does not follow an account to another business.
+    coverBefore: application.bizRegNo === partner.bizRegNo ? partner.insuredUntil : null,
+  });
+  if (insuredUntil === partner.insuredUntil) return { insuredUntil, remindOn: partner.remindOn };
+  return { insuredUntil, remindOn: insuredUntil && (insuranceNoticeDays(insuredUntil)[0] ?? null) };
+}
+
 async function outcome(tx: Transaction): Promise<DecisionOutcome> {
   const { items } = await listQueue(tx);
   return { nextSubmissionId: items[0]?.submissionId ?? null };
@@ -72,24 +99,29 @@ export async function approveSubmission(
   decision: Decision,
   ticks: ApprovalCheck[],
 ): Promise<DecisionOutcome> {
-  const { partnerId, application, verification } = await decide(
-    tx,
-    decision.submissionId,
-    'approve',
-  );
-  const { documents, vehicleType, moveTypes, regions, ...business } = application;
-  await checkNumberIsFree(tx, partnerId, business.bizRegNo);
+  const { partner, application, verification } = await decide(tx, decision.submissionId, 'approve');
+  const partnerId = partner.userId;
+  await checkNumberIsFree(tx, partnerId, application.bizRegNo);
+  await supersede(tx, partnerId, { keep: decision.submissionId });
 
-  // "Insured" takes both a policy and the operator's tick.
-  const policyEnd = findDocument({ documents }, 'cargo_insurance')?.expiresOn;
-  const insuredUntil = policyEnd && ticks.includes('insurance_valid') ? policyEnd : null;
-  const checks = ticks.filter((check) => check !== 'insurance_valid' || insuredUntil);
-
+  const insurance = insuranceAfter(partner, application, ticks);
+  const checks: ApprovalCheck[] = [...requiredChecks];
+  if (insurance.insuredUntil) checks.push('insurance_valid');
   await tx.db
     .update(partners)
-    .set({ ...business, verification, verifiedAt: tx.now(), checks, insuredUntil })
+    .set({
+      ...businessColumnsOf(application),
+      ...insurance,
+      verification,
+      verifiedAt: tx.now(),
+      checks,
+    })
     .where(eq(partners.userId, partnerId));
-  await recordStep(tx, verification, { ...decision, event: 'approve', partnerId, checks });
+
+  const logged = checks.filter((check) => ticks.includes(check));
+  await recordStep(tx, verification, { ...decision, event: 'approve', partnerId, checks: logged });
+  if (!insurance.insuredUntil && isInsured(partner.insuredUntil, koreanDay(tx.now())))
+    await notify(tx, 'insuranceEnded', [partnerId]);
   return outcome(tx);
 }
 
@@ -98,7 +130,8 @@ export async function rejectSubmission(
   decision: Decision,
   rejection: Rejection,
 ): Promise<DecisionOutcome> {
-  const { partnerId, verification } = await decide(tx, decision.submissionId, 'reject');
+  const { partner, verification } = await decide(tx, decision.submissionId, 'reject');
+  const partnerId = partner.userId;
   await tx.db.update(partners).set({ verification }).where(eq(partners.userId, partnerId));
   await recordStep(tx, verification, { ...decision, ...rejection, event: 'reject', partnerId });
   return outcome(tx);

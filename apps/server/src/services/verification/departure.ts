@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { flaggedNumbers, partners, submissions, verificationLog } from '../../db/schema';
 import type { Transaction } from '../context';
 import type { PartnerRecord } from '../partners/records';
+import { supersede } from './submissions';
 
 const NO_OPENING_DATE = '9999-01-01';
 
@@ -9,10 +10,7 @@ const NO_OPENING_DATE = '9999-01-01';
 export async function closeVerification(tx: Transaction, partner: PartnerRecord): Promise<void> {
   const { userId, bizRegNo, verification } = partner;
   await tx.db.update(partners).set({ deletedAt: tx.now() }).where(eq(partners.userId, userId));
-  await tx.db
-    .update(submissions)
-    .set({ status: 'replaced' })
-    .where(and(eq(submissions.partnerId, userId), eq(submissions.status, 'pending')));
+  await supersede(tx, userId, { waiting: 'withdrawn' });
   if (verification === 'suspended') {
     await tx.db
       .insert(flaggedNumbers)

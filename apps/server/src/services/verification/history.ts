@@ -1,37 +1,38 @@
-import type {
-  HistoryEntry,
-  LoggedDecision,
-  NoticeKind,
-  Page,
-  SubmissionStatus,
-  VerificationEvent,
-  VerificationStatus,
+import {
+  FORMER_USER,
+  type HistoryEntry,
+  type LoggedDecision,
+  type NoticeKind,
+  type Page,
+  type SubmissionStatus,
+  type VerificationEvent,
+  type VerificationStatus,
 } from '@moving-quotes/core';
-import { and, asc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { pageBySeq } from '../../db/paging';
 import { partners, users, verificationLog } from '../../db/schema';
 import { shownName } from '../accounts/users';
 import type { Scope, Transaction } from '../context';
 import { notify } from '../notices/notify';
 import { iso } from '../wire-time';
-import { shownBusinessName } from '../partners/summary';
 
-type Entry = Omit<typeof verificationLog.$inferInsert, 'at'>;
+type Entry = Omit<typeof verificationLog.$inferInsert, 'at' | 'businessName'>;
 
 const entryColumns = { ...getTableColumns(verificationLog), operatorName: shownName };
 const byOperator = eq(users.id, verificationLog.operatorId);
 
-const submissionStatusAfter: Partial<Record<VerificationEvent, SubmissionStatus>> = {
-  submit: 'pending',
-  approve: 'approved',
-  reject: 'rejected',
-};
-
-const noticeOf: Partial<Record<VerificationEvent, NoticeKind>> = {
-  approve: 'approved',
-  reject: 'rejected',
-  suspend: 'suspended',
-  reinstate: 'reinstated',
+const effects: Record<
+  VerificationEvent,
+  { notice?: NoticeKind; submissionStatus?: SubmissionStatus }
+> = {
+  submit: { submissionStatus: 'pending' },
+  withdraw: { submissionStatus: 'withdrawn' },
+  approve: { notice: 'approved', submissionStatus: 'approved' },
+  reject: { notice: 'rejected', submissionStatus: 'rejected' },
+  suspend: { notice: 'suspended' },
+  reinstate: { notice: 'reinstated' },
+  revoke: { notice: 'revoked' },
+  recheck: {},
 };
 
 function entryView(
@@ -49,17 +50,12 @@ export async function recordStep(
   entry: Entry,
 ): Promise<void> {
   const { event, partnerId } = entry;
-  await tx.db.insert(verificationLog).values({ ...entry, at: tx.now() });
-  const notice = noticeOf[event];
+  const businessName = sql`(select business_name from ${partners} where user_id = ${partnerId})`;
+  await tx.db.insert(verificationLog).values({ ...entry, businessName, at: tx.now() });
+  const { notice, submissionStatus } = effects[event];
   if (notice) await notify(tx, notice, [partnerId]);
   tx.raise({ type: 'queuesChanged' });
-  tx.raise({
-    type: 'verificationChanged',
-    event,
-    partnerId,
-    status,
-    submissionStatus: submissionStatusAfter[event],
-  });
+  tx.raise({ type: 'verificationChanged', partnerId, status, submissionStatus });
 }
 
 export async function historyOf({ db }: Scope, partnerId: string): Promise<HistoryEntry[]> {
@@ -77,11 +73,15 @@ export function listDecisions({ db }: Scope, cursor?: string): Promise<Page<Logg
     { seq: verificationLog.seq, first: 'newest', cursor },
     (afterCursor) =>
       db
-        .select({ ...entryColumns, businessName: shownBusinessName })
+        .select({ ...entryColumns, nameNow: partners.businessName, deletedAt: partners.deletedAt })
         .from(verificationLog)
         .innerJoin(users, byOperator)
         .innerJoin(partners, eq(partners.userId, verificationLog.partnerId))
         .where(and(isNotNull(verificationLog.operatorId), afterCursor)),
-    (row) => ({ ...entryView(row), partnerId: row.partnerId, businessName: row.businessName }),
+    (row) => {
+      const former = row.deletedAt !== null;
+      const businessName = former ? FORMER_USER : (row.businessName ?? row.nameNow);
+      return { ...entryView(row), partnerId: row.partnerId, businessName, former };
+    },
   );
 }

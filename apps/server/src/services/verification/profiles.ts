@@ -2,47 +2,51 @@ import {
   koreanDay,
   matchScore,
   wholeYearsBetween,
+  type PartnerDetail,
   type PartnerProfile,
-  type Submission,
 } from '@moving-quotes/core';
-import { desc, eq } from 'drizzle-orm';
-import { partners, submissions } from '../../db/schema';
+import { and, desc, eq } from 'drizzle-orm';
+import { isCurrent, partners, submissions, users } from '../../db/schema';
 import { firstOrNotFound } from '../../errors';
 import type { Scope } from '../context';
-import { iso, isoOrNull } from '../wire-time';
-import { historyOf } from './history';
 import { isPartner } from '../partners/records';
-
-export type SubmissionRecord = typeof submissions.$inferSelect;
-
-export function submissionView(row: SubmissionRecord): Submission {
-  const { id: submissionId, partnerId, status } = row;
-  return { ...row.application, submissionId, partnerId, status, submittedAt: iso(row.submittedAt) };
-}
+import { conductOf } from '../quotes/conduct';
+import { isoOrNull } from '../wire-time';
+import { historyOf } from './history';
+import { submissionView } from './submissions';
 
 /** The whole profile, for operators. */
 export async function getProfile(scope: Scope, partnerId: string): Promise<PartnerProfile> {
-  const { partners: partner, submissions: newest } = firstOrNotFound(
-    await scope.db
-      .select()
-      .from(partners)
-      .innerJoin(submissions, eq(submissions.partnerId, partners.userId))
-      .where(isPartner(partnerId))
-      .orderBy(desc(submissions.seq))
-      .limit(1),
-  );
+  const rows = await scope.db
+    .select({ partner: partners, submission: submissions })
+    .from(partners)
+    .innerJoin(submissions, eq(submissions.partnerId, partners.userId))
+    .where(and(isPartner(partnerId), isCurrent))
+    .orderBy(desc(submissions.seq));
+  const { partner, submission: newest } = firstOrNotFound(rows);
+  const submission = submissionView(newest);
+  const approved = rows.find((row) => row.submission.status === 'approved');
+  const approvedSubmission =
+    approved && partner.verifiedAt !== null ? submissionView(approved.submission) : null;
+  const { permitNo, permitType } = approvedSubmission ?? submission;
+
   const history = await historyOf(scope, partnerId);
   const rejection = history.find(
-    ({ event, submissionId }) => event === 'reject' && submissionId === newest.id,
+    ({ event, submissionId }) =>
+      (event === 'reject' || event === 'revoke') && submissionId === newest.id,
   );
   return {
     ...partner,
+    permitNo,
+    permitType,
     verifiedAt: isoOrNull(partner.verifiedAt),
     suspendReason: partner.suspension?.reason ?? null,
+    revoked: partner.suspension?.revoked ?? false,
     yearsActive: wholeYearsBetween(partner.openedOn, koreanDay(scope.now())),
     matchScore: matchScore(partner, 1),
-    submission: submissionView(newest),
+    submission,
     submissionId: newest.id,
+    approvedSubmission,
     rejectReason: rejection?.reason ?? null,
     issues: rejection?.issues ?? [],
     history,
@@ -53,4 +57,14 @@ export async function getProfile(scope: Scope, partnerId: string): Promise<Partn
 export async function getOwnProfile(scope: Scope, partnerId: string): Promise<PartnerProfile> {
   const profile = await getProfile(scope, partnerId);
   return { ...profile, history: profile.history.map(({ operator, ...entry }) => entry) };
+}
+
+export async function getPartnerDetail(scope: Scope, partnerId: string): Promise<PartnerDetail> {
+  const [profile, conduct, accounts] = await Promise.all([
+    getProfile(scope, partnerId),
+    conductOf(scope, partnerId),
+    scope.db.select().from(users).where(eq(users.id, partnerId)),
+  ]);
+  const { displayName, phone } = firstOrNotFound(accounts);
+  return { ...profile, conduct, account: { displayName, phone: phone ?? '' } };
 }

@@ -27,7 +27,8 @@ export function ClosedNotice({ review }: { review: SubmissionReview }): ReactEle
   }
 
   const decision = partner.history.find(
-    ({ event, submissionId }) => event !== 'submit' && submissionId === submission.submissionId,
+    ({ event, submissionId }) =>
+      (event === 'approve' || event === 'reject') && submissionId === submission.submissionId,
   );
   return (
     <>
@@ -39,7 +40,12 @@ export function ClosedNotice({ review }: { review: SubmissionReview }): ReactEle
           message={whenAndWho(decision, format)}
         />
       ) : (
-        <Notice tone="warning" message={t('operator.onHold')} />
+        <Notice
+          tone="warning"
+          message={t(
+            submission.status === 'withdrawn' ? 'problems.submission_withdrawn' : 'operator.onHold',
+          )}
+        />
       )}
       <Button
         variant="secondary"

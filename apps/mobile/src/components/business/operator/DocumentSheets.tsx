@@ -4,7 +4,7 @@ import {
   type PartnerDocument,
   type SubmissionReview,
 } from '@moving-quotes/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import {
   Photo,
   PhotoViewer,
   Row,
-  StatusChip,
   Tappable,
   Text,
   TitledGroup,
@@ -23,16 +22,19 @@ import {
 } from '@/components/ui';
 import { corners, usePalette } from '@/design-system';
 
-import { InsuranceChip } from '../verification/VerificationStatusCard';
+import { InsuranceChip } from '../verification/InsuranceChip';
+import { ChangeMark } from './ChangeMark';
+import { SharedMark } from './SharedMark';
 
 type SheetProps = {
-  document: PartnerDocument; /** Such as 1/3, which tells that more documents follow. */
+  document: PartnerDocument;
+  /** Such as 1/3, which tells that more documents follow. */
   place: string;
-  changed: boolean;
+  mark: ReactNode;
   zoomInPlace: boolean;
 };
 
-function DocumentSheet({ document, place, changed, zoomInPlace }: SheetProps): ReactElement {
+function DocumentSheet({ document, place, mark, zoomInPlace }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [viewing, setViewing] = useState(false);
@@ -47,7 +49,6 @@ function DocumentSheet({ document, place, changed, zoomInPlace }: SheetProps): R
         title={name}
         action={
           <>
-            {changed && <StatusChip tone="warning" label={t('verification.changed')} />}
             <Text variant="figureSmall" ink="secondary">
               {place}
             </Text>
@@ -55,11 +56,10 @@ function DocumentSheet({ document, place, changed, zoomInPlace }: SheetProps): R
           </>
         }
       >
-        {expiresOn && (
-          <Row>
-            <InsuranceChip until={expiresOn} />
-          </Row>
-        )}
+        <Row wrap>
+          {mark}
+          {expiresOn && <InsuranceChip until={expiresOn} />}
+        </Row>
         {zoomInPlace ? (
           <View style={frame}>
             <ZoomablePhoto url={url} label={name} />
@@ -92,7 +92,13 @@ export function DocumentSheets({ review, zoomInPlace }: Props): ReactElement {
         const changed = review.changes.some(({ target }) => target === kind);
         if (document) {
           const place = `${sent.indexOf(kind) + 1}/${sent.length}`;
-          return <DocumentSheet key={kind} {...{ document, place, changed, zoomInPlace }} />;
+          const mark = (
+            <>
+              <ChangeMark review={review} target={kind} />
+              <SharedMark review={review} target={kind} />
+            </>
+          );
+          return <DocumentSheet key={kind} {...{ document, place, mark, zoomInPlace }} />;
         }
         const message = t('operator.documentRemoved', { name: t(`terms.target.${kind}`) });
         return changed && <Notice key={kind} tone="warning" message={message} />;

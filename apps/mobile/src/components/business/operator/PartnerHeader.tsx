@@ -1,38 +1,53 @@
-import type { PartnerProfile } from '@moving-quotes/core';
-import { router } from 'expo-router';
+import type { PartnerDetail } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Intro, Notice, Row } from '@/components/ui';
+import { Button, Column, Intro, Notice, Row, StatusChip } from '@/components/ui';
+import { useFormat } from '@/i18n/useFormat';
 
-import { InsuranceChip } from '../verification/VerificationStatusCard';
+import { InsuranceChip } from '../verification/InsuranceChip';
 import { VerificationChip } from '../verification/VerificationChip';
+import { trackRecordText } from './describe';
+import { openSubmission } from './links';
 
-export function PartnerHeader({ profile }: { profile: PartnerProfile }): ReactElement {
+export function PartnerHeader({ partner }: { partner: PartnerDetail }): ReactElement {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount, suspendReason, insuredUntil } = profile;
-  const record = [
-    t('operator.jobs', { count: profile.jobsCompleted }),
-    ratingCount > 0
-      ? t('operator.rating', { average: ratingAvg.toFixed(1), count: ratingCount })
-      : t('operator.noReviews'),
-  ];
+  const format = useFormat();
+  const { suspendReason, insuredUntil, verifiedAt } = partner;
+  const {
+    earlyCompletions: count,
+    earlyCompletionCustomers: customers,
+    backOuts,
+  } = partner.conduct;
+  const conduct = [
+    count > 0 && t('operator.conduct.early', { jobs: count, customers }),
+    backOuts > 0 && t('operator.conduct.backOuts', { jobs: backOuts }),
+  ].filter(Boolean);
   return (
     <Column>
-      <Intro title={profile.businessName} detail={record.join(' · ')} />
+      <Intro title={partner.businessName} detail={trackRecordText(partner, t)} />
       <Row wrap>
-        <VerificationChip status={profile.verification} />
+        <VerificationChip status={partner.verification} revoked={partner.revoked} />
+        {verifiedAt && (
+          <StatusChip
+            tone="neutral"
+            label={t('operator.lastChecked', { date: format.date(verifiedAt) })}
+          />
+        )}
         {insuredUntil && <InsuranceChip until={insuredUntil} />}
       </Row>
       {suspendReason && (
         <Notice tone="danger" title={t('operator.reason')} message={suspendReason} />
       )}
-      {profile.submission.status === 'pending' && (
+      {conduct.length > 0 && (
+        <Notice tone="warning" title={t('operator.conduct.title')} message={conduct.join('\n')} />
+      )}
+      {partner.submission.status === 'pending' && (
         <Notice tone="brand" message={t('operator.hasPending')}>
           <Button
             compact
             label={t('operator.review')}
-            onPress={() => router.push(`/operator/verifications/${profile.submissionId}`)}
+            onPress={() => openSubmission(partner.submissionId)}
           />
         </Notice>
       )}

@@ -1,20 +1,27 @@
 import { formatRegistrationNumber, type PartnerRow } from '@moving-quotes/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/ui';
 
 import { statusStyle } from '../verification/statusStyle';
 import { VerificationChip } from '../verification/VerificationChip';
+import { openPartner } from './links';
 
 export function PartnerItem({ partner }: { partner: PartnerRow }): ReactElement {
+  const { t } = useTranslation();
+  const { verification, pendingName: name } = partner;
+  const details = [
+    formatRegistrationNumber(partner.bizRegNo),
+    name && t('operator.pendingName', { name }),
+  ];
   return (
     <ItemRow
-      {...statusStyle[partner.verification]}
+      {...statusStyle[verification]}
       title={partner.businessName}
-      detail={formatRegistrationNumber(partner.bizRegNo)}
-      trailing={<VerificationChip status={partner.verification} />}
-      onPress={() => router.push(`/operator/partners/${partner.userId}`)}
+      detail={details.filter(Boolean).join('\n')}
+      trailing={<VerificationChip status={verification} revoked={partner.revoked} />}
+      onPress={() => openPartner(partner.userId)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import {
   businessFields,
   issueCodes,
+  offeringFields,
   type Issue,
   type IssueCode,
   type IssueTarget,
@@ -13,8 +14,16 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { Button, ChoiceChip, Collapsible, FormTextField, Sheet, TitledGroup, WriteError, type WriteStatus } from '@/components/ui';
-import { fieldsOfStep } from '@/hooks/verification/applicationForm';
+import {
+  Button,
+  ChoiceChip,
+  Collapsible,
+  FormTextField,
+  Sheet,
+  TitledGroup,
+  WriteError,
+  type WriteStatus,
+} from '@/components/ui';
 
 import { faultsText } from '../verification/describe';
 
@@ -25,6 +34,8 @@ const FIELD_CODES: Partial<Record<IssueTarget, readonly IssueCode[]>> = {
   representativeName: ['name_mismatch', 'other'],
   openedOn: ['number_mismatch', 'other'],
   businessPhone: ['number_mismatch', 'other'],
+  permitNo: ['number_mismatch', 'duplicate', 'other'],
+  permitType: ['other'],
   vehicleType: ['other'],
   moveTypes: ['other'],
   regions: ['other'],
@@ -38,7 +49,13 @@ type Props = {
   onClose: () => void;
 };
 
-export function RejectSheet({ submission, control, write, onReject, onClose }: Props): ReactElement {
+export function RejectSheet({
+  submission,
+  control,
+  write,
+  onReject,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { value: issues = [], onChange } = useController({ control, name: 'issues' }).field;
   const documents = submission.documents.map(({ kind }) => kind);
@@ -61,15 +78,21 @@ export function RejectSheet({ submission, control, write, onReject, onClose }: P
       visible
       tall
       title={t('operator.rejectTitle')}
-      onClose={() => { write.dismiss(); onClose(); }}
+      onClose={() => {
+        write.dismiss();
+        onClose();
+      }}
       footer={
-<><WriteError write={write} onRetry={onReject} />
-        <Button
-          needsNetwork
-          variant="danger"
-          label={t('operator.sendRejection')}
-          busy={write.busy}
- onPress={onReject} /></>
+        <>
+          <WriteError write={write} onRetry={onReject} />
+          <Button
+            needsNetwork
+            variant="danger"
+            label={t('operator.sendRejection')}
+            busy={write.busy}
+            onPress={onReject}
+          />
+        </>
       }
     >
       <FormTextField
@@ -80,7 +103,7 @@ export function RejectSheet({ submission, control, write, onReject, onClose }: P
         hint={t('operator.reasonHint')}
       />
       <TitledGroup title={t('operator.issues')} detail={t('operator.issuesDetail')} gap="xs">
-        {[...documents, ...businessFields, ...fieldsOfStep.service].map((target) => (
+        {[...documents, ...businessFields, ...offeringFields].map((target) => (
           <Collapsible
             key={target}
             title={t(`terms.target.${target}`)}

@@ -1,25 +1,33 @@
-import { businessFields, type IssueTarget, type SubmissionReview } from '@moving-quotes/core';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { IssueTarget, SubmissionReview } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
 
-import { StatusChip } from '@/components/ui';
-import { useFormat } from '@/i18n/useFormat';
+import { Column } from '@/components/ui';
 
-import { fieldText } from '../verification/describe';
 import { BusinessFacts } from '../verification/Facts';
+import { AccountHolder } from './AccountHolder';
+import { ChangeMark } from './ChangeMark';
+import { HometaxButton } from './HometaxButton';
+import { SharedMark } from './SharedMark';
 
-/** The business fields as typed, each changed one with what it was before. */
+/** The business fields as typed, each with whatever should be read beside it. */
 export function TypedFields({ review }: { review: SubmissionReview }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-
-  function markOf(target: IssueTarget): ReactNode {
-    const field = businessFields.find((name) => name === target);
-    const before = review.changes.find((change) => change.target === target)?.before;
-    if (!field || !before) return null;
-    const label = t('operator.was', { value: fieldText(field, before, format) });
-    return <StatusChip tone="warning" label={label} />;
-  }
-
-  return <BusinessFacts business={review.submission} markOf={markOf} />;
+  const { submission, partner } = review;
+  const markOf = (target: IssueTarget): ReactElement => (
+    <>
+      <ChangeMark review={review} target={target} />
+      <SharedMark review={review} target={target} />
+      {target === 'representativeName' && (
+        <AccountHolder
+          account={partner.account}
+          representativeName={submission.representativeName}
+        />
+      )}
+    </>
+  );
+  return (
+    <Column gap="sm">
+      <BusinessFacts business={submission} markOf={markOf} />
+      <HometaxButton bizRegNo={submission.bizRegNo} />
+    </Column>
+  );
 }

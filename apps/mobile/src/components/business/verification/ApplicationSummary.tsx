@@ -10,14 +10,15 @@ import {
   type ApplicationStep,
   type ApplicationValues,
 } from '@/hooks/verification/applicationForm';
+import type { Edits } from '@/hooks/verification/useEdits';
 
-import type { FaultOf } from './BusinessFields';
 import { BusinessFacts, DocumentFacts, ServiceFacts } from './Facts';
+import type { FaultOf } from './FieldGroup';
 
 type Props = {
   steps: ApplicationStep[];
   regions: Region[] | undefined;
-  edited: IssueTarget[];
+  edits: Edits;
   faultOf: FaultOf;
   onEdit: (step: ApplicationStep) => void;
 };
@@ -26,7 +27,7 @@ type Props = {
 export function ApplicationSummary({
   steps,
   regions,
-  edited,
+  edits,
   faultOf,
   onEdit,
 }: Props): ReactElement {
@@ -35,12 +36,19 @@ export function ApplicationSummary({
   const application = applicationFormSchema(useNow()).safeParse(values).data;
   if (!application) return <Notice tone="warning" message={t('verification.incomplete')} />;
 
-  const markOf = (target: IssueTarget): ReactNode =>
-    edited.includes(target) ? (
-      <StatusChip tone="brand" label={t('verification.changed')} />
-    ) : (
-      <FieldMessage error={faultOf(target)} />
+  function markOf(target: IssueTarget): ReactNode {
+    if (edits.edited.includes(target))
+      return <StatusChip tone="brand" label={t('verification.changed')} />;
+    const fault = faultOf(target);
+    return (
+      (fault || edits.repeated.includes(target)) && (
+        <>
+          <StatusChip tone={fault ? 'warning' : 'neutral'} label={t('verification.same')} />
+          <FieldMessage error={fault} />
+        </>
+      )
     );
+  }
   const editButton = (step: ApplicationStep): ReactElement => (
     <Button
       compact

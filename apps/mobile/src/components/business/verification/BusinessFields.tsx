@@ -1,24 +1,52 @@
 import {
   businessFields,
+  permitTypes,
+  REGISTRATION_DIGITS,
   registrationNumberField,
   typedDayField,
   ungrouped,
   type BusinessField,
-  type IssueTarget,
 } from '@moving-quotes/core';
 import type { ComponentProps, ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, type TextField } from '@/components/ui';
+import { ChoiceChip, FormTextField, Row, type TextField } from '@/components/ui';
+import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 import { useFormat } from '@/i18n/useFormat';
 import { useProblemText } from '@/i18n/useProblemText';
-import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
-const REGISTRATION_DIGITS = 10;
+import { FieldGroup, type FaultOf } from './FieldGroup';
 
-/** What the operator found wrong with a field that has not been edited since. */
-export type FaultOf = (target: IssueTarget) => string | undefined;
+type TypedField = Exclude<BusinessField, 'permitType'>;
+
+const typedFields = businessFields.filter((field) => field !== 'permitType');
+
+function PermitTypeField({ faultOf }: { faultOf: FaultOf }): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ApplicationValues>();
+  const { field } = useController({ control, name: 'permitType' });
+  return (
+    <FieldGroup
+      role="radiogroup"
+      name="permitType"
+      faultOf={faultOf}
+      hint={t('verification.permitTypeHint')}
+    >
+      <Row wrap>
+        {permitTypes.map((type) => (
+          <ChoiceChip
+            key={type}
+            role="radio"
+            label={t(`terms.permitType.${type}`)}
+            selected={field.value === type}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </Row>
+    </FieldGroup>
+  );
+}
 
 export function BusinessFields({ faultOf }: { faultOf: FaultOf }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +62,7 @@ export function BusinessFields({ faultOf }: { faultOf: FaultOf }): ReactElement 
       : undefined;
   const day = typedDayField.safeParse(openedOn).data;
 
-  const inputs: Record<BusinessField, Partial<ComponentProps<typeof TextField>>> = {
+  const inputs: Record<TypedField, Partial<ComponentProps<typeof TextField>>> = {
     businessName: { autoComplete: 'organization' },
     bizRegNo: {
       inputMode: 'numeric',
@@ -53,12 +81,17 @@ export function BusinessFields({ faultOf }: { faultOf: FaultOf }): ReactElement 
       placeholder: '02-123-4567',
       hint: t('verification.phoneHint'),
     },
+    permitNo: { autoCapitalize: 'none', hint: t('verification.permitHint') },
   };
+
+  // The permit's type cannot take the focus, so its number, just above, brings it into view.
+  const firstToFix = businessFields.find(faultOf);
+  const focused = firstToFix === 'permitType' ? 'permitNo' : firstToFix;
 
   return (
     <>
-      {businessFields.map((name, index) => {
-        const next = businessFields[index + 1];
+      {typedFields.map((name, index) => {
+        const next = typedFields[index + 1];
         return (
           <FormTextField
             key={name}
@@ -67,12 +100,14 @@ export function BusinessFields({ faultOf }: { faultOf: FaultOf }): ReactElement 
             name={name}
             label={t(`terms.target.${name}`)}
             error={inputs[name].error ?? faultOf(name)}
+            autoFocus={name === focused}
             autoCorrect={false}
             enterKeyHint={next ? 'next' : 'done'}
             onSubmitEditing={() => next && setFocus(next)}
           />
         );
       })}
+      <PermitTypeField faultOf={faultOf} />
     </>
   );
 }

@@ -1,54 +1,27 @@
-import {
-  documentKinds,
-  isInsured,
-  koreanDay,
-  typedDayField,
-  type DocumentKind,
-} from '@moving-quotes/core';
-import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { documentKinds, type DocumentKind, type IssueTarget } from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, FormTextField, Notice } from '@/components/ui';
-import { useNow } from '@/contexts/clock';
+import { Column, Notice } from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
-import { useFormat } from '@/i18n/useFormat';
-import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
-import type { FaultOf } from './BusinessFields';
 import { DocumentSlot } from './DocumentSlot';
-
-function InsuranceExpiry(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = koreanDay(useNow());
-  const { control } = useFormContext<ApplicationValues>();
-  const name = 'cargo_insurance.expiresOn';
-  const day = typedDayField.safeParse(useWatch({ control, name })).data;
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name={name}
-        label={t('verification.expiry')}
-        inputMode="numeric"
-        hint={day ? format.date(day) : t('verification.dateHint')}
-      />
-      {day && !isInsured(day, today) && (
-        <Notice tone="warning" message={t('verification.policyExpired')} />
-      )}
-    </>
-  );
-}
+import type { FaultOf } from './FieldGroup';
+import { InsuranceExpiry } from './InsuranceExpiry';
 
 type Props = {
   uploads: Record<DocumentKind, PhotoUploads>;
   lost: DocumentKind[];
+  repeated: IssueTarget[];
   faultOf: FaultOf;
 };
 
-export function DocumentFields({ uploads, lost, faultOf }: Props): ReactElement {
+export function DocumentFields({ uploads, lost, repeated, faultOf }: Props): ReactElement {
   const { t } = useTranslation();
+  // Those to fix come first, and stay there once fixed.
+  const [kinds] = useState(() => [
+    ...new Set([...documentKinds.filter(faultOf), ...documentKinds]),
+  ]);
   return (
     <Column>
       {lost.map((kind) => (
@@ -60,8 +33,14 @@ export function DocumentFields({ uploads, lost, faultOf }: Props): ReactElement 
         />
       ))}
       <Notice icon="eye-off" message={t('verification.coverResidentNumber')} />
-      {documentKinds.map((kind) => (
-        <DocumentSlot key={kind} kind={kind} uploads={uploads[kind]} fault={faultOf(kind)}>
+      {kinds.map((kind) => (
+        <DocumentSlot
+          key={kind}
+          kind={kind}
+          uploads={uploads[kind]}
+          fault={faultOf(kind)}
+          repeated={repeated.includes(kind)}
+        >
           {kind === 'cargo_insurance' && <InsuranceExpiry />}
         </DocumentSlot>
       ))}

@@ -21,20 +21,29 @@ import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 
 type Props = {
   kind: DocumentKind;
+  required?: boolean;
   uploads: PhotoUploads;
   /** What is wrong with the document, apart from what the form itself finds. */
   fault?: string;
+  /** The slot holds a new upload of the file that was sent before. */
+  repeated?: boolean;
   /** Shown once the slot holds a photo. */
   children?: ReactNode;
 };
 
-export function DocumentSlot({ kind, uploads, fault, children }: Props): ReactElement {
+export function DocumentSlot({
+  kind,
+  required = isRequiredDocument(kind),
+  uploads,
+  fault,
+  repeated,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const { control } = useFormContext<ApplicationValues>();
   const { field, fieldState } = useController({ control, name: `${kind}.url` });
   const name = t(`terms.target.${kind}`);
-  const isRequired = isRequiredDocument(kind);
   const [sending] = uploads.pending;
   const error = problemText(sending?.failure) ?? fault ?? problemText(fieldState.error?.message);
 
@@ -74,11 +83,18 @@ export function DocumentSlot({ kind, uploads, fault, children }: Props): ReactEl
           {name}
         </Text>
         <StatusChip
-          tone={isRequired ? 'brand' : 'neutral'}
-          label={t(isRequired ? 'verification.required' : 'verification.optional')}
+          tone={required ? 'brand' : 'neutral'}
+          label={t(required ? 'verification.required' : 'verification.optional')}
         />
       </Row>
       <FieldMessage error={error} />
+      {repeated && (
+        <Notice
+          tone="warning"
+          title={t('verification.same')}
+          message={t('verification.sameFile')}
+        />
+      )}
       <Row gap="lg" align="flex-start">
         {tile()}
         <Column grow gap="sm" align="flex-start">

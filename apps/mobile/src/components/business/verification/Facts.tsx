@@ -45,7 +45,7 @@ export function BusinessFacts({
           <FactRow
             key={field}
             label={t(`terms.target.${field}`)}
-            value={fieldText(field, business[field], format)}
+            value={fieldText(field, business[field], format, t)}
           >
             {markOf?.(field)}
           </FactRow>
@@ -84,13 +84,14 @@ export function ServiceFacts({
 
 export function DocumentFacts({
   documents,
+  title,
   action,
   markOf,
 }: GroupProps & { documents: PartnerDocument[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <TitledGroup title={t('verification.step.documents.name')} action={action}>
+    <TitledGroup title={title ?? t('verification.step.documents.name')} action={action}>
       <Card>
         {documents.map(({ kind, url, expiresOn }) => (
           <Row key={kind} gap="lg">

@@ -8,15 +8,25 @@ import { useFormat } from '@/i18n/useFormat';
 import { groundsText, whenAndWho } from './describe';
 import { eventStyle } from './statusStyle';
 
-export function History({ profile }: { profile: PartnerProfile }): ReactElement {
+type Props = {
+  profile: PartnerProfile;
+  /** Makes each row that concerns a submission open it. */
+  onOpen?: (submissionId: string) => void;
+};
+
+export function History({ profile, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const entries = profile.history.map((entry): TimelineEntry => ({
-    ...eventStyle[entry.event],
-    title: t(`terms.verificationEvent.${entry.event}`),
-    when: whenAndWho(entry, format),
-    detail: groundsText(entry, t),
-  }));
+  const entries = profile.history.map((entry): TimelineEntry => {
+    const { event, submissionId } = entry;
+    return {
+      ...eventStyle[event],
+      title: t(`terms.verificationEvent.${event}`),
+      when: whenAndWho(entry, format),
+      detail: groundsText(entry, t),
+      onPress: onOpen && submissionId ? (): void => onOpen(submissionId) : undefined,
+    };
+  });
   if (profile.submission.status === 'pending' && profile.verification !== 'suspended') {
     entries.push({ title: t('verification.awaitingDecision'), upcoming: true });
   }

@@ -1,25 +1,22 @@
-import type { Region } from '@moving-quotes/core';
+import { servesDistrict, type Region } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryView } from '@/components/layout';
 import {
   Button,
   CheckRow,
   ChoiceChip,
+  Collapsible,
   Column,
   EmptyView,
-  Collapsible,
   Sheet,
   TextField,
 } from '@/components/ui';
+import { useSettledText } from '@/hooks/address/useSettledText';
+import { districtsOf, isProvince, toggleRegion } from '@/hooks/verification/regions';
 import { useFormat } from '@/i18n/useFormat';
-import {
-  districtsOf,
-  isProvince,
-  isServed,
-  searchRegions,
-  toggleRegion,
-} from '@/hooks/verification/regions';
+import { useListRegionsQuery } from '@/store';
 
 /** Under its province's heading, a district needs no "서울 " before it or ", Seoul" after. */
 const PROVINCE_PART = /^[가-힣]+ |, [^,]+$/;
@@ -35,7 +32,10 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
-  const matches = typed.trim() ? searchRegions(typed, regions) : undefined;
+  const q = useSettledText(typed);
+  const search = useListRegionsQuery({ query: { q } }, { skip: !q });
+  // The last matches stay while the next are fetched, so that the list does not flash.
+  const matches = { ...search, currentData: search.error ? undefined : search.data };
 
   const toggle = ({ code }: Region): void => onChange(toggleRegion(code, chosen, regions));
   const wholeOf = (province: Region): string =>
@@ -43,7 +43,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
 
   function provinceRow(province: Region): ReactElement {
     const districts = districtsOf(province.code, regions);
-    const count = districts.filter(({ code }) => isServed(code, chosen)).length;
+    const count = districts.filter(({ code }) => servesDistrict(chosen, code)).length;
     const summary = chosen.includes(province.code)
       ? t('verification.regions.everyDistrict')
       : t('verification.regions.districts', { count });
@@ -61,7 +61,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
                 ? wholeOf(province)
                 : format.region(region).replace(PROVINCE_PART, '')
             }
-            selected={isServed(region.code, chosen)}
+            selected={servesDistrict(chosen, region.code)}
             onPress={() => toggle(region)}
           />
         ))}
@@ -74,7 +74,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
       <CheckRow
         key={region.code}
         label={isProvince(region) ? wholeOf(region) : format.region(region)}
-        checked={isServed(region.code, chosen)}
+        checked={servesDistrict(chosen, region.code)}
         onChange={() => toggle(region)}
       />
     );
@@ -99,15 +99,24 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <Column gap="xs">
-        {matches ? matches.map(matchRow) : regions.filter(isProvince).map(provinceRow)}
+        {q ? (
+          <QueryView query={matches}>
+            {({ items }) =>
+              items.length > 0 ? (
+                items.map(matchRow)
+              ) : (
+                <EmptyView
+                  icon="search-outline"
+                  title={t('verification.regions.none')}
+                  message={t('verification.regions.noneDetail')}
+                />
+              )
+            }
+          </QueryView>
+        ) : (
+          regions.filter(isProvince).map(provinceRow)
+        )}
       </Column>
-      {matches?.length === 0 && (
-        <EmptyView
-          icon="search-outline"
-          title={t('verification.regions.none')}
-          message={t('verification.regions.noneDetail')}
-        />
-      )}
     </Sheet>
   );
 }

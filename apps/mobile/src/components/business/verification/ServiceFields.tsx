@@ -1,35 +1,18 @@
 import { moveTypes, vehicleTypes, type Page, type Region } from '@moving-quotes/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, type QueryState } from '@/components/layout';
-import { Button, CheckRow, ChoiceChip, Column, FieldMessage, Row, Text } from '@/components/ui';
+import { Button, CheckRow, ChoiceChip, Row } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
-import { useProblemText } from '@/i18n/useProblemText';
 import type { ApplicationValues } from '@/hooks/verification/applicationForm';
 import { toggled } from '@/utils/toggled';
 
-import type { FaultOf } from './BusinessFields';
+import { FieldGroup, type FaultOf } from './FieldGroup';
 import { RegionPicker } from './RegionPicker';
 
 type ServiceValues = Pick<ApplicationValues, 'vehicleType' | 'moveTypes' | 'regions'>;
-
-type GroupProps = { name: keyof ServiceValues; faultOf?: FaultOf; children: ReactNode };
-
-function FieldGroup({ name, faultOf, children }: GroupProps): ReactElement {
-  const { t } = useTranslation();
-  const problemText = useProblemText();
-  const { errors } = useFormContext<ServiceValues>().formState;
-  const label = t(`terms.target.${name}`);
-  return (
-    <Column gap="sm" role={name === 'vehicleType' ? 'radiogroup' : 'group'} aria-label={label}>
-      <Text variant="smallStrong">{label}</Text>
-      {children}
-      <FieldMessage error={problemText(errors[name]?.message) ?? faultOf?.(name)} />
-    </Column>
-  );
-}
 
 type Props = { regions: QueryState<Page<Region>>; faultOf?: FaultOf };
 
@@ -44,7 +27,7 @@ export function ServiceFields({ regions, faultOf }: Props): ReactElement {
 
   return (
     <>
-      <FieldGroup name="vehicleType" faultOf={faultOf}>
+      <FieldGroup role="radiogroup" name="vehicleType" faultOf={faultOf}>
         <Row wrap>
           {vehicleTypes.map((type) => (
             <ChoiceChip

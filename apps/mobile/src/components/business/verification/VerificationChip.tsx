@@ -6,9 +6,10 @@ import { StatusChip } from '@/components/ui';
 
 import { statusStyle } from './statusStyle';
 
-export function VerificationChip({ status }: { status: VerificationStatus }): ReactElement {
+type Props = { status: VerificationStatus; revoked?: boolean };
+
+export function VerificationChip({ status, revoked }: Props): ReactElement {
   const { t } = useTranslation();
-  return (
-    <StatusChip label={t(`terms.verificationStatus.${status}`)} tone={statusStyle[status].tone} />
-  );
+  const label = t(`terms.verificationStatus.${revoked ? 'revoked' : status}`);
+  return <StatusChip label={label} tone={statusStyle[status].tone} />;
 }

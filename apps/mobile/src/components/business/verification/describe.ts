@@ -5,13 +5,21 @@ import {
   type HistoryEntry,
   type Issue,
   type IssueTarget,
+  type PermitType,
 } from '@moving-quotes/core';
 import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/i18n/formats';
 
 /** A stored business field as people write it. */
-export function fieldText(field: BusinessField, value: string, format: Formats): string {
+export function fieldText(
+  field: BusinessField,
+  value: string | null | undefined,
+  format: Formats,
+  t: TFunction,
+): string {
+  if (!value) return t('verification.notStated');
+  if (field === 'permitType') return t(`terms.permitType.${value as PermitType}`);
   if (field === 'bizRegNo') return formatRegistrationNumber(value);
   if (field === 'businessPhone') return formatPhone(value);
   return field === 'openedOn' ? format.date(value) : value;
@@ -23,6 +31,10 @@ export function faultsText(issues: Issue[], target: IssueTarget, t: TFunction): 
     .filter((issue) => issue.target === target)
     .map(({ code }) => t(`terms.issue.${code}`))
     .join(', ');
+}
+
+export function targetsText(targets: readonly IssueTarget[], t: TFunction): string {
+  return targets.map((target) => t(`terms.target.${target}`)).join(', ');
 }
 
 export function faultyTargets(issues: Issue[]): IssueTarget[] {

@@ -1,0 +1,29 @@
+import type { PartnerRow } from '@moving-quotes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmButton } from '@/components/ui';
+import { useWrite } from '@/hooks/forms/useWrite';
+import { useRecheckPartnerMutation } from '@/store';
+import { showToast } from '@/utils/toast';
+
+type Props = { partner: Pick<PartnerRow, 'userId' | 'businessName'> };
+
+export function RecheckButton({
+  partner: { userId: id, businessName: name },
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const write = useWrite(useRecheckPartnerMutation(), {
+    onDone: () => showToast({ tone: 'success', message: t('operator.recheck.done', { name }) }),
+  });
+  return (
+    <ConfirmButton
+      compact
+      label={t('operator.recheck.action')}
+      question={t('operator.recheck.question')}
+      message={t('operator.recheck.detail', { name })}
+      write={write}
+      onConfirm={() => write.run({ id, body: {} })}
+    />
+  );
+}
