@@ -4,7 +4,10 @@ it("gives React Native's FormData a file part that it streams from the address",
   const PhoneFormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
   Object.assign(globalThis, { FormData: PhoneFormData });
 
-  const body = (await uploadBody('file:///cache/냉장고.jpg')) as InstanceType<typeof PhoneFormData>;
+  const body = (await uploadBody({
+    uri: 'file:///cache/냉장고.jpg',
+    mimeType: 'image/jpeg',
+  })) as InstanceType<typeof PhoneFormData>;
 
   expect(body.getParts()).toEqual([
     expect.objectContaining({

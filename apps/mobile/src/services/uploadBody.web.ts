@@ -1,6 +1,8 @@
-export async function uploadBody(uri: string): Promise<FormData> {
-  const photo = await fetch(uri);
+import type { PreparedFile } from './prepareUpload';
+
+export async function uploadBody({ uri }: PreparedFile): Promise<FormData> {
+  const file = await fetch(uri);
   const body = new FormData();
-  body.append('file', await photo.blob(), 'photo.jpg');
+  body.append('file', await file.blob(), 'upload');
   return body;
 }

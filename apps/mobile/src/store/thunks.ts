@@ -16,7 +16,7 @@ export function uploadPhoto(
     const outcome = await callServer(
       {
         ...requestFor(endpoints.createUpload),
-        data: await uploadBody(uri),
+        data: await uploadBody({ uri, mimeType: 'image/jpeg' }),
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       },
       { dispatch, getState },

@@ -1,7 +1,7 @@
 import type { uploadEndpoints } from '@moving-quotes/core';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../errors';
-import { readUpload } from '../services/upload-access';
+import { readUpload } from '../services/uploads/reading';
 import { acceptUpload } from '../services/uploads/intake';
 import type { HandlersOf } from './handler';
 

@@ -1,3 +1,4 @@
+import type { ImageSize } from '@moving-quotes/core';
 import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
 import { use, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,9 @@ type Props = {
   label: string;
   thumbnail?: boolean;
   fit?: ImageContentFit;
+  /** Keeps every pixel, for zooming. Otherwise a phone decodes only what the view needs. */
+  fullResolution?: boolean;
+  onLoad?: (size: ImageSize) => void;
   onError?: () => void;
 };
 
@@ -30,6 +34,8 @@ export function Photo({
   label,
   thumbnail = false,
   fit = 'cover',
+  fullResolution = false,
+  onLoad,
   onError,
 }: Props): ReactElement {
   const access = use(PhotoAccessContext);
@@ -40,6 +46,8 @@ export function Photo({
       accessibilityLabel={label}
       contentFit={fit}
       recyclingKey={url}
+      allowDownscaling={!fullResolution}
+      onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,30 @@ import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+type RemovableProps = { label: string; onRemove?: () => void; children: ReactNode };
+
+/** Puts a remove button on the corner of a tile. */
+export function RemovableTile({ label, onRemove, children }: RemovableProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View style={styles.frame}>
+      {children}
+      {onRemove && (
+        <Tappable
+          aria-label={t('common.remove', { name: label })}
+          onPress={() => onRemove()}
+          style={styles.remove}
+        >
+          <View style={[styles.removeDisc, { backgroundColor: palette.text }]}>
+            <Icon name="close" size="small" ink="onBrand" />
+          </View>
+        </Tappable>
+      )}
+    </View>
+  );
+}
 
 type Props = {
   url: string;
@@ -30,7 +54,7 @@ export function PhotoTile({ url, label, progress, onRetry, onRemove }: Props): R
   const [brokenUrl, setBrokenUrl] = useState<string>();
 
   return (
-    <View style={styles.frame}>
+    <RemovableTile label={label} onRemove={onRemove}>
       {onRetry ? (
         <Tappable
           aria-label={t('common.retryUpload', { name: label })}
@@ -65,19 +89,8 @@ export function PhotoTile({ url, label, progress, onRetry, onRemove }: Props): R
           <Meter share={progress} label={t('common.uploading', { name: label })} />
         </View>
       )}
-      {onRemove && (
-        <Tappable
-          aria-label={t('common.remove', { name: label })}
-          onPress={() => onRemove()}
-          style={styles.remove}
-        >
-          <View style={[styles.removeDisc, { backgroundColor: palette.text }]}>
-            <Icon name="close" size="small" ink="onBrand" />
-          </View>
-        </Tappable>
-      )}
       {viewing && <PhotoViewer url={url} label={label} onClose={() => setViewing(false)} />}
-    </View>
+    </RemovableTile>
   );
 }
 
@@ -126,3 +139,5 @@ const styles = StyleSheet.create({
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.xs },
   removeDisc: { padding: space.xs, borderRadius: corners.round },
 });
+
+export const tileStyle = styles.tile;

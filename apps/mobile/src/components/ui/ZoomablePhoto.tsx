@@ -1,65 +1,110 @@
+import type { ImageSize } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { corners, space, usePalette } from '@/design-system';
+
+import { ErrorView } from './ErrorView';
+import { IconButton } from './IconButton';
 import { Photo } from './Photo';
+import { PhotoViewport } from './PhotoViewport';
+import { clamp, fitted, MOST_ZOOM } from './photoZoom';
+import { Spinner } from './Spinner';
+import { Row } from './Stacks';
 
-export type ZoomablePhotoProps = { url: string; label: string };
+type Props = { url: string; label: string };
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
-const WHOLE = { scale: 1, x: 0, y: 0 };
+const ZOOM_STEP = 1.6;
 
-function clamp(value: number, lowest: number, highest: number): number {
-  return Math.min(Math.max(value, lowest), highest);
+function turned(size: ImageSize, quarterTurns: number): ImageSize {
+  return quarterTurns % 2 === 0 ? size : { width: size.height, height: size.width };
 }
 
-/** Fills its parent. Pinch or double-tap to zoom, and drag to move. */
-export function ZoomablePhoto({ url, label }: ZoomablePhotoProps): ReactElement {
-  const [{ scale, x, y }, setView] = useState(WHOLE);
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
+function Viewer({ url, label }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [frame, setFrame] = useState<ImageSize>();
+  const [photo, setPhoto] = useState<ImageSize | 'failed'>();
+  const [zoom, setZoom] = useState(1);
+  const [turns, setTurns] = useState(0);
 
-  function move({
-    scaleChange = 1,
-    changeX = 0,
-    changeY = 0,
-  }: Partial<Record<'scaleChange' | 'changeX' | 'changeY', number>>): void {
-    setView((view) => {
-      const zoom = clamp(view.scale * scaleChange, 1, MAX_SCALE);
-      const reach = (zoom - 1) / 2;
-      return {
-        scale: zoom,
-        x: clamp(view.x + changeX, -frame.width * reach, frame.width * reach),
-        y: clamp(view.y + changeY, -frame.height * reach, frame.height * reach),
-      };
-    });
+  const zoomTo = (wanted: number): void => setZoom(clamp(wanted, 1, MOST_ZOOM));
+  function rotate(): void {
+    setTurns((turns + 1) % 4);
+    setZoom(1);
   }
 
-  const gestures = Gesture.Simultaneous(
-    Gesture.Pinch().runOnJS(true).onChange(move),
-    Gesture.Pan().runOnJS(true).onChange(move),
-    Gesture.Tap()
-      .runOnJS(true)
-      .numberOfTaps(2)
-      .onEnd(() => setView({ ...WHOLE, scale: scale > 1 ? 1 : DOUBLE_TAP_SCALE })),
-  );
+  if (photo === 'failed') {
+    return (
+      <View style={styles.frame}>
+        <ErrorView onRetry={() => setPhoto(undefined)} />
+      </View>
+    );
+  }
 
+  const content = frame && photo ? fitted(turned(photo, turns), frame) : frame;
   return (
-    <GestureHandlerRootView
+    <View
       style={styles.frame}
-      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setFrame({ width: layout.width, height: layout.height })
+      }
     >
-      <GestureDetector gesture={gestures}>
-        <View collapsable={false} style={styles.frame}>
-          <View
-            style={[styles.frame, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}
-          >
-            <Photo url={url} label={label} fit="contain" />
+      {!photo && <Spinner />}
+      {frame && content && (
+        <PhotoViewport {...{ label, frame, content, zoom }} onZoom={zoomTo}>
+          <View style={[StyleSheet.absoluteFill, styles.centred]}>
+            <View style={[turned(content, turns), { transform: [{ rotate: `${turns * 90}deg` }] }]}>
+              <Photo
+                fullResolution
+                url={url}
+                label={label}
+                fit="contain"
+                onLoad={setPhoto}
+                onError={() => setPhoto('failed')}
+              />
+            </View>
           </View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+        </PhotoViewport>
+      )}
+      {photo && (
+        <Row
+          gap="none"
+          style={[styles.controls, { backgroundColor: palette.surface, borderColor: palette.line }]}
+        >
+          <IconButton icon="reload" label={t('uploads.rotate')} onPress={rotate} />
+          <IconButton
+            icon="remove"
+            label={t('uploads.zoomOut')}
+            disabled={zoom === 1}
+            onPress={() => zoomTo(zoom / ZOOM_STEP)}
+          />
+          <IconButton
+            icon="add"
+            label={t('uploads.zoomIn')}
+            disabled={zoom === MOST_ZOOM}
+            onPress={() => zoomTo(zoom * ZOOM_STEP)}
+          />
+        </Row>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
+/** Fills its parent with a photo that can be zoomed, moved and rotated. */
+export function ZoomablePhoto(props: Props): ReactElement {
+  return <Viewer key={props.url} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  controls: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderWidth: 1,
+    borderRadius: corners.control,
+  },
+});

@@ -14,5 +14,6 @@ export { settings } from './settings';
 export { support } from './support';
 export { tabs } from './tabs';
 export { terms } from './terms';
+export { uploads } from './uploads';
 export { verification } from './verification';
 export { wizard } from './wizard';

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import type { StoredImage } from '../adapters/images';
-import { uploads } from '../db/schema';
-import { firstOrNotFound, refuse } from '../errors';
-import { mayReadUpload } from './access';
-import type { Caller } from './accounts/sessions';
-import type { Scope } from './context';
-import { uploadUrl } from './uploads/storage';
+import type { StoredImage } from '../../adapters/images';
+import { uploads } from '../../db/schema';
+import { firstOrNotFound, refuse } from '../../errors';
+import { mayReadUpload } from '../access';
+import type { Caller } from '../accounts/sessions';
+import type { Scope } from '../context';
+import { uploadUrl } from './storage';
 
 export async function readUpload(
   scope: Scope,
