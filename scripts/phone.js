@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { runServer } from './lib/server.js';
@@ -15,6 +16,9 @@ const expoArgs = process.argv.slice(2);
 
 await runServer(['demo', '--lan']);
 
+// Each build of Expo Go runs one SDK, and the stores hold only one build.
+const [sdk] = createRequire(import.meta.url)('expo/package.json').version.split('.');
+announce(`Scan the code with Expo Go for SDK ${sdk}, from https://expo.dev/go?sdkVersion=${sdk}`);
 announce(`The phone will call ${apiUrl}. If it cannot reach that address, set LAN_HOST.`);
 const expo = spawn(path.join(ROOT, 'node_modules/.bin/expo'), ['start', ...expoArgs], {
   cwd: path.join(ROOT, 'apps/mobile'),

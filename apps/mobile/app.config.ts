@@ -18,10 +18,16 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: BRAND },
+    // Without Firebase's file, Android gives the app no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Expo's template asks to draw over other apps, which only its developer menu does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     'expo-web-browser',
@@ -36,8 +42,9 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission:
-          'Photos of your belongings help movers quote accurately. Partners also send their documents as photos.',
-        cameraPermission: false,
+          'Photos of your belongings help movers quote accurately. Movers also send their documents as photos.',
+        cameraPermission:
+          'Take photos of your belongings for accurate quotes, or of your documents to verify your business.',
         microphonePermission: false,
       },
     ],
@@ -45,6 +52,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: 'Your location fills in the address you are moving from.',
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

@@ -11,6 +11,7 @@ type Props = {
   label: string;
   thumbnail?: boolean;
   fit?: ImageContentFit;
+  position?: 'center' | 'top';
   /** Keeps every pixel, for zooming. Otherwise a phone decodes only what the view needs. */
   fullResolution?: boolean;
   onLoad?: (size: ImageSize) => void;
@@ -34,6 +35,7 @@ export function Photo({
   label,
   thumbnail = false,
   fit = 'cover',
+  position = 'center',
   fullResolution = false,
   onLoad,
   onError,
@@ -45,6 +47,7 @@ export function Photo({
       source={source}
       accessibilityLabel={label}
       contentFit={fit}
+      contentPosition={position}
       recyclingKey={url}
       allowDownscaling={!fullResolution}
       onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}

@@ -6,8 +6,6 @@ export type Point = { x: number; y: number };
 export const MOST_ZOOM = 6;
 /** What one tap or click zooms to. */
 export const CLOSE_UP = 2.5;
-/** Taller than a phone's screenshot: several pages, which are read by scrolling. */
-const TALL_RATIO = 2.3;
 const READING_WIDTH = 900;
 
 /** The part of the viewer that scrolls and zooms, which a phone and a browser each do their own way. */
@@ -29,13 +27,18 @@ export function times({ width, height }: ImageSize, factor: number): ImageSize {
   return { width: width * factor, height: height * factor };
 }
 
+/** Longer than a phone's screen: several pages, which are read by scrolling. */
+export function isLong(length: number, breadth: number): boolean {
+  return length > 2.3 * breadth;
+}
+
 /** The whole photo within the frame; but a long document fills its short side, so that it can be read. */
 export function fitted(photo: ImageSize, frame: ImageSize): ImageSize {
   const across = frame.width / photo.width;
   const down = frame.height / photo.height;
   const readable = READING_WIDTH / Math.min(photo.width, photo.height);
-  if (photo.height > TALL_RATIO * photo.width) return times(photo, Math.min(across, readable));
-  if (photo.width > TALL_RATIO * photo.height) return times(photo, Math.min(down, readable));
+  if (isLong(photo.height, photo.width)) return times(photo, Math.min(across, readable));
+  if (isLong(photo.width, photo.height)) return times(photo, Math.min(down, readable));
   return times(photo, Math.min(across, down));
 }
 
