@@ -1,33 +1,18 @@
 import { DAY, limits } from '@moving-quotes/core';
-import { and, eq, isNull, lte, not, or } from 'drizzle-orm';
-import {
-  deletions,
-  requests,
-  sentCodes,
-  sessions,
-  signInCodes,
-  socialTickets,
-  uploads,
-} from '../db/schema';
+import { and, eq, lte, not } from 'drizzle-orm';
+import { deletions, requests, uploads } from '../db/schema';
 import { finishDeletion } from './accounts/erasure';
-import { endSessions } from './accounts/sessions';
+import { dropStaleSignIns } from './accounts/stale-sign-ins';
 import type { Context, Transaction } from './context';
+import { eraseOldNotices } from './notices/inbox';
 import { settleLapsedRequest } from './requests/holds';
+import { remindOfInsurance } from './verification/reminders';
 
 async function dropStaleRows(context: Context): Promise<void> {
   const { db } = context;
   const now = context.now();
-  await context.transaction((tx) => endSessions(tx, lte(sessions.expiresAt, now)));
-  await db.delete(socialTickets).where(lte(socialTickets.expiresAt, now));
-  await db.delete(sentCodes).where(lte(sentCodes.sentAt, now - DAY));
-  await db
-    .delete(signInCodes)
-    .where(
-      and(
-        lte(signInCodes.issuedAt, now - DAY),
-        or(isNull(signInCodes.lockedUntil), lte(signInCodes.lockedUntil, now)),
-      ),
-    );
+  await dropStaleSignIns(context);
+  await eraseOldNotices(context);
   await db
     .delete(uploads)
     .where(
@@ -60,5 +45,7 @@ export async function runDueWork(context: Context, signal?: AbortSignal): Promis
     .where(and(eq(deletions.status, 'pending'), lte(deletions.dueAt, now())));
   await forEach(due, finishDeletion);
 
-  if (!signal?.aborted) await dropStaleRows(context);
+  if (signal?.aborted) return;
+  await remindOfInsurance(context);
+  await dropStaleRows(context);
 }

@@ -85,4 +85,10 @@ test('a partner is warned of a booking on the same day, and lists jobs by the ne
     days.toReversed(),
   );
   expect(first.items[0]?.request.bookedThatDay).toBe(false);
+
+  for (const { request } of first.items.slice(0, 2))
+    await partner.call('completeRequest', { id: request.id });
+  const { nextCursor } = await partner.call('listJobs', { query: { sort: 'soonest' } });
+  const ended = await partner.call('listJobs', { query: { sort: 'soonest', cursor: nextCursor! } });
+  expect(ended.items.map(({ request }) => request.moveDate)).toEqual(days.slice(-2));
 });

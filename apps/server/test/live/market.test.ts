@@ -19,27 +19,37 @@ import { moveActions } from './model/move-actions';
 
 vi.mock('../../src/services/quotes/changes', { spy: true });
 
-const actions = { ...moveActions, ...accountActions };
+const actions = {
+  ...moveActions,
+  ...accountActions,
+  /** A short cut to a booked job, where most of the rules are. */
+  async book(market: Market, { who, amount }: Dice) {
+    await moveActions.post(market, { who, which: 0, amount });
+    await moveActions.quote(market, { who: who % 2, which: 0, amount });
+    await moveActions.choose(market, { who: 0, which: 0, amount: 0 });
+  },
+};
 
 type Step = Dice & { action: keyof typeof actions };
 
 const weights: Record<Step['action'], number> = {
-  post: 8,
-  quote: 16,
+  book: 10,
+  post: 6,
+  quote: 12,
   crowdQuotes: 3,
   edit: 2,
   withdraw: 2,
   editRequest: 3,
   confirmQuote: 4,
   reopen: 5,
-  confirmMove: 3,
+  confirmMove: 5,
   backOut: 1,
-  operatorCancels: 1,
+  operatorCancels: 2,
   choose: 10,
   cancel: 2,
-  complete: 8,
+  complete: 12,
   review: 7,
-  hideReview: 2,
+  hideReview: 3,
   apply: 2,
   approve: 3,
   reject: 2,
@@ -194,7 +204,22 @@ async function playHistory(history: Step[]) {
 }
 
 const rulesHold = fc.asyncProperty(anyHistory, playHistory);
-const runs = { seed: 20270301, numRuns: 20 };
+
+/** Histories that chance seldom finds. `wait` lasts two days, and `stale` names an old revision. */
+function story(text: string): [Step[]] {
+  const steps = text.split(' ').map((word) => {
+    const [action, mark] = word.split(':') as [Step['action'], string?];
+    const amount = action === 'wait' ? 4 : Number(mark === 'stale') * (action === 'choose' ? 1 : 2);
+    return { action, who: 0, which: 0, amount };
+  });
+  return [steps];
+}
+const examples = [
+  'post quote editRequest choose confirmQuote:stale confirmQuote choose:stale choose backOut',
+  'post quote suspend reinstate book suspend wait wait reinstate wait confirmMove review hideReview',
+  'book complete reopen complete wait complete reopen operatorCancels post quote wait choose',
+].map(story);
+const runs = { seed: 20270301, numRuns: 18, examples };
 
 beforeAll(async () => {
   server = await startClockedServer();
@@ -211,15 +236,14 @@ afterAll(() => server.close());
 it('keeps every rule through random actions by all three roles, as time passes', async () => {
   await fc.assert(rulesHold, runs);
   // The histories must reach the states in which the rules matter.
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      ...['chooseQuote', 'completeRequest', 'createReview', 'hideReview', 'reinstatePartner'],
-      ...['approveSubmission', 'rejectSubmission', 'deleteAccount', 'request_full'],
-      ...['editRequest', 'quote_outdated', 'request_changed', 'reopenRequest', 'backOut'],
-      ...['cancelRequestAsOperator', 'complete_too_early', 'cannot_reopen'],
-      ...['request_expired', 'quote_changed', 'partner_suspended', 'verification_pending'],
-    ]),
-  );
+  const wanted = [
+    ...['chooseQuote', 'completeRequest', 'createReview', 'hideReview', 'reinstatePartner'],
+    ...['approveSubmission', 'rejectSubmission', 'deleteAccount', 'request_full'],
+    ...['editRequest', 'quote_outdated', 'request_changed', 'reopenRequest', 'backOut'],
+    ...['cancelRequestAsOperator', 'complete_too_early', 'cannot_reopen', 'confirmMove'],
+    ...['request_expired', 'quote_changed', 'partner_suspended', 'verification_pending'],
+  ];
+  expect(wanted.filter((outcome) => !seen.has(outcome))).toEqual([]);
 });
 
 it('would notice if a partner who leaves the market kept their quotes', async () => {

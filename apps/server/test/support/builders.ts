@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import {
   addDays,
+  FULL_CONSENT,
   koreanDay,
   requiredChecks,
   requiredDocumentKinds,
@@ -57,7 +58,10 @@ export function builders(baseUrl: string, options: BuilderOptions = {}) {
 
   async function signUp(role: 'customer' | 'partner', displayName: string): Promise<Actor> {
     const actor = await signIn();
-    return { ...actor, user: await actor.call('updateMe', { body: { role, displayName } }) };
+    return {
+      ...actor,
+      user: await actor.call('updateMe', { body: { role, displayName, consent: FULL_CONSENT } }),
+    };
   }
 
   const operator = () => (operatorSession ??= signIn(operatorPhone));
@@ -92,6 +96,8 @@ export function builders(baseUrl: string, options: BuilderOptions = {}) {
       representativeName: '박도윤',
       openedOn: '2019-03-05',
       businessPhone: uniquePhone(),
+      permitNo: `2019-${bizRegNo}`,
+      permitType: 'carrier',
       vehicleType: '1t',
       moveTypes: ['small', 'home'],
       regions: ['11'],

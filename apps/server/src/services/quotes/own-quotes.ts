@@ -1,7 +1,5 @@
 import {
-  koreanDay,
   quoteStatusesWhere,
-  startOfDay,
   type Instant,
   type Job,
   type JobGroup,
@@ -16,8 +14,6 @@ import { customerColumns, isBookedThatDay, partnerView } from '../requests/partn
 import { isLive, oneOf } from '../sql-rules';
 import { quoteView } from './view';
 
-type Sort = 'newest' | 'soonest';
-
 function inGroup(group: JobGroup, now: Instant): SQL | undefined {
   const whileLive = quoteStatusesWhere(({ groups: [live] }) => live === group);
   const afterwards = quoteStatusesWhere(({ groups: [, ended] }) => ended === group);
@@ -30,21 +26,26 @@ function inGroup(group: JobGroup, now: Instant): SQL | undefined {
   );
 }
 
-function afterCursor(sort: Sort, cursor: string | undefined): SQL | undefined {
-  const [seq, day = 0] = readCursor(cursor, sort === 'newest' ? 1 : 2) ?? [];
-  if (seq === undefined) return undefined;
-  if (sort === 'newest') return lt(quotes.seq, seq);
-  return sql`(${requests.moveDate}, ${quotes.seq}) > (${koreanDay(day)}::date, ${seq})`;
+/** Jobs in hand by their date, the next one first; then the others, the latest first. */
+function dayRank(now: Instant): SQL<number> {
+  const isInHand = or(inGroup('quoted', now), inGroup('matched', now));
+  return sql`case when ${isInHand} then ${requests.moveDate} - date '2000-01-01'
+    else date '9999-01-01' - ${requests.moveDate} end`;
 }
 
 export async function listJobs(
   { db, now }: Scope,
   { id, partner }: Caller,
-  { group, sort, cursor }: { group?: JobGroup; sort: Sort; cursor?: string },
+  { group, sort, cursor }: { group?: JobGroup; sort: 'newest' | 'soonest'; cursor?: string },
 ): Promise<Page<Job>> {
   if (!partner) return wholePage([]);
+  const rank = sort === 'soonest' ? dayRank(now()) : undefined;
+  const [seq, lastRank] = readCursor(cursor, rank ? 2 : 1) ?? [];
+  const afterCursor = (last: number): SQL =>
+    rank ? sql`(${rank}, ${quotes.seq}) > (${lastRank}, ${last})` : lt(quotes.seq, last);
   const rows = await db
     .select({
+      rank: rank ?? sql<number>`0`,
       quote: quotes,
       request: requests,
       customer: customerColumns,
@@ -53,15 +54,18 @@ export async function listJobs(
     .from(quotes)
     .innerJoin(requests, eq(requests.id, quotes.requestId))
     .innerJoin(users, eq(users.id, requests.customerId))
-    .where(and(eq(quotes.partnerId, id), group && inGroup(group, now()), afterCursor(sort, cursor)))
-    .orderBy(
-      ...(sort === 'newest' ? [desc(quotes.seq)] : [asc(requests.moveDate), asc(quotes.seq)]),
+    .where(
+      and(
+        eq(quotes.partnerId, id),
+        group && inGroup(group, now()),
+        seq === undefined ? undefined : afterCursor(seq),
+      ),
     )
+    .orderBy(...(rank ? [rank, asc(quotes.seq)] : [desc(quotes.seq)]))
     .limit(PAGE_LIMIT);
   return toPage(
     rows,
-    ({ quote, request }) =>
-      sort === 'newest' ? [quote.seq] : [quote.seq, startOfDay(request.moveDate)],
+    (row) => (rank ? [row.quote.seq, row.rank] : [row.quote.seq]),
     (row) => {
       const request = partnerView(partner, row, now());
       return { ...quoteView(row.quote, request), request };
