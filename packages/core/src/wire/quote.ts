@@ -16,7 +16,7 @@ import { partnerSummarySchema } from './partner';
 export const serviceSetSchema = setOf(z.enum(services));
 
 /** The revision of a record that the caller saw. A write that names a stale one is refused. */
-export const revisionSchema = z.int().min(0);
+export const revisionSchema = z.int32().min(0);
 
 function countUpTo(most: number, code: ProblemCode): z.ZodInt {
   return z.int(problem(code)).min(1, problem(code)).max(most, problem(code));

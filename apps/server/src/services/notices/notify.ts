@@ -2,6 +2,7 @@ import type { NoticeKind } from '@moving-quotes/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { notices, users } from '../../db/schema';
 import type { Transaction } from '../context';
+import { firstPushAt } from '../push/outbox';
 import { iso } from '../wire-time';
 
 /** The statement that stores one notice for each user id that `recipients` selects. */
@@ -9,8 +10,9 @@ export function insertNotices(
   recipients: SQL,
   notice: { kind: NoticeKind; requestId: SQL | string | null; createdAt: SQL | string },
 ): SQL {
-  return sql`insert into ${notices} (user_id, kind, request_id, created_at)
-    select user_id, ${notice.kind}, ${notice.requestId}::uuid, ${notice.createdAt}::timestamptz
+  return sql`insert into ${notices} (user_id, kind, request_id, created_at, push_at)
+    select user_id, ${notice.kind}, ${notice.requestId}::uuid, ${notice.createdAt}::timestamptz,
+      ${firstPushAt(sql`recipients.user_id`)}
     from (${recipients}) as recipients (user_id)`;
 }
 
