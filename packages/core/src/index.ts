@@ -12,7 +12,6 @@ export * from './input/text';
 export * from './input/typing';
 export * from './lifecycles';
 export * from './limits';
-export * from './lucky-days';
 export * from './notices';
 export * from './problems';
 export * from './rules/actions';

@@ -24,6 +24,8 @@ export const addressSchema = z.object({
   detail: z.string().optional(),
   lat: z.number().optional(),
   lon: z.number().optional(),
+  /** The pin is only its district's centre, and not the house. */
+  atDistrictCenter: z.boolean().optional(),
 });
 export type Address = z.infer<typeof addressSchema>;
 

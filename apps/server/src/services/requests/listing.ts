@@ -1,5 +1,5 @@
 import { catalog, maskPrivateDetails, type Address, type Listing } from '@moving-quotes/core';
-import { findRegion } from '../../geo';
+import { findRegion, isDistrictCenter } from '../../geo';
 import { showsPhotosAndNotes, type PartnerAccess } from '../access';
 import { iso } from '../wire-time';
 import type { RequestRecord } from './state';
@@ -16,13 +16,14 @@ function addressView(request: RequestRecord, end: 'origin' | 'destination', leve
   const region = request[`${end}Region`];
   const { name = region, nameEn = region } = findRegion(region) ?? {};
   const listed = request.move[end];
+  const street = level === 'contact' ? request.streets?.[end] : undefined;
   return {
     region,
     regionName: name,
     regionNameEn: nameEn,
     ...listed,
     truckAccess: listed.truckAccess ?? null,
-    ...(level === 'contact' && request.streets?.[end]),
+    ...(street && { ...street, atDistrictCenter: isDistrictCenter(street) }),
   };
 }
 
