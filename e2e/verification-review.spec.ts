@@ -1,18 +1,16 @@
 import { button } from './flows/quote';
 import {
   CERTIFICATE,
+  DESKTOP,
+  reviewOf,
   field,
   findInQueue,
   PERMIT,
   REQUIRED_TICKS,
-  standing,
+  verificationStatus,
   tickRequiredChecks,
 } from './flows/verification';
 import { expect, expectAccessible, test } from './support';
-
-const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
-const reviewOf = ({ submissionId }: { submissionId: string }) =>
-  `/operator/verifications/${submissionId}`;
 
 test('approving with insurance takes 6 taps from the queue, and opens the next', async ({
   make,
@@ -136,12 +134,12 @@ test('suspending and reinstating need reasons, reach the partner live and are lo
   };
 
   await rule('Suspend', '허가증 대여 신고');
-  await expect(standing(phone)).toHaveText(/Suspended.*허가증 대여 신고/);
+  await expect(verificationStatus(phone)).toHaveText(/Suspended.*허가증 대여 신고/);
   await expect(phone.getByRole('button', { name: 'Edit' })).toHaveCount(0);
   await expectAccessible(phone);
 
   await rule('Reinstate', '소명 확인');
-  await expect(standing(phone)).toContainText('You are verified');
+  await expect(verificationStatus(phone)).toContainText('You are verified');
 
   await page.goto('/operator');
   await button(page, 'Decision log').click();

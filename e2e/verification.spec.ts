@@ -7,17 +7,16 @@ import {
   fillInBusiness,
   fillInService,
   fixPermitAndResubmit,
+  INSURANCE,
   next,
   PERMIT,
   rejectPermit,
   send,
-  standing,
+  STATUS,
+  verificationStatus,
   uploadDocument,
 } from './flows/verification';
 import { expect, expectAccessible, pickPhoto, test } from './support';
-
-const STATUS = '/partner/verification';
-const INSURANCE = 'Cargo insurance policy';
 
 test('a partner applies, is told of each mistake, and keeps the draft over a reload', async ({
   make,
@@ -72,6 +71,7 @@ test('a partner applies, is told of each mistake, and keeps the draft over a rel
     businessName: '새봄 <이사> 🚚',
     openedOn: '2019-03-05',
     businessPhone: '+8221234567',
+    permitType: 'carrier',
     regions: ['11', '41135'],
     documents: [
       { kind: 'business_registration' },
@@ -88,12 +88,14 @@ test('a rejection arrives live, and only the faulty document is sent again', asy
   const partner = await make.applicant();
   const before = partner.profile.submission;
   const page = await openAs(partner, STATUS);
-  await expect(standing(page)).toContainText('Pending');
+  await expect(verificationStatus(page)).toContainText('Pending');
 
   await rejectPermit(await openAs(await make.operator()), before.businessName, '사진이 흐려요.');
-  await expect(standing(page)).toContainText('Rejected');
-  await expect(standing(page)).toContainText('사진이 흐려요.');
-  await expect(standing(page).getByRole('alert')).toHaveText(/Transport permit.*Cannot be read/);
+  await expect(verificationStatus(page)).toContainText('Rejected');
+  await expect(verificationStatus(page)).toContainText('사진이 흐려요.');
+  await expect(verificationStatus(page).getByRole('alert')).toHaveText(
+    /Transport permit.*Cannot be read/,
+  );
   await expectAccessible(page);
 
   await fixPermitAndResubmit(page);
@@ -103,7 +105,7 @@ test('a rejection arrives live, and only the faulty document is sent again', asy
   expect(profile.submission.documents[1]).not.toEqual(before.documents[1]);
 
   await make.approve({ ...partner, profile });
-  await expect(standing(page)).toContainText('You are verified');
+  await expect(verificationStatus(page)).toContainText('You are verified');
   await expect(page.getByRole('listitem')).toHaveText([/sent/, /rejected/, /sent/, /approved/]);
 });
 
@@ -120,6 +122,7 @@ test('a faulty field reopens its step, and stays marked until it is edited', asy
 
   const page = await openAs(partner, '/partner/apply');
   const name = field(page, 'Representative’s name');
+  await expect(name).toBeFocused();
   await expect(name).toHaveAccessibleDescription('Needs a fix: Name does not match');
   await expect(field(page, 'Business name')).toHaveValue(partner.profile.businessName);
   await name.fill('박도현');
@@ -136,7 +139,7 @@ test('a refused upload keeps the draft and can be retried', async ({ make, openA
     { times: 1 },
   );
 
-  await pickPhoto(button(page, `Replace photo: ${PERMIT}`));
+  await pickPhoto(button(page, `Replace: ${PERMIT}`));
   await expect(slot).toContainText('briefly unavailable');
   await button(page, `Retry ${PERMIT}`).click();
   await expect(slot.getByRole('alert')).toHaveCount(0);
@@ -151,13 +154,13 @@ test('a document that the server no longer holds is named', async ({ make, openA
   await page.route('**/uploads', (route) =>
     route.fulfill({ json: { url: `/uploads/${randomUUID()}` } }),
   );
-  await uploadDocument(page, PERMIT, 'Replace photo');
+  await uploadDocument(page, PERMIT, 'Replace');
   await next(page);
   await button(page, 'Send for review').click();
 
   await expect(page.getByRole('alert').first()).toHaveText(/Transport permit.*no longer stored/);
-  await expect(button(page, `Add photo: ${PERMIT}`)).toBeVisible();
-  await expect(button(page, `Replace photo: ${CERTIFICATE}`)).toBeVisible();
+  await expect(button(page, `Upload: ${PERMIT}`)).toBeVisible();
+  await expect(button(page, `Replace: ${CERTIFICATE}`)).toBeVisible();
 });
 
 test('an approved partner changes regions at once, and their name only through review', async ({
@@ -172,7 +175,7 @@ test('an approved partner changes regions at once, and their name only through r
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByText('Seoul · Haeundae-gu, Busan')).toBeVisible();
-  await expect(standing(page)).toContainText('You are verified');
+  await expect(verificationStatus(page)).toContainText('You are verified');
 
   await button(page, 'Edit: Business').click();
   await field(page, 'Business name').fill('새이름 익스프레스');
@@ -188,5 +191,10 @@ test('an approved partner changes regions at once, and their name only through r
     submission: { businessName: '새이름 익스프레스' },
   });
   await make.reject({ ...partner, profile });
-  await expect(standing(page)).toHaveText(/Approved.*Your changes need a fix/);
+  await expect(verificationStatus(page)).toHaveText(/Approved.*Your changes need a fix/);
+
+  await button(page, 'Drop this change').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Drop this change' }).click();
+  await expect(verificationStatus(page)).toContainText('You are verified');
+  await expect(page.getByText('새이름 익스프레스')).toBeHidden();
 });

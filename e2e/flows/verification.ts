@@ -12,8 +12,10 @@ export const REQUIRED_TICKS = [
 ];
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const standing = (page: Page) =>
+export const verificationStatus = (page: Page) =>
   page.getByTestId('verification-status').filter({ visible: true });
+
+export { verificationStatus as standing };
 
 /** Leaves the step, once any upload has finished. */
 export async function next(page: Page) {
@@ -47,16 +49,21 @@ export async function fillInService(page: Page) {
 }
 
 /** Puts a photo into a document's slot, and waits until the server holds it. */
-export async function uploadDocument(page: Page, name: string, action = 'Add photo') {
+export async function uploadDocument(
+  page: Page,
+  name: string,
+  action = 'Upload',
+  file?: Parameters<typeof pickPhoto>[1],
+) {
   const uploaded = page.waitForResponse((reply) => reply.url().endsWith('/uploads') && reply.ok());
-  await pickPhoto(button(page, `${action}: ${name}`));
+  await pickPhoto(button(page, `${action}: ${name}`), file);
   await uploaded;
   await expect(page.getByRole('progressbar', { name: `Uploading ${name}` })).toBeHidden();
 }
 
 export async function send(page: Page, outcome = 'Pending') {
   await button(page, 'Send for review').click();
-  await expect(standing(page)).toContainText(outcome);
+  await expect(verificationStatus(page)).toContainText(outcome);
 }
 
 /** From a new partner's feed or status screen to Pending, serving all of Seoul. */
@@ -72,13 +79,19 @@ export async function apply(page: Page, businessName: string) {
   await send(page);
 }
 
+export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
+export const STATUS = '/partner/verification';
+export const INSURANCE = 'Cargo insurance policy';
+export const reviewOf = ({ submissionId }: { submissionId: string }) =>
+  `/operator/verifications/${submissionId}`;
+
 /** Opens the operator's queue, and gives the business's row in it. */
 export async function findInQueue(page: Page, businessName: string) {
   await page.goto('/operator');
   const row = page.getByRole('button', { name: businessName });
   // The queue draws only the rows in view, and a new application is the last.
   await expect(async () => {
-    const waiting = page.getByRole('button', { name: 'Waiting' });
+    const waiting = page.getByRole('button', { name: /Waiting/ });
     await waiting.last().scrollIntoViewIfNeeded({ timeout: 1000 });
     await expect(row).toBeVisible({ timeout: 500 });
   }).toPass();
@@ -101,7 +114,7 @@ export async function rejectPermit(page: Page, businessName: string, reason: str
 export async function fixPermitAndResubmit(page: Page) {
   await button(page, 'Fix and resubmit').click();
   await expect(page.getByTestId('slot-transport_permit')).toContainText('Cannot be read');
-  await uploadDocument(page, PERMIT, 'Replace photo');
+  await uploadDocument(page, PERMIT, 'Replace');
   await next(page);
   await send(page);
 }

@@ -40,7 +40,8 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
   const isChange = profile?.verification === 'approved';
   // A rejected application may go again as it is, since its fault may have lain outside the form.
   const nothingNew = isLast && profile !== null && !profile.rejectReason && edited.length === 0;
-  const invalid = fieldsOfStep[step].find((field) => form.formState.errors[field]);
+  const invalid =
+    application.failedUpload ?? fieldsOfStep[step].find((field) => form.formState.errors[field]);
 
   const faultOf = (target: IssueTarget): string | undefined =>
     profile && unfixed.includes(target)

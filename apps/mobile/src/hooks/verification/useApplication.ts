@@ -1,4 +1,4 @@
-import type { DocumentKind, PartnerProfile } from '@moving-quotes/core';
+import { documentKinds, type DocumentKind, type PartnerProfile } from '@moving-quotes/core';
 import { useState } from 'react';
 
 import type { WriteStatus } from '@/components/ui';
@@ -6,16 +6,19 @@ import { useSubmitVerificationMutation } from '@/store';
 import type { ApiError } from '@/utils/apiError';
 
 import { useWrite } from '../forms/useWrite';
-import type { PhotoUploads } from '../photos/usePhotoUploads';
+import { usePendingUploads } from '../uploads/usePendingUploads';
+import type { Uploads } from '../uploads/useUploads';
 import { documentsIn, fieldsOfStep } from './applicationForm';
 import { hasReceived } from './edits';
 import { useApplicationDraft, type ApplicationDraft } from './useApplicationDraft';
 import { useDocumentUploads } from './useDocumentUploads';
+import { APPLICATION_DRAFT } from './useSavedApplication';
 
 type ApplicationFlow = ApplicationDraft & {
-  uploads: Record<DocumentKind, PhotoUploads>;
+  uploads: Record<DocumentKind, Uploads>;
   /** Documents of an old draft that the server no longer holds. */
   lost: DocumentKind[];
+  failedUpload: DocumentKind | undefined;
   /** Checks the step and opens the next one, or sends the application from the last. */
   proceed: () => void;
   submit: WriteStatus;
@@ -31,7 +34,7 @@ export function useApplication(
   const { form, steps, step, goTo, goToFields } = draft;
   const [lost, setLost] = useState<DocumentKind[]>([]);
   const uploads = useDocumentUploads((kind, url) => {
-    form.setValue(`${kind}.url`, url);
+    draft.setDocument(kind, url);
     setLost((kinds) => kinds.filter((other) => other !== kind));
   });
 
@@ -61,23 +64,27 @@ export function useApplication(
     (errors) => goToFields(Object.keys(errors)),
   );
 
+  // Nothing goes on past the documents while one is on its way, or has failed and is still there.
+  const pending = usePendingUploads(APPLICATION_DRAFT.name);
+  const awaited = step === 'documents' || step === 'review' ? pending : [];
+  const failedUpload = documentKinds.find((kind) =>
+    awaited.some(({ slot, failure }) => failure && slot.field === kind),
+  );
+
   async function proceed(): Promise<void> {
     const next = steps[steps.indexOf(step) + 1];
-    if (!next) await send();
+    if (failedUpload) goTo('documents');
+    else if (!next) await send();
     else if (await form.trigger(fieldsOfStep[step], { shouldFocus: true })) goTo(next);
   }
-
-  const uploading = Object.values(uploads).some(({ pending }) =>
-    pending.some((photo) => !photo.failure),
-  );
-  const waitsForUpload = uploading && (step === 'documents' || step === 'review');
 
   return {
     ...draft,
     uploads,
     lost,
+    failedUpload,
     submit,
     proceed: () => void proceed(),
-    busy: submit.busy || waitsForUpload,
+    busy: submit.busy || awaited.some(({ failure }) => !failure),
   };
 }

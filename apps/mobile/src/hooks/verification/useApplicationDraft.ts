@@ -1,6 +1,7 @@
 import {
   offeringFields,
   type Application,
+  type DocumentKind,
   type IssueTarget,
   type PartnerProfile,
 } from '@moving-quotes/core';
@@ -33,6 +34,8 @@ export type ApplicationDraft = Edits & {
   goToFields: (fields: string[]) => void;
   /** What the operator asked to have fixed, and has not been. */
   unfixed: IssueTarget[];
+  /** Works after the screen has closed too, as a slow upload needs. */
+  setDocument: (kind: DocumentKind, url: string) => void;
   discard: () => void;
 };
 
@@ -90,6 +93,11 @@ export function useApplicationDraft(
     save({ step: next, values: form.getValues() });
   }
 
+  function setDocument(kind: DocumentKind, url: string): void {
+    form.setValue(`${kind}.url`, url);
+    save({ step, values: form.getValues() });
+  }
+
   return {
     ...edits,
     form,
@@ -98,6 +106,7 @@ export function useApplicationDraft(
     goTo,
     goToFields: (fields) => goTo(stepOf(fields) ?? step),
     unfixed,
+    setDocument,
     discard,
   };
 }

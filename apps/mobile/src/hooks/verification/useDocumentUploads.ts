@@ -1,19 +1,22 @@
 import type { DocumentKind } from '@moving-quotes/core';
 
-import { usePhotoUploads, type PhotoUploads } from '../photos/usePhotoUploads';
+import { useUploads, type Uploads } from '../uploads/useUploads';
+import { APPLICATION_DRAFT } from './useSavedApplication';
 
-/** One uploader per slot, held above the steps so that an upload outlasts a change of step. */
+/** One uploader per slot, held above the steps so that a file reaches the form on any of them. */
 export function useDocumentUploads(
   onUploaded: (kind: DocumentKind, url: string) => void,
-): Record<DocumentKind, PhotoUploads> {
-  const slot = (kind: DocumentKind): Parameters<typeof usePhotoUploads> => [
-    kind,
-    (url: string): void => onUploaded(kind, url),
-  ];
+): Record<DocumentKind, Uploads> {
+  const slot = (field: DocumentKind): Parameters<typeof useUploads>[0] => ({
+    draft: APPLICATION_DRAFT.name,
+    field,
+    kind: 'document',
+    onUploaded: (url) => onUploaded(field, url),
+  });
   return {
-    business_registration: usePhotoUploads(...slot('business_registration')),
-    transport_permit: usePhotoUploads(...slot('transport_permit')),
-    vehicle_registration: usePhotoUploads(...slot('vehicle_registration')),
-    cargo_insurance: usePhotoUploads(...slot('cargo_insurance')),
+    business_registration: useUploads(slot('business_registration')),
+    transport_permit: useUploads(slot('transport_permit')),
+    vehicle_registration: useUploads(slot('vehicle_registration')),
+    cargo_insurance: useUploads(slot('cargo_insurance')),
   };
 }

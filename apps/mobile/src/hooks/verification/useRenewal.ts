@@ -10,9 +10,10 @@ import { z } from 'zod';
 import type { WriteStatus } from '@/components/ui';
 import { useSubmitVerificationMutation } from '@/store';
 
+import { useDraft } from '../forms/useDraft';
 import { useDraftForm } from '../forms/useDraftForm';
 import { useWrite } from '../forms/useWrite';
-import { usePhotoUploads, type PhotoUploads } from '../photos/usePhotoUploads';
+import { useUploads, type Uploads } from '../uploads/useUploads';
 import { insuranceSlot, offeringOf, slotSchema } from './applicationForm';
 import { hasReceived } from './edits';
 
@@ -46,7 +47,7 @@ function withPolicy(profile: PartnerProfile, policy: Values['cargo_insurance']):
 
 type Renewal = {
   form: UseFormReturn<Values>;
-  uploads: PhotoUploads;
+  uploads: Uploads;
   write: WriteStatus;
   send: () => void;
 };
@@ -54,9 +55,16 @@ type Renewal = {
 /** Sends a renewed insurance policy for review. */
 export function useRenewal(profile: PartnerProfile, onSent: () => void): Renewal {
   const { form, clear } = useDraftForm(renewalSchema, RENEWAL_DRAFT);
-  const uploads = usePhotoUploads('renewal', (url) =>
-    form.setValue('cargo_insurance.url', url, { shouldValidate: true }),
-  );
+  const { save } = useDraft(RENEWAL_DRAFT);
+  const uploads = useUploads({
+    draft: RENEWAL_DRAFT.name,
+    field: 'cargo_insurance',
+    kind: 'document',
+    onUploaded(url) {
+      form.setValue('cargo_insurance.url', url, { shouldValidate: form.formState.isSubmitted });
+      save(form.getValues());
+    },
+  });
 
   function finish(): void {
     clear();

@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Notice } from '@/components/ui';
-import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import type { Uploads } from '@/hooks/uploads/useUploads';
 
 import { DocumentSlot } from './DocumentSlot';
 import type { FaultOf } from './FieldGroup';
 import { InsuranceExpiry } from './InsuranceExpiry';
 
 type Props = {
-  uploads: Record<DocumentKind, PhotoUploads>;
+  uploads: Record<DocumentKind, Uploads>;
   lost: DocumentKind[];
   repeated: IssueTarget[];
   faultOf: FaultOf;

@@ -15,19 +15,22 @@ import {
   StatusChip,
   Text,
 } from '@/components/ui';
-import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
-import { useProblemText } from '@/i18n/useProblemText';
+import type { Uploads } from '@/hooks/uploads/useUploads';
 import type { ApplicationValues } from '@/hooks/verification/applicationForm';
+import { useProblemText } from '@/i18n/useProblemText';
+
+import { PendingTile } from '../uploads/PendingTile';
+import { UploadPrompts } from '../uploads/UploadPrompts';
 
 type Props = {
   kind: DocumentKind;
   required?: boolean;
-  uploads: PhotoUploads;
+  uploads: Uploads;
   /** What is wrong with the document, apart from what the form itself finds. */
   fault?: string;
   /** The slot holds a new upload of the file that was sent before. */
   repeated?: boolean;
-  /** Shown once the slot holds a photo. */
+  /** Shown once the slot holds a document. */
   children?: ReactNode;
 };
 
@@ -45,39 +48,24 @@ export function DocumentSlot({
   const { field, fieldState } = useController({ control, name: `${kind}.url` });
   const name = t(`terms.target.${kind}`);
   const [sending] = uploads.pending;
-  const error = problemText(sending?.failure) ?? fault ?? problemText(fieldState.error?.message);
+  const error = fault ?? problemText(fieldState.error?.message);
 
-  // The photo in the slot stays until its replacement has arrived.
-  function replace(): void {
-    if (sending) uploads.discard(sending.uri);
-    uploads.pick();
-  }
-
+  // The document in the slot stays until its replacement has arrived.
   function tile(): ReactElement {
-    if (sending) {
-      return (
-        <PhotoTile
-          url={sending.uri}
-          label={name}
-          progress={sending.progress}
-          onRetry={sending.failure && ((): void => uploads.retry(sending.uri))}
-          onRemove={() => uploads.discard(sending.uri)}
-        />
-      );
-    }
+    if (sending) return <PendingTile upload={sending} label={name} uploads={uploads} />;
     return field.value ? (
       <PhotoTile url={field.value} label={name} onRemove={() => field.onChange('')} />
     ) : (
       <AddPhotoTile
         label={t('verification.add', { name })}
-        caption={t('verification.addPhoto')}
-        onPress={uploads.pick}
+        caption={t('verification.photoOrPdf')}
+        onPress={uploads.add}
       />
     );
   }
 
   return (
-    <Card testID={`slot-${kind}`} accent={error ? 'danger' : undefined}>
+    <Card testID={`slot-${kind}`} accent={error || sending?.failure ? 'danger' : undefined}>
       <Row>
         <Text grow variant="bodyStrong">
           {name}
@@ -106,20 +94,14 @@ export function DocumentSlot({
               compact
               needsNetwork
               variant="secondary"
-              label={t('verification.replacePhoto')}
+              label={t('verification.replaceLabel')}
               accessibilityLabel={t('verification.replace', { name })}
-              onPress={replace}
+              onPress={uploads.add}
             />
           )}
         </Column>
       </Row>
-      {uploads.permissionRefused && (
-        <Notice
-          tone="warning"
-          title={t('verification.photosRefused')}
-          message={t('verification.photosRefusedDetail')}
-        />
-      )}
+      <UploadPrompts uploads={uploads} />
       {field.value !== '' && children}
     </Card>
   );
