@@ -23,6 +23,7 @@ export async function arrangeCalls(make: Builders) {
   const inquiry = await customer.call('createInquiry', { body: { body: '문의드려요.' } });
   const deletion = await leaver.call('deleteAccount');
   const { submissionId } = applicant.profile;
+  const edited = await make.openRequest(customer);
   const spare = await make.matchedJob();
   const terms = {
     priceKrw: 300_000,
@@ -87,7 +88,7 @@ export async function arrangeCalls(make: Builders) {
     createReview: { body: reviewBody },
     reportReview: { id: review.id, body: reason },
     createRequest: { body: move },
-    editRequest: { id: done.id, body: { ...move, revision: undefined } },
+    editRequest: { id: edited.id, body: { ...move, revision: undefined } },
     listRequests: {
       query: {
         moveType: 'small',
