@@ -1,4 +1,4 @@
-/** `250000` as `250,000`, which is how both languages write it. */
+/** A whole number as both languages write it: `250,000`. Intl would slow the app's start. */
 export function groupDigits(amount: number): string {
-  return amount.toLocaleString('en-US');
+  return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
 }
