@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 
 /**
@@ -22,10 +22,18 @@ export function arg(name: string, column: Column): SQL {
   return sql`${sql.param(sql.placeholder(name), { mapToDriverValue })}`;
 }
 
-/** A list argument. The subquery hides its length, for which PostgreSQL would plan every call anew. */
+/** The subquery hides the argument's value, for which PostgreSQL would plan every call anew. */
+function hidden(value: SQL | Placeholder, sqlType: string): SQL {
+  const type = sql.raw(sqlType);
+  return sql`(select ${value}::${type})::${type}`;
+}
+
+export function hiddenArg(name: string, column: Column): SQL {
+  return hidden(arg(name, column), column.getSQLType());
+}
+
 export function listArg(name: string, column: Column): SQL {
-  const type = sql.raw(`${column.getSQLType()}[]`);
-  return sql`(select ${sql.placeholder(name)}::${type})::${type}`;
+  return hidden(sql.placeholder(name), `${column.getSQLType()}[]`);
 }
 
 /**

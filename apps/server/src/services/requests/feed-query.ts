@@ -1,7 +1,7 @@
 import type { Day, Instant, MoveType } from '@moving-quotes/core';
-import { and, getTableColumns, not, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, between, getTableColumns, not, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { arg, listArg, prepared } from '../../db/hot-statements';
+import { hiddenArg, listArg, prepared } from '../../db/hot-statements';
 import { packed, packedIfJoined } from '../../db/packed';
 import { PAGE_LIMIT } from '../../db/paging';
 import { provinceIn, quotes, requests } from '../../db/schema';
@@ -31,25 +31,34 @@ export type FeedArgs = {
 };
 
 const { id, revision, quoteCount, originRegion: origin, destinationRegion: destination } = requests;
-const partnerId = arg('partnerId', quotes.partnerId);
+const partnerId = hiddenArg('partnerId', quotes.partnerId);
 const isServed = (end: Column): SQL => servesDistrictIn(listArg('regions', end), end);
 const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${quotes.status} <> 'withdrawn')`;
 
-// With its limit in a subquery, the planner reads the index in order and stops early.
-const soonestFirst = sql.raw(`order by quote_deadline, seq limit (select ${PAGE_LIMIT})`);
 const isOnOffer = and(
-  takesQuotes(arg('now', requests.lapsesAt)),
-  sql`(${requests.quoteDeadline}, ${requests.seq}) > (${arg('deadline', requests.quoteDeadline)}, ${arg('seq', requests.seq)})`,
+  takesQuotes(hiddenArg('now', requests.lapsesAt)),
   sql`${requests.moveType} = any(${listArg('moveTypes', requests.moveType)})`,
-  sql`${requests.moveDate} between (select ${sql.placeholder('dateFrom')}::date) and (select ${sql.placeholder('dateTo')}::date)`,
+  between(
+    requests.moveDate,
+    hiddenArg('dateFrom', requests.moveDate),
+    hiddenArg('dateTo', requests.moveDate),
+  ),
 );
+const isAfterCursor = sql`(${requests.quoteDeadline}, ${requests.seq})
+  > (${hiddenArg('deadline', requests.quoteDeadline)}, ${hiddenArg('seq', requests.seq)})`;
+
+// The planner reads an index in order and stops early only if it expects many matches. So the limit
+// is a subquery and the filters are one `case`, since it can estimate neither.
+const soonestFirst = sql.raw(`order by quote_deadline, seq limit (select ${PAGE_LIMIT})`);
+const unestimated = (filter: SQL | undefined): SQL => sql`case when ${filter} then true end`;
 
 /** The next page of each served region at one end of the move, read in order from an index. */
 function servedAt(end: Column, condition: SQL | undefined): SQL[] {
   const pagesOf = (codes: SQL, region: Column | SQL): SQL => sql`
     select page.* from unnest(${codes}) as code, lateral (
       select id, revision, quote_count, move_date, quote_deadline, seq from ${requests}
-      where ${and(sql`${region} = code`, condition, isOnOffer)} ${soonestFirst}
+      where status = 'open' and ${region} = code and ${isAfterCursor}
+        and ${unestimated(and(condition, isOnOffer))} ${soonestFirst}
     ) as page`;
   return [
     pagesOf(listArg('districts', end), end),
