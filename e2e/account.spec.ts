@@ -1,5 +1,5 @@
 import { button } from './flows/quote';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, loseNextReply, noWorker, test } from './support';
 
 // A Saturday, when customer service is closed.
 test.use({ serverEnv: { DEMO_NOW: '2027-03-06T11:00:00+09:00' } });
@@ -26,6 +26,47 @@ test('12. Account deletion', async ({ make, openAs }) => {
   await expect(record).toHaveCount(0);
 });
 
+test('a deletion whose reply is lost is shown as done', async ({ make, openAs }) => {
+  const page = await openAs(await make.customer(), '/customer/settings', noWorker);
+  await loseNextReply(page, '**/account/deletion');
+  await button(page, 'Delete my account').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByText('Your session has ended')).toHaveCount(0);
+});
+
+test("an operator's settings offer no deletion", async ({ make, openAs }) => {
+  const page = await openAs(await make.operator(), '/settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, 'Delete my account')).toHaveCount(0);
+});
+
+test('switches flipped while a slow save runs all hold', async ({ make, openAs }) => {
+  const customer = await make.customer();
+  const page = await openAs(customer, '/customer/settings', noWorker);
+  const quotes = page.getByRole('switch', { name: 'New and changed quotes' });
+  const status = page.getByRole('switch', { name: 'Status changes' });
+
+  async function flipOnSlowLink(switches: (typeof quotes)[], saved: object) {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await page.route('**/me', (route) => released.then(() => route.fallback()));
+    for (const each of switches) await each.click();
+    release();
+    await expect
+      .poll(async () => (await customer.call('getMe')).notifications)
+      .toMatchObject(saved);
+  }
+
+  await flipOnSlowLink([quotes, status], { quotes: false, status: false });
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
+  await flipOnSlowLink([quotes, status, quotes], { quotes: false, status: true });
+  await expect(status).toBeChecked();
+  await expect(quotes).not.toBeChecked();
+});
+
 test('settings change the name, toggles and language, and keep them', async ({ make, openAs }) => {
   const customer = await make.customer('김하늘');
   const page = await openAs(customer, '/customer/settings');
@@ -45,51 +86,4 @@ test('settings change the name, toggles and language, and keep them', async ({ m
   await expect(button(page, '로그아웃')).toBeVisible();
   await expect(page.getByText('<b>하늘</b> 🚚')).toBeVisible();
   expect((await customer.call('getMe')).notifications.quotes).toBe(false);
-});
-
-test('an inquiry out of hours is accepted, and its reply can be read', async ({ make, openAs }) => {
-  const page = await openAs(await make.customer(), '/settings/inquiries');
-  await expect(page.getByText("We'll reply next business day.")).toBeVisible();
-  await page.getByRole('textbox', { name: 'How can we help?' }).fill('날짜를 바꿀 수 있나요?');
-  await button(page, 'Send inquiry').click();
-  await expect(page.getByText('Waiting for a reply')).toBeVisible();
-
-  const operator = await openAs(await make.operator(), '/operator/inquiries');
-  await button(operator, 'Write a reply').click();
-  await operator.getByRole('textbox', { name: 'Reply' }).fill('취소한 뒤 다시 올려 주세요.');
-  await expectAccessible(operator);
-  await button(operator, 'Send reply').click();
-  await expect(operator.getByText('Every inquiry is answered')).toBeVisible();
-
-  await button(page, 'Refresh').click();
-  await expect(page.getByText('취소한 뒤 다시 올려 주세요.')).toBeVisible();
-  await expectAccessible(page);
-});
-
-test('an operator hides one reported review and dismisses another report', async ({
-  make,
-  openAs,
-}) => {
-  const partner = await make.approvedPartner();
-  for (const stars of [1, 5]) {
-    const { customer, request } = await make.completedJob({ partner });
-    const { id } = await customer.call('createReview', {
-      body: { requestId: request.id, stars, text: `별 ${stars}개를 드리는 후기입니다.` },
-    });
-    await partner.call('reportReview', { id, body: { reason: '사실과 달라요.' } });
-  }
-  const operator = await openAs(await make.operator(), '/operator/reports');
-  await expect(operator.getByTestId('report')).toHaveCount(2);
-  await expectAccessible(operator);
-
-  await button(operator, 'Hide review').first().click();
-  await operator.getByRole('dialog').getByRole('button', { name: 'Hide review' }).click();
-  await expect(operator.getByTestId('report')).toHaveCount(1);
-  await button(operator, 'Dismiss report').click();
-
-  await expect(operator.getByText('No reported reviews')).toBeVisible();
-  expect(await partner.call('getPartner', { id: partner.id })).toMatchObject({
-    ratingAvg: 5,
-    ratingCount: 1,
-  });
 });

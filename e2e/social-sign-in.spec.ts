@@ -6,7 +6,7 @@ import { test as base, expect, uniquePhone } from './support';
 const test = base.extend({
   serverEnv: [
     async ({}, use) => {
-      const { provider, env } = await startProvider();
+      const { provider, env } = await startProvider({ clientSecret: 'sample-client-secret' });
       await use(env);
       await provider.stop();
     },
@@ -28,4 +28,13 @@ test('a social sign-in confirms a phone the first time, and goes straight in aft
   await button(second, 'Continue with Mock').click();
   await second.getByRole('tab', { name: 'Settings' }).click();
   await expect(second.getByText('김하늘')).toBeVisible();
+});
+
+test("a link from someone else's sign-in signs nobody in", async ({ make, openAs }) => {
+  const { url } = await make.anonymous.call('authorizeSocialSignIn', {
+    body: { provider: 'mock', returnTo: 'web' },
+  });
+  const page = await openAs(null, url);
+  await expect(page).toHaveURL(/\/sign-in$/);
+  await expect(button(page, 'Continue with Mock')).toBeVisible();
 });

@@ -10,5 +10,6 @@ export async function signInByPhone(page: Page, phone: string) {
 export async function pickRole(page: Page, role: 'Customer' | 'Partner', name: string) {
   await page.getByRole('radio', { name: role }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
+  await page.getByRole('checkbox', { name: 'Agree to all' }).click();
   await button(page, 'Get started').click();
 }

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BareStack, Screen } from '@/components/layout';
 import { Button, EmptyView } from '@/components/ui';
-import { useUser } from '@/hooks/account/useUser';
+import { useAdmittedRole } from '@/hooks/account/useAdmittedRole';
 import { Startup } from '@/providers/Startup';
 import { shell } from '@/services/shell';
 
 /** One guard per group of routes. Whoever fails one lands on `index`, which sends them home. */
 function GuardedRoutes(): ReactElement {
-  const role = useUser()?.role;
+  const role = useAdmittedRole();
   return (
     <BareStack>
       <Stack.Screen name="index" />

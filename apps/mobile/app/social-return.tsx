@@ -1,9 +1,19 @@
-import { Redirect } from 'expo-router';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { useState, type ReactElement } from 'react';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-/** Where a provider sends the user back. In a browser this is a pop-up, which hands over and closes. */
-export default function SocialReturn(): ReactElement | null {
-  const [handOver] = useState(() => maybeCompleteAuthSession());
-  return handOver.type === 'success' ? null : <Redirect href="/" />;
+import { Screen } from '@/components/layout';
+import { Spinner } from '@/components/ui';
+import { useSocialReturn } from '@/hooks/account/useSocialSignIn';
+
+/** Where the server sends the browser once a provider has answered. */
+export default function SocialReturn(): ReactElement {
+  const { t } = useTranslation();
+  const isPending = useSocialReturn(useLocalSearchParams<{ ticket?: string; error?: string }>());
+  if (!isPending) return <Redirect href="/" />;
+  return (
+    <Screen title={t('auth.signIn')}>
+      <Spinner />
+    </Screen>
+  );
 }

@@ -12,8 +12,11 @@ export default function SignInLayout(): ReactElement {
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="code" />
       </Stack.Protected>
-      <Stack.Protected guard={Boolean(user)}>
+      <Stack.Protected guard={user?.role === null}>
         <Stack.Screen name="role" />
+      </Stack.Protected>
+      <Stack.Protected guard={Boolean(user?.role)}>
+        <Stack.Screen name="consent" />
       </Stack.Protected>
     </BareStack>
   );

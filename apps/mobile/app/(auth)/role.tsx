@@ -1,8 +1,9 @@
-import { userChangesSchema } from '@moving-quotes/core';
-import type { ReactElement } from 'react';
+import { consentSchema, userChangesSchema } from '@moving-quotes/core';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ConsentChecks, type Ticks } from '@/components/business/account/ConsentChecks';
 import { Screen } from '@/components/layout';
 import { Button, ChoiceCard, Column, FormTextField, Intro } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
@@ -16,11 +17,13 @@ const CHOICES = [
   { role: 'partner', icon: 'briefcase' },
 ] as const;
 
-export default function RolePick(): ReactElement {
+export default function SignUp(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const form = useSchemaForm(signUpSchema, { defaultValues: { displayName: '' } });
   const { field: picked } = useController({ control: form.control, name: 'role' });
+  const [ticks, setTicks] = useState<Ticks>({});
+  const consent = consentSchema.safeParse(ticks).data;
   // Once the user has a role, the guards lead on to its home.
   const save = useWrite(useUpdateAccountMutation(), { form });
 
@@ -32,8 +35,8 @@ export default function RolePick(): ReactElement {
         <Button
           label={t('auth.start')}
           write={save}
-          disabled={!picked.value}
-          onPress={form.handleSubmit((body) => save.run({ body }))}
+          disabled={!picked.value || !consent}
+          onPress={form.handleSubmit((profile) => save.run({ body: { ...profile, consent } }))}
         />
       }
     >
@@ -57,6 +60,7 @@ export default function RolePick(): ReactElement {
         hint={picked.value === 'customer' ? t('auth.nameHint') : undefined}
         autoComplete="name"
       />
+      <ConsentChecks ticks={ticks} onChange={setTicks} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { phoneStartSchema, type SocialProvider } from '@moving-quotes/core';
+import { formatPhone, phoneStartSchema, type SocialProvider } from '@moving-quotes/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LegalLink } from '@/components/business/legal/LegalLink';
 import { Screen } from '@/components/layout';
-import { Button, FormTextField, IconTile, Intro, Notice } from '@/components/ui';
+import { Button, Column, FormTextField, IconTile, Intro, Notice, Text } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSocialSignIn } from '@/hooks/account/useSocialSignIn';
 import { useWrite } from '@/hooks/forms/useWrite';
@@ -19,13 +20,13 @@ import {
 
 function SocialButton({ provider }: { provider: SocialProvider }): ReactElement {
   const { t } = useTranslation();
-  const { start, write } = useSocialSignIn(provider);
+  const signIn = useSocialSignIn(provider.id);
   return (
     <Button
       variant="secondary"
       label={t('auth.continueWith', { name: provider.name })}
-      write={write}
-      onPress={start}
+      write={signIn}
+      onPress={signIn.start}
     />
   );
 }
@@ -37,7 +38,10 @@ export default function SignIn(): ReactElement {
   const { linkToken } = attempt;
   const providers = useListSocialProvidersQuery().data;
   const isDemo = useHealthQuery().data?.mode === 'demo';
-  const form = useSchemaForm(phoneStartSchema, { mode: 'onSubmit', defaultValues: { phone: '' } });
+  const form = useSchemaForm(phoneStartSchema, {
+    mode: 'onSubmit',
+    defaultValues: { phone: formatPhone(attempt.phone ?? '') },
+  });
   const start = useWrite(useStartPhoneSignInMutation(), {
     form,
     onDone(_reply, { body }) {
@@ -71,6 +75,12 @@ export default function SignIn(): ReactElement {
             <SocialButton key={provider.id} provider={provider} />
           ))}
       {isDemo && <Notice title={t('auth.demoTitle')} message={t('auth.demoDetail')} />}
+      <Column gap="xs">
+        <Text variant="tiny" ink="secondary" align="center">
+          {t('auth.intermediary')}
+        </Text>
+        <LegalLink />
+      </Column>
     </Screen>
   );
 }

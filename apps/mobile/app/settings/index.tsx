@@ -3,23 +3,14 @@ import { router, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountExits } from '@/components/business/account/AccountExits';
 import { NotificationToggles } from '@/components/business/settings/NotificationToggles';
 import { PushOffer } from '@/components/business/settings/PushOffer';
 import { Screen } from '@/components/layout';
-import { ConfirmButton, Button, Column, ItemRow, Segments, TitledGroup } from '@/components/ui';
+import { ItemRow, Segments, TitledGroup } from '@/components/ui';
 import { usePushOffer } from '@/hooks/notices/usePush';
 import { useUser } from '@/hooks/account/useUser';
-import { useWrite } from '@/hooks/forms/useWrite';
-import {
-  deviceChanged,
-  signedOut,
-  signOut,
-  useDeleteAccountMutation,
-  useStoreDispatch,
-  useStoreSelector,
-  useUpdateAccountMutation,
-} from '@/store';
-import { showToast } from '@/utils/toast';
+import { deviceChanged, useStoreDispatch, useStoreSelector } from '@/store';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const LANGUAGES = ['system', ...languages] as const;
@@ -27,7 +18,6 @@ const LANGUAGES = ['system', ...languages] as const;
 function AccountSettings({ user, role }: { user: User; role: Role }): ReactElement {
   const { t } = useTranslation();
   const pushOffer = usePushOffer();
-  const update = useWrite(useUpdateAccountMutation());
   return (
     <>
       <ItemRow
@@ -37,11 +27,7 @@ function AccountSettings({ user, role }: { user: User; role: Role }): ReactEleme
         onPress={() => router.push('/settings/profile')}
       />
       {pushOffer && <PushOffer {...pushOffer} />}
-      <NotificationToggles
-        role={role}
-        values={user.notifications}
-        onChange={(notifications) => update.run({ body: { notifications } })}
-      />
+      <NotificationToggles role={role} />
     </>
   );
 }
@@ -72,34 +58,6 @@ function DeviceSettings(): ReactElement {
   );
 }
 
-function ClosingActions(): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
-  const deletion = useWrite(useDeleteAccountMutation(), {
-    onDone() {
-      dispatch(signedOut());
-      showToast({ tone: 'success', message: t('settings.deleted') });
-    },
-  });
-  return (
-    <Column gap="sm">
-      <Button
-        variant="secondary"
-        label={t('settings.signOut')}
-        onPress={() => dispatch(signOut())}
-      />
-      <ConfirmButton
-        destructive
-        variant="plainDanger"
-        label={t('settings.delete')}
-        question={t('settings.deleteQuestion')}
-        message={t('settings.deleteDetail')}
-        write={deletion} onConfirm={() => deletion.run()}
-      />
-    </Column>
-  );
-}
-
 /** Also a tab for customers and partners, where it has no way back. */
 export default function Settings(): ReactElement {
   const { t } = useTranslation();
@@ -115,7 +73,8 @@ export default function Settings(): ReactElement {
         detail={t('support.hours')}
         onPress={() => router.push('/settings/inquiries')}
       />
-      <ClosingActions />
+      <ItemRow icon="document-text" title={t('auth.legal')} onPress={() => router.push('/legal')} />
+      <AccountExits />
     </Screen>
   );
 }

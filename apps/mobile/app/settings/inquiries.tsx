@@ -1,4 +1,5 @@
-import { isServiceOpen, newInquirySchema } from '@moving-quotes/core';
+import { isServiceOpen, type Inquiry } from '@moving-quotes/core';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,22 +7,19 @@ import { InquiryCard } from '@/components/business/support/InquiryCard';
 import { ListScreen } from '@/components/layout';
 import { Button, EmptyView, FormTextField, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useCreateInquiryMutation, useListInquiriesInfiniteQuery } from '@/store';
-import { showToast } from '@/utils/toast';
+import { useInquiryForm } from '@/hooks/support/useInquiryForm';
+import { useListInquiriesInfiniteQuery } from '@/store';
 
-function InquiryForm(): ReactElement {
+function InquiryForm({
+  requestId,
+  newest,
+}: {
+  requestId?: string;
+  newest?: Inquiry;
+}): ReactElement {
   const { t } = useTranslation();
   const isOpen = isServiceOpen(useNow());
-  const form = useSchemaForm(newInquirySchema, { mode: 'onSubmit', defaultValues: { body: '' } });
-  const create = useWrite(useCreateInquiryMutation(), {
-    form,
-    onDone() {
-      form.reset();
-      showToast({ tone: 'success', message: t('support.sent') });
-    },
-  });
+  const { control, write, send } = useInquiryForm(requestId, newest);
   return (
     <>
       <Notice
@@ -29,24 +27,34 @@ function InquiryForm(): ReactElement {
         title={t('support.hours')}
         message={isOpen ? undefined : t('support.afterHours')}
       />
-      <FormTextField multiline control={form.control} name="body" label={t('support.message')} />
-      <Button
-        label={t('support.send')}
-        write={create}
-        onPress={form.handleSubmit((body) => create.run({ body }))}
+      <FormTextField
+        multiline
+        control={control}
+        name="body"
+        label={t(requestId ? 'support.problem' : 'support.message')}
+        hint={requestId && t('support.problemHint')}
       />
+      <Button label={t('support.send')} write={write} onPress={send} />
     </>
   );
 }
 
+/** With `?requestId=`, the inquiry is about that move. */
 export default function Inquiries(): ReactElement {
   const { t } = useTranslation();
+  const { requestId } = useLocalSearchParams<{ requestId?: string }>();
   const query = useListInquiriesInfiniteQuery();
   return (
     <ListScreen
-      title={t('support.title')}
+      title={t(requestId ? 'support.problemTitle' : 'support.title')}
       back="/settings"
-      header={<InquiryForm />}
+      header={
+        <InquiryForm
+          key={requestId}
+          requestId={requestId}
+          newest={query.data?.pages[0]?.items[0]}
+        />
+      }
       query={query}
       keyOf={(inquiry) => inquiry.id}
       renderItem={(inquiry) => <InquiryCard inquiry={inquiry} />}

@@ -1,64 +1,53 @@
-import { inquiryReplySchema, type QueuedInquiry } from '@moving-quotes/core';
+import { inquirySchema, type Inquiry, type QueuedInquiry } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InquiryCard } from '@/components/business/support/InquiryCard';
+import { PersonRow } from '@/components/business/support/PersonRow';
+import { ReplyButton } from '@/components/business/support/ReplyButton';
+import { ReportedMoveDetails } from '@/components/business/support/ReportedMoveDetails';
 import { ListScreen } from '@/components/layout';
-import { Button, ConfirmationDialog, EmptyView, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useAnswerInquiryMutation, useListOpenInquiriesInfiniteQuery } from '@/store';
+import { Divider, EmptyView, Segments } from '@/components/ui';
+import { useListOpenInquiriesInfiniteQuery } from '@/store';
 
-function ReplyDialog({
-  inquiry,
-  onClose,
-}: {
-  inquiry: QueuedInquiry;
-  onClose: () => void;
-}): ReactElement {
+const STATUSES = inquirySchema.shape.status.options;
+
+function QueuedInquiryCard({ inquiry }: { inquiry: QueuedInquiry }): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(inquiryReplySchema, { defaultValues: { reply: '' } });
-  const answer = useWrite(useAnswerInquiryMutation(), { form, onDone: onClose });
   return (
-    <ConfirmationDialog
-      visible
-      title={t('support.answer')}
-      message={inquiry.body}
-      confirmLabel={t('support.sendReply')}
-      write={answer}
-      onCancel={onClose}
-      onConfirm={form.handleSubmit((body) => answer.run({ id: inquiry.id, body }))}
-    >
-      <FormTextField multiline control={form.control} name="reply" label={t('support.reply')} />
-    </ConfirmationDialog>
+    <InquiryCard inquiry={inquiry}>
+      <PersonRow label={t('support.author')} person={inquiry.author} />
+      {inquiry.move && (
+        <>
+          <Divider />
+          <ReportedMoveDetails move={inquiry.move} />
+        </>
+      )}
+      {inquiry.status === 'open' && <ReplyButton inquiry={inquiry} />}
+    </InquiryCard>
   );
 }
 
-export default function OpenInquiries(): ReactElement {
+export default function InquiryQueue(): ReactElement {
   const { t } = useTranslation();
-  const [answering, setAnswering] = useState<QueuedInquiry>();
-  const query = useListOpenInquiriesInfiniteQuery();
+  const [status, setStatus] = useState<Inquiry['status']>('open');
+  const query = useListOpenInquiriesInfiniteQuery({ query: { status } });
   return (
-    <>
-      <ListScreen
-        wide
-        title={t('tabs.inquiries')}
-        query={query}
-        keyOf={(inquiry) => inquiry.id}
-        renderItem={(inquiry) => (
-          <InquiryCard inquiry={inquiry}>
-            <Button
-              compact
-              needsNetwork
-              variant="secondary"
-              label={t('support.answer')}
-              onPress={() => setAnswering(inquiry)}
-            />
-          </InquiryCard>
-        )}
-        empty={<EmptyView icon="chatbubbles-outline" title={t('support.allAnswered')} />}
-      />
-      {answering && <ReplyDialog inquiry={answering} onClose={() => setAnswering(undefined)} />}
-    </>
+    <ListScreen
+      wide
+      title={t('tabs.inquiries')}
+      pinned={
+        <Segments
+          label={t('tabs.inquiries')}
+          options={STATUSES.map((value) => ({ value, label: t(`support.queue.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      query={query}
+      keyOf={(inquiry) => inquiry.id}
+      renderItem={(inquiry) => <QueuedInquiryCard key={inquiry.id} inquiry={inquiry} />}
+      empty={<EmptyView icon="chatbubbles-outline" title={t(`support.queueEmpty.${status}`)} />}
+    />
   );
 }

@@ -34,12 +34,12 @@ export const settings = bilingual({
     profile: '프로필',
     notifications: '알림',
     toggle: {
-      quotes: '새 견적과 견적 변경',
-      requests: '내 지역의 새 요청',
+      quotes: '견적 도착·변경',
+      requests: '서비스 지역의 새 요청',
       status: '진행 상황',
     },
     pushTitle: '소식을 바로 받아 보세요',
-    pushDetail: '앱을 닫아 둔 사이에 온 견적과 결과를 알림으로 알려 드려요.',
+    pushDetail: '앱을 닫아 두어도 새 견적과 결과를 바로 알려 드려요.',
     pushAccept: '알림 켜기',
     appearance: '화면 모드',
     language: '언어',
@@ -54,7 +54,7 @@ export const settings = bilingual({
     delete: '회원 탈퇴',
     deleteQuestion: '정말 탈퇴할까요?',
     deleteDetail:
-      '진행 중인 이사는 바로 취소되고 보낸 견적은 철회돼요. 개인정보는 30일 안에 지워지고, 후기는 ‘탈퇴한 사용자’의 글로 남아요. 되돌릴 수 없어요.',
-    deleted: '탈퇴가 완료됐어요.',
+      '진행 중인 이사와 보낸 견적은 바로 취소돼요. 개인정보는 30일 안에 지워지고, 후기는 ‘탈퇴한 사용자’의 글로 남아요. 되돌릴 수 없어요.',
+    deleted: '탈퇴했어요. 그동안 이용해 주셔서 감사해요.',
   },
 });

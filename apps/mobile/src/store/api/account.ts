@@ -6,9 +6,9 @@ import { server } from './server';
 export const accountResource = server.injectEndpoints({
   endpoints: (build) => ({
     getAccount: read(build, endpoints.getMe, ['Me']),
-    updateAccount: write(build, endpoints.updateMe),
+    updateAccount: write(build, endpoints.updateMe, ['Me']),
     registerDevice: write(build, endpoints.registerDevice),
-    deleteAccount: write(build, endpoints.deleteAccount),
+    deleteAccount: write(build, endpoints.deleteAccount, ['Me']),
   }),
 });
 

@@ -7,16 +7,18 @@ export const {
   useStartPhoneSignInMutation,
   useVerifyPhoneSignInMutation,
   useListSocialProvidersQuery,
-  useStartSocialSignInMutation,
-  useVerifySocialSignInMutation,
+  useAuthorizeSocialSignInMutation,
+  useFinishSocialSignInMutation,
   useHealthQuery,
+  useGetLegalInfoQuery,
 } = server.injectEndpoints({
   endpoints: (build) => ({
     startPhoneSignIn: write(build, endpoints.startPhoneSignIn),
     verifyPhoneSignIn: write(build, endpoints.verifyPhoneSignIn),
     listSocialProviders: read(build, endpoints.listSocialProviders),
-    startSocialSignIn: write(build, endpoints.startSocialSignIn),
-    verifySocialSignIn: write(build, endpoints.verifySocialSignIn),
+    authorizeSocialSignIn: write(build, endpoints.authorizeSocialSignIn),
+    finishSocialSignIn: write(build, endpoints.finishSocialSignIn),
+    getLegalInfo: read(build, endpoints.getLegalInfo),
     health: read(build, endpoints.health),
   }),
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TitledGroup, ToggleRow } from '@/components/ui';
 import { useOnline } from '@/contexts/online';
+import { useNotificationSwitch } from '@/hooks/account/useNotificationSwitch';
 
 const TOGGLES: Record<Role, (keyof Notifications)[]> = {
   customer: ['quotes', 'status'],
@@ -11,25 +12,24 @@ const TOGGLES: Record<Role, (keyof Notifications)[]> = {
   operator: ['status'],
 };
 
-type Props = {
-  role: Role;
-  values: Notifications;
-  onChange: (changes: Partial<Notifications>) => void;
-};
-
-export function NotificationToggles({ role, values, onChange }: Props): ReactElement {
+function Toggle({ name }: { name: keyof Notifications }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   return (
+    <ToggleRow
+      label={t(`settings.toggle.${name}`)}
+      disabled={!online}
+      {...useNotificationSwitch(name)}
+    />
+  );
+}
+
+export function NotificationToggles({ role }: { role: Role }): ReactElement {
+  const { t } = useTranslation();
+  return (
     <TitledGroup title={t('settings.notifications')} gap="none">
-      {TOGGLES[role].map((toggle) => (
-        <ToggleRow
-          key={toggle}
-          label={t(`settings.toggle.${toggle}`)}
-          value={values[toggle]}
-          disabled={!online}
-          onChange={(isOn) => onChange({ [toggle]: isOn })}
-        />
+      {TOGGLES[role].map((name) => (
+        <Toggle key={name} name={name} />
       ))}
     </TitledGroup>
   );

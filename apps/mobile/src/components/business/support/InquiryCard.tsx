@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Card, Notice, Row, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
-type Props = { inquiry: Inquiry & { authorName?: string }; children?: ReactNode };
+type Props = { inquiry: Inquiry; children?: ReactNode };
 
 export function InquiryCard({ inquiry, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, authorName, reply } = inquiry;
+  const { status, requestId, reply } = inquiry;
   return (
     <Card testID="inquiry">
       <Row wrap justify="space-between">
-        <StatusChip tone={reply ? 'success' : 'warning'} label={t(`support.status.${status}`)} />
+        <Row wrap>
+          <StatusChip tone={reply ? 'success' : 'warning'} label={t(`support.status.${status}`)} />
+          {requestId && <StatusChip tone="neutral" label={t('support.aboutMove')} />}
+        </Row>
         <Text variant="small" ink="secondary">
-          {[authorName, format.dateTime(inquiry.createdAt)].filter(Boolean).join(' · ')}
+          {format.dateTime(inquiry.createdAt)}
         </Text>
       </Row>
       <Text selectable>{inquiry.body}</Text>

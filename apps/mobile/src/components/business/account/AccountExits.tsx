@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, ConfirmButton } from '@/components/ui';
+import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
+import { useUser } from '@/hooks/account/useUser';
+import { signOut, useStoreDispatch } from '@/store';
+
+/** Signing out, and deleting any account but an operator's. */
+export function AccountExits(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const isOperator = useUser()?.role === 'operator';
+  const deletion = useDeleteAccount();
+  return (
+    <Column gap="sm">
+      <Button
+        variant="secondary"
+        label={t('settings.signOut')}
+        onPress={() => dispatch(signOut())}
+      />
+      {!isOperator && (
+        <ConfirmButton
+          destructive
+          variant="plainDanger"
+          label={t('settings.delete')}
+          question={t('settings.deleteQuestion')}
+          message={t('settings.deleteDetail')}
+          write={deletion}
+          onConfirm={() => deletion.run()}
+        />
+      )}
+    </Column>
+  );
+}
