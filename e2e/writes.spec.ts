@@ -81,3 +81,17 @@ test('a dialog keeps typed text through a tap outside, and shows its failure ins
   await button(page, 'Cancel').click();
   await expect(button(page, 'Retry')).toHaveCount(0);
 });
+
+test('a draft that no longer fits keeps what does, and says so', async ({ make, openAs }) => {
+  const { customer, request } = await make.completedJob();
+  const page = await openAs(customer, '/health');
+  const draft = { version: 1, value: { stars: 'five', text: '쓰다가 만 후기예요.' } };
+  const drafts = { ownerId: customer.id, byName: { [`review:${request.id}`]: draft } };
+  const stored = JSON.stringify({ value: JSON.stringify(drafts) });
+  await page.evaluate((value) => localStorage.setItem('persist:drafts', value), stored);
+
+  await page.goto(`/customer/requests/${request.id}/review`);
+
+  await expect(page.getByTestId('toast')).toContainText('Part of your saved draft');
+  await expect(page.getByRole('textbox', { name: 'Your review' })).toHaveValue(draft.value.text);
+});

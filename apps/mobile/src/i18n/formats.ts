@@ -100,7 +100,8 @@ export function formatsFor(language: Language, t: TFunction, clockOffset: number
 
   function extraCharge({ kind, priceKrw }: ExtraCharge): string {
     const name = t(`terms.extraCharge.${kind}`);
-    return priceKrw ? `${name} +${won(priceKrw)}` : t('format.unpriced', { name });
+    // The word joiner keeps the sign on the amount's line.
+    return priceKrw ? `${name} +\u2060${won(priceKrw)}` : t('format.unpriced', { name });
   }
 
   return {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BellButton } from '@/components/business/notices/BellButton';
 import { RequestCard } from '@/components/business/request/RequestCard';
 import { PushOffer } from '@/components/business/settings/PushOffer';
 import {
@@ -14,17 +15,19 @@ import { StartCard } from '@/components/business/wizard/StartCard';
 import { ListScreen } from '@/components/layout';
 import { EmptyView, TitledGroup } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
+import { useBell } from '@/hooks/notices/useInbox';
+import { usePushOffer } from '@/hooks/notices/usePush';
+import { firstUnfinishedStep, pathOfStep } from '@/hooks/wizard/moveSteps';
 import { useIsAtOpenCap } from '@/hooks/wizard/useIsAtOpenCap';
 import { useMoveDraft } from '@/hooks/wizard/useMoveDraft';
-import { usePushOffer } from '@/hooks/notices/usePush';
 import { useListRequestsInfiniteQuery } from '@/store';
-import { firstUnfinishedStep, pathOfStep } from '@/hooks/wizard/moveSteps';
 
 export default function Home(): ReactElement {
   const { t } = useTranslation();
   const requests = useListRequestsInfiniteQuery();
-  const isAtCap = useIsAtOpenCap(requests.data);
-  const hasRequests = Boolean(requests.data?.pages[0]?.items.length);
+  const isAtCap = useIsAtOpenCap(requests.currentData);
+  const hasRequests = Boolean(requests.currentData?.pages[0]?.items.length);
+  const bell = useBell('customer');
   const pushOffer = usePushOffer();
   const { draft, isStarted, discard } = useMoveDraft();
   const step = firstUnfinishedStep(draft, useNow());
@@ -42,6 +45,7 @@ export default function Home(): ReactElement {
     <>
       <ListScreen
         title={t('tabs.home')}
+        actions={<BellButton {...bell} />}
         query={requests}
         header={
           <>

@@ -83,22 +83,18 @@ export function Frame({
           />
         </View>
         <OfflineStrip />
-        {pinned ? (
-          <Column padding="lg" style={[column, styles.pinned]}>
-            {pinned}
-          </Column>
-        ) : null}
+        {pinned ? <Column style={[column, styles.pinned]}>{pinned}</Column> : null}
         <TapGuard watch={isFocused}>
-<View style={styles.fill}>{children}</View>
-{isFocused && <ToastOutlet />}
-        {footer ? (
-          <View style={[styles.footer, { borderColor: palette.line }]}>
-            <Column gap="sm" padding="lg" style={column}>
-              {footer}
-            </Column>
-          </View>
-        ) : null}
-</TapGuard>
+          <View style={styles.fill}>{children}</View>
+          {isFocused && <ToastOutlet />}
+          {footer ? (
+            <View style={[styles.footer, { borderColor: palette.line }]}>
+              <Column gap="sm" padding="lg" style={column}>
+                {footer}
+              </Column>
+            </View>
+          ) : null}
+        </TapGuard>
       </KeyboardAvoidingView>
     </View>
   );
@@ -106,6 +102,6 @@ export function Frame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pinned: { paddingTop: space.xs, paddingBottom: space.sm },
+  pinned: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
 });

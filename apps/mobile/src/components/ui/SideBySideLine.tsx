@@ -80,6 +80,13 @@ const styles = StyleSheet.create({
   },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   cells: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', gap: space.xs, padding: space.sm, borderLeftWidth: 1 },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderLeftWidth: 1,
+  },
   tight: { paddingVertical: 0 },
 });

@@ -14,7 +14,7 @@ export const comparison = bilingual({
       },
       choosing: {
         title: 'Choose your partner',
-        detail: 'Choose by {{deadline}}, or the request expires.',
+        detail: 'Choose by {{deadline}}.',
       },
       confirming: {
         title: 'Partners are checking your changes',
@@ -234,8 +234,8 @@ export const comparison = bilingual({
     extrasAre: '추가 요금: {{charges}}',
     bestDeal: '추가 요금 없는 최저가',
     bestDealIs: '{{name}} 견적은 추가 요금 없이 {{price}}이에요.',
-    lowestIncomplete: '싸지만 빠진 서비스 있음',
-    lowestUncertain: '싸지만 더 낼 수 있음',
+    lowestIncomplete: '빠진 서비스 주의',
+    lowestUncertain: '추가 요금 주의',
     outdatedDetail: '수정 전에 받은 견적이에요. 업체가 확인하면 고를 수 있어요.',
     awaitingPartner: '업체 확인 중',
     unoffered_other: '어느 견적에도 없는 서비스 {{count}}개',

@@ -56,6 +56,6 @@ export const format = bilingual({
     transportOnly: '운송만',
     noExtraCharges: '추가 요금 없음',
     notStated: '안내 없음',
-    unpriced: '{{name}} (금액 미정)',
+    unpriced: '{{name}} (금액\u00a0미정)',
   },
 });

@@ -9,13 +9,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Caption,
   Column,
   ConfirmationDialog,
   Divider,
+  FactRow,
   IconLine,
   Notice,
-  Row,
   TapGuard,
   Text,
 } from '@/components/ui';
@@ -29,6 +28,10 @@ import { TermChanges } from './TermChanges';
 
 type Context = { quotes: ReceivedQuote[]; wants: Service[] };
 
+function mayChargeMore({ extraCharges }: ReceivedQuote): boolean {
+  return extraCharges?.length !== 0;
+}
+
 /** Why this price may not be the last word, and the lowest one that is. */
 function Caveats({ quote, quotes, wants }: Context & { quote: ReceivedQuote }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ function Caveats({ quote, quotes, wants }: Context & { quote: ReceivedQuote }): 
     <Notice tone="warning" title={t('comparison.mayCostMore')}>
       <Column gap="xs">
         <MissingServicesLine wants={wants} includes={quote.includes} />
-        {quote.extraCharges?.length !== 0 && <ExtraChargesLine charges={quote.extraCharges} />}
+        {mayChargeMore(quote) && <ExtraChargesLine charges={quote.extraCharges} />}
         {best && (
           <IconLine
             icon="ribbon"
@@ -70,13 +73,7 @@ export function ChoiceDialog({
     <>
       {refused && <TermChanges before={refused} after={quote} />}
       <Column gap="xs">
-        <Row>
-          <Caption
-            variant="bodyStrong"
-            title={businessName}
-            detail={`${t('terms.target.bizRegNo')} ${formatRegistrationNumber(bizRegNo)}`}
-          />
-        </Row>
+        <Text variant="bodyStrong">{businessName}</Text>
         <Text variant="figureLarge">{format.won(quote.priceKrw)}</Text>
       </Column>
       <Divider />
@@ -96,11 +93,12 @@ export function ChoiceDialog({
         onCancel={choice.close}
       >
         {!isAllIn(quote, wants) && <Caveats quote={quote} quotes={quotes} wants={wants} />}
-        <QuoteTermRows quote={quote} />
+        <QuoteTermRows quote={quote} omit={mayChargeMore(quote) ? 'extraCharges' : undefined} />
         {refused?.note && refused.note !== quote.note ? (
           <QuoteNote label={t('comparison.earlierNote')} note={refused.note} />
         ) : null}
         <Divider />
+        <FactRow label={t('terms.target.bizRegNo')} value={formatRegistrationNumber(bizRegNo)} />
         <IconLine icon="eye-outline" text={t('comparison.reveals')} />
         <IconLine icon="document-text-outline" text={t('comparison.contract')} />
       </ConfirmationDialog>

@@ -12,7 +12,7 @@ import {
   Text,
   type SideBySideRow,
 } from '@/components/ui';
-import type { Ink } from '@/design-system';
+import { space, type Ink } from '@/design-system';
 import { useFormat } from '@/i18n/useFormat';
 
 import { partnerName } from '../partner/partnerName';
@@ -139,8 +139,8 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
         ),
     },
     ...wants.map(serviceRow),
-factRow(t('comparison.term.crew'), ({ crew }) => format.crew(crew)),
-factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
+    factRow(t('comparison.term.crew'), ({ crew }) => format.crew(crew)),
+    factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
     {
       label: t('comparison.term.note'),
       cell: ({ note }) => (note ? <ClampedText text={note} lines={6} /> : <Fact text="–" />),
@@ -192,5 +192,10 @@ factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  action: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
 });

@@ -32,12 +32,13 @@ type Props = {
 export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { crew, trucks, includes, outdated } = quote;
-  const offer = [
+  const { crew, trucks, includes, note, outdated } = quote;
+  const facts = [
     crew && format.crew(crew),
     trucks && format.trucks(trucks),
     format.services(includes),
   ];
+  const offer = <IconLine icon="people-outline" text={facts.filter(Boolean).join(' · ')} />;
 
   return (
     <Card gap="sm" testID="quote-card" accent={appraisal?.isBestDeal ? 'success' : undefined}>
@@ -50,21 +51,25 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
         {appraisal && !outdated && <PriceGap appraisal={appraisal} />}
       </QuoteHeader>
       <Divider />
-      <Row align="flex-end">
-        <Column grow gap="xs">
-          <ExtraChargesLine charges={quote.extraCharges} />
-          <MissingServicesLine wants={wants} includes={includes} />
-          <IconLine icon="people-outline" text={offer.filter(Boolean).join(' · ')} />
-          {quote.note ? (
-            <IconLine icon="chatbox-ellipses-outline">
-              <ClampedText text={quote.note} lines={2} />
-            </IconLine>
-          ) : null}
-        </Column>
-        {!outdated && (
-          <ChooseButton quote={quote} isRecommended={appraisal?.isBestDeal} onChoose={onChoose} />
-        )}
-      </Row>
+      <Column gap="xs">
+        <ExtraChargesLine charges={quote.extraCharges} />
+        <MissingServicesLine wants={wants} includes={includes} />
+        {note ? offer : null}
+        <Row align="flex-start">
+          <Column grow>
+            {note ? (
+              <IconLine icon="chatbox-ellipses-outline">
+                <ClampedText text={note} lines={2} />
+              </IconLine>
+            ) : (
+              offer
+            )}
+          </Column>
+          {!outdated && (
+            <ChooseButton quote={quote} isRecommended={appraisal?.isBestDeal} onChoose={onChoose} />
+          )}
+        </Row>
+      </Column>
       {outdated && (
         <Unavailable label={t('terms.outdated')} reason={t('comparison.outdatedDetail')} />
       )}

@@ -20,15 +20,19 @@ export function QuoteNote({ label, note }: { label: string; note: string }): Rea
   );
 }
 
-/** Every term but the price, in full. */
-export function QuoteTermRows({ quote }: { quote: QuoteTerms }): ReactElement {
+type Props = { quote: QuoteTerms; omit?: (typeof namedTerms)[number] };
+
+/** The terms beside the price, in full. */
+export function QuoteTermRows({ quote, omit }: Props): ReactElement {
   const { t } = useTranslation();
   const texts = termTexts(quote, useFormat());
   return (
     <Column gap="sm">
-      {namedTerms.map((term) => (
-        <FactRow key={term} label={t(`comparison.term.${term}`)} value={texts[term]} />
-      ))}
+      {namedTerms
+        .filter((term) => term !== omit)
+        .map((term) => (
+          <FactRow key={term} label={t(`comparison.term.${term}`)} value={texts[term]} />
+        ))}
       {quote.note ? <QuoteNote label={t('comparison.term.note')} note={quote.note} /> : null}
     </Column>
   );

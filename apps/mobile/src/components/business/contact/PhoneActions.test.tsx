@@ -8,12 +8,18 @@ import { PhoneActions } from './PhoneActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => false) }));
 
+async function press(name: string) {
+  fireEvent.press(
+    await screen.findByRole('button', { name, disabled: false }, { timeout: 20_000 }),
+  );
+}
+
 describe('9. Calling a partner, on a phone', () => {
   it('opens the dialer with the number as it is dialled in Korea', async () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     render(<PhoneActions phone="+8215880000" />);
 
-    fireEvent.press(await screen.findByText('Call'));
+    await press('Call');
 
     await waitFor(() => expect(openURL).toHaveBeenCalledWith('tel:15880000'));
     expect(screen.queryByText('Copy')).toBeNull();
@@ -23,8 +29,8 @@ describe('9. Calling a partner, on a phone', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No app can open tel:'));
     render(<PhoneActions phone="+8221234567" />);
 
-    fireEvent.press(await screen.findByText('Call'));
-    fireEvent.press(await screen.findByText('Copy'));
+    await press('Call');
+    await press('Copy');
 
     expect(screen.getByText('02-123-4567')).toBeTruthy();
     expect(setStringAsync).toHaveBeenCalledWith('02-123-4567');

@@ -38,8 +38,8 @@ export function PartnerOverview({ partner, regions }: Props): ReactElement {
     <Column gap="lg">
       <Column gap="sm">
         <Intro title={partnerName(partner, t)} />
-        <RatingLine partner={partner} />
         <Row wrap gap="md">
+          <RatingLine partner={partner} />
           <TrustMarks partner={partner} />
         </Row>
       </Column>

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@moving-quotes/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui';
@@ -12,20 +12,14 @@ const URGENT = 3 * HOUR;
 // The server's clock is known only to the second, which must not read as an extra minute.
 const CLOCK_SLACK = 2000;
 
-type Props = { deadline: string; variant?: TypeStyle; onElapsed?: () => void };
+type Props = { deadline: string; variant?: TypeStyle };
 
 /** The time left for quoting, rounded up to the minute, so that a new request reads 48 h. */
-export function Countdown({ deadline, variant = 'figureSmall', onElapsed }: Props): ReactElement {
+export function Countdown({ deadline, variant = 'figureSmall' }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const left = Date.parse(deadline) - useNow(TICK);
   const hasElapsed = left <= 0;
-
-  const notify = useEffectEvent(() => onElapsed?.());
-  useEffect(() => {
-    if (hasElapsed) notify();
-  }, [hasElapsed]);
-
   const time = format.duration(Math.ceil((left - CLOCK_SLACK) / MINUTE) * MINUTE);
   return (
     <Text role="timer" variant={variant} ink={left < URGENT ? 'warning' : 'brand'}>
