@@ -89,8 +89,8 @@ DROP INDEX "requests_matched";--> statement-breakpoint
 -- ALTER TABLE "sign_in_codes" DROP CONSTRAINT "<constraint_name>";--> statement-breakpoint
 ALTER TABLE "inquiries" ADD COLUMN "request_id" uuid;--> statement-breakpoint
 ALTER TABLE "sent_codes" ADD COLUMN "id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "sent_codes" ADD COLUMN "code_hash" text;--> statement-breakpoint
 ALTER TABLE "sent_codes" ADD COLUMN "used" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "sign_in_codes" ADD COLUMN "address_hash" text;--> statement-breakpoint
 ALTER TABLE "social_tickets" ADD COLUMN "visit" jsonb;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "consented_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "partners" ADD COLUMN "remind_on" date;--> statement-breakpoint
@@ -134,6 +134,7 @@ CREATE INDEX "requests_booked" ON "requests" USING btree ("chosen_partner_id","m
 CREATE INDEX "requests_irregular" ON "requests" USING btree ("chosen_partner_id") WHERE completed_early or cancel_note is not null or cancel_reason = 'partner_backed_out';--> statement-breakpoint
 CREATE INDEX "review_reports_order" ON "review_reports" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "reviews_hidden" ON "reviews" USING btree ("seq") WHERE hiding is not null;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" DROP COLUMN "locked_until";--> statement-breakpoint
 ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
 UPDATE "requests" SET "completed_early" = true WHERE "completed_at" < ("move_date"::timestamp AT TIME ZONE 'UTC') - interval '9 hours';--> statement-breakpoint
 UPDATE "requests" SET "on_hold" = true, "lapses_at" = "lapses_at" - interval '24 hours' FROM "partners" WHERE "partners"."user_id" = "chosen_partner_id" AND "status" = 'matched' AND "verification" = 'suspended';--> statement-breakpoint

@@ -101,6 +101,7 @@ test('the timer erases a suspended partner on day 28, and their number stays fla
     businessName: '지울상호',
     representativeName: '지울대표',
     businessPhone: '02-987-6543',
+    permitNo: '지울허가-77',
   });
   const { bizRegNo, submission } = partner.profile;
   const { customer, request } = await make.matchedJob({ partner });
@@ -111,6 +112,7 @@ test('the timer erases a suspended partner on day 28, and their number stays fla
   const personal = [
     '지울상호',
     '지울대표',
+    '지울허가',
     '+8229876543',
     '지울견적',
     bizRegNo,

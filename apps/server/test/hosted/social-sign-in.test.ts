@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { MutableResponse, MutableToken, OAuth2Server } from 'oauth2-mock-server';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { startServer as startLiveServer } from '../../src/server';
+import { liveSettings, readSettings } from '../../src/settings';
 import { apiClient, type Api } from '../support/api';
 import { freshDatabase } from '../support/database';
 import { CLIENT_ID, startProvider } from '../support/openid-provider';
@@ -10,13 +12,14 @@ import { startServer, type ServerProcess } from '../support/server-process';
 const SECRET = 'sample-client-secret';
 
 let provider: OAuth2Server;
+let providerEnv: Record<string, string>;
 let server: ServerProcess;
 let api: Api;
 
 beforeAll(async () => {
   const started = await startProvider({ clientSecret: SECRET });
-  provider = started.provider;
-  server = await startServer({ env: { ...started.env, DATABASE_URL: await freshDatabase() } });
+  ({ provider, env: providerEnv } = started);
+  server = await startServer({ env: { ...providerEnv, DATABASE_URL: await freshDatabase() } });
   api = apiClient(server.url);
 });
 afterAll(() => Promise.all([server.stop(), provider.stop()]));
@@ -119,6 +122,29 @@ describe('through the browser', () => {
     expect(webLink).toMatch(/^\/social-return\?ticket=/);
     expect((await finish(ticketIn(webLink), again.verifier)).body.user?.id).toBe(session.user.id);
     expect(JSON.stringify(await api.call('listSocialProviders'))).not.toContain(SECRET);
+  });
+
+  test.each([
+    [{}, 'https://moving.example'],
+    [{ PUBLIC_URL: 'https://app.moving.example/' }, 'https://app.moving.example'],
+  ])('a live server behind a proxy, with %j, calls back to %s', async (settings, origin) => {
+    const live = await startLiveServer(
+      readSettings(liveSettings, {
+        ...providerEnv,
+        ...settings,
+        PORT: '0',
+        LOG_LEVEL: 'silent',
+        TRUST_PROXY: '1',
+        DATABASE_URL: await freshDatabase(),
+        SMS_WEBHOOK_URL: server.url,
+      }),
+    );
+    onTestFinished(live.close);
+    const { url } = await apiClient(live.url).call('authorizeSocialSignIn', {
+      body: { provider: 'mock', returnTo: 'web' },
+      headers: { 'x-forwarded-host': 'moving.example' },
+    });
+    expect(new URL(url).searchParams.get('redirect_uri')).toBe(`${origin}/auth/social/callback`);
   });
 
   test('a ticket works once, and only with the verifier of its own sign-in', async () => {

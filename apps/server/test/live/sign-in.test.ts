@@ -158,6 +158,14 @@ describe('an address', () => {
     }
   });
 
+  it('is let off a code that was entered on another network', async () => {
+    for (let person = 0; person < 21; person++) {
+      const phone = uniquePhone();
+      expect(await from(OWNER).ask(phone)).toBe('ok');
+      await from('192.0.2.2').enter(phone);
+    }
+  });
+
   it('gets 20 unused codes an hour and 60 a day', async () => {
     for (const allowed of [20, 20, 20, 0]) {
       // A client can write anything in front of what the proxy appends.

@@ -77,12 +77,9 @@ export const signInCodes = pgTable(
   {
     phoneHash: text().notNull(),
     codeHash: text(),
-    /** Who asked for it, and so is let off its cost when it is used. */
-    addressHash: text(),
     issuedAt: instant().notNull(),
     /** Wrong tries at the number since then, from any address. */
     failures: integer().notNull().default(0),
-    lockedUntil: instant(),
   },
   (table) => [
     index('sign_in_codes_number').on(table.phoneHash),
@@ -109,6 +106,7 @@ export const sentCodes = pgTable(
     ...idColumn,
     phoneHash: text().notNull(),
     addressHash: text().notNull(),
+    codeHash: text(),
     sentAt: instant().notNull(),
     /** It led to a sign-in. */
     used: boolean().notNull().default(false),

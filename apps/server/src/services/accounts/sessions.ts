@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, limits, type Role, type Session } from '@moving-quotes/core';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { batched, listArg, packedIfJoined } from '../../db/hot-statements';
+import { batched, listArg } from '../../db/hot-statements';
+import { packedIfJoined } from '../../db/packed';
 import { partners, sessions, users } from '../../db/schema';
 import type { Scope, Transaction } from '../context';
 import { bidderColumns, type Bidder } from '../partners/records';

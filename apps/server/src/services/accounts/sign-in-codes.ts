@@ -1,7 +1,7 @@
 import { limits, MINUTE } from '@moving-quotes/core';
 import { and, eq, gt, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { advisoryLock } from '../../db/database';
-import { sentCodes, signInCodes, wrongTries } from '../../db/schema';
+import { signInCodes, wrongTries } from '../../db/schema';
 import { refuse } from '../../errors';
 import type { Scope, Transaction } from '../context';
 
@@ -39,14 +39,11 @@ export async function checkNotLockedOut({ db, now }: Scope, claimant: Claimant):
 }
 
 export async function storeCode(
-  { db, now, hash }: Scope,
-  claimant: Claimant,
-  code: string,
+  { db, now }: Scope,
+  { phoneHash }: Claimant,
+  codeHash: string,
 ): Promise<void> {
-  const { phone, phoneHash, addressHash } = claimant;
-  await db
-    .insert(signInCodes)
-    .values({ phoneHash, addressHash, codeHash: hash(phone + code), issuedAt: now() });
+  await db.insert(signInCodes).values({ phoneHash, codeHash, issuedAt: now() });
 }
 
 async function recordWrongTry(
@@ -70,10 +67,10 @@ async function recordWrongTry(
 export async function spendCode(
   tx: Transaction,
   claimant: Claimant,
-  code: string,
+  codeHash: string,
 ): Promise<boolean> {
-  const { db, now, hash } = tx;
-  const { phone, phoneHash } = claimant;
+  const { db, now } = tx;
+  const { phoneHash } = claimant;
   await advisoryLock(db, phoneHash);
   const earlierTries = await checkNotLockedOut(tx, claimant);
 
@@ -82,7 +79,7 @@ export async function spendCode(
     .where(
       and(
         eq(signInCodes.phoneHash, phoneHash),
-        eq(signInCodes.codeHash, hash(phone + code)),
+        eq(signInCodes.codeHash, codeHash),
         gt(signInCodes.issuedAt, now() - limits.codeMinutes * MINUTE),
         lt(signInCodes.failures, TRIES_PER_CODE),
       ),
@@ -94,8 +91,5 @@ export async function spendCode(
   }
 
   await db.delete(wrongTries).where(isBy(wrongTries, claimant));
-  // A phone may have changed networks since it asked.
-  const asker = { phoneHash, addressHash: spent.addressHash ?? claimant.addressHash };
-  await db.update(sentCodes).set({ used: true }).where(isBy(sentCodes, asker));
   return true;
 }

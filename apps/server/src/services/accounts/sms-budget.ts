@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@moving-quotes/core';
-import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { advisoryLock } from '../../db/database';
 import { sentCodes, users } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
@@ -67,7 +67,7 @@ async function capReached(
 /** Sends one text message if the caps allow it. One that could not be sent costs nothing. */
 export async function spendSms(
   context: Context,
-  { claimant, dailyLimit }: { claimant: Claimant; dailyLimit: number },
+  { claimant, codeHash, dailyLimit }: { claimant: Claimant; codeHash: string; dailyLimit: number },
   send: () => Promise<void>,
 ): Promise<void> {
   const { phoneHash, addressHash } = claimant;
@@ -81,7 +81,7 @@ export async function spendSms(
     return firstOrNotFound(
       await tx.db
         .insert(sentCodes)
-        .values({ phoneHash, addressHash, sentAt: tx.now() })
+        .values({ phoneHash, addressHash, codeHash, sentAt: tx.now() })
         .returning(),
     );
   });
@@ -89,4 +89,20 @@ export async function spendSms(
     await context.db.delete(sentCodes).where(eq(sentCodes.id, id));
     throw error;
   });
+}
+
+/** Lets off the address that asked for a used code, with its resends. The phone may have left it since. */
+export async function markUsed(
+  { db }: Scope,
+  { phoneHash }: Claimant,
+  codeHash: string,
+): Promise<void> {
+  const asker = db
+    .select({ addressHash: sentCodes.addressHash })
+    .from(sentCodes)
+    .where(eq(sentCodes.codeHash, codeHash));
+  await db
+    .update(sentCodes)
+    .set({ used: true })
+    .where(and(eq(sentCodes.phoneHash, phoneHash), inArray(sentCodes.addressHash, asker)));
 }
