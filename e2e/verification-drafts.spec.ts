@@ -35,7 +35,7 @@ test('an older draft waits, keeps a service saved since, and is sent once despit
 
   await button(page, 'Edit: Service').click();
   await page.getByRole('radio', { name: '5 t truck', exact: true }).click();
-  await chooseRegion(page, '전라북도', 'All of Jeonbuk');
+  await chooseRegion(page, '전라북도', 'All of Jeonbuk-do');
   await button(page, 'Save').click();
   await expect(page.getByText('Your service was updated.')).toBeVisible();
 

@@ -12,14 +12,13 @@ import {
   Column,
   IconButton,
   Notice,
-  Photo,
   PhotoViewer,
   Row,
-  Tappable,
   Text,
   TitledGroup,
   ZoomablePhoto,
 } from '@/components/ui';
+import { PhotoPreview } from '@/components/ui/PhotoPreview';
 import { corners, usePalette } from '@/design-system';
 
 import { InsuranceChip } from '../verification/InsuranceChip';
@@ -60,15 +59,13 @@ function DocumentSheet({ document, place, mark, zoomInPlace }: SheetProps): Reac
           {mark}
           {expiresOn && <InsuranceChip until={expiresOn} />}
         </Row>
-        {zoomInPlace ? (
-          <View style={frame}>
+        <View style={frame}>
+          {zoomInPlace ? (
             <ZoomablePhoto url={url} label={name} />
-          </View>
-        ) : (
-          <Tappable aria-label={name} onPress={() => setViewing(true)} style={frame}>
-            <Photo url={url} label={name} fit="contain" />
-          </Tappable>
-        )}
+          ) : (
+            <PhotoPreview url={url} label={name} />
+          )}
+        </View>
       </TitledGroup>
       {viewing && <PhotoViewer url={url} label={name} onClose={() => setViewing(false)} />}
     </Column>
