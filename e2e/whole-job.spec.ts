@@ -4,7 +4,13 @@ import { chooseQuote, compareQuotes, quoteCard, quoteCards } from './flows/compa
 import { fillInQuote } from './flows/quote';
 import { postMove } from './flows/request';
 import { pickRole, signInByPhone } from './flows/sign-in';
-import { apply, approve, fixPermitAndResubmit, rejectPermit, standing } from './flows/verification';
+import {
+  apply,
+  approve,
+  fixPermitAndResubmit,
+  rejectPermit,
+  verificationStatus,
+} from './flows/verification';
 import { demoPhones, expect, test, uniquePhone } from './support';
 
 // Settings of its own give this test a server of its own, whose feed holds only the sample moves.
@@ -41,10 +47,10 @@ test('the whole job, through the screens alone', async ({ openAs }) => {
     await apply(newcomer, '새길이사');
     await expect(operator).toHaveURL('/operator');
     await rejectPermit(operator, '새길이사', '허가증 사진이 흐려요.');
-    await expect(standing(newcomer)).toContainText('Rejected');
+    await expect(verificationStatus(newcomer)).toContainText('Rejected');
     await fixPermitAndResubmit(newcomer);
     await approve(operator, '새길이사');
-    await expect(standing(newcomer)).toContainText('Approved');
+    await expect(verificationStatus(newcomer)).toContainText('Approved');
   });
 
   const customer = await signIn(customerPhone);

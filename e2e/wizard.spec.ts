@@ -128,7 +128,7 @@ test('4. Small-move limit', async ({ make, openAs }) => {
   await button(page, 'Switch to Home').click();
   await next(page);
   await expect(heading(page, 'Review')).toBeVisible();
-  for (const kept of [/^Home$/, '26 items', '접이식 <b>의자</b>', /approx\. [\d.]+\skm/])
+  for (const kept of [/^Home$/, '26 items', '접이식 <b>의자</b>', /[\d.]+–[\d.]+\skm/])
     await expect(shown(page, kept)).toBeVisible();
   await expectAccessible(page);
 });
@@ -197,10 +197,6 @@ test('a post whose reply was lost opens its request, and later changes become an
 
   await customer.call('cancelRequest', { id: first });
   await page.goto(`/customer/new?from=${first}`);
-  for (const step of ['Move type', 'Addresses', 'Date', 'Belongings']) {
-    await expect(heading(page, step)).toBeVisible();
-    await next(page);
-  }
   await page.route('/requests', (route) => route.abort());
   await loseNextReply(page, '**/requests');
   await button(page, 'Request quotes').click();
@@ -305,14 +301,10 @@ test('Home explains the cap, and a cancelled request can be posted again', async
   await expect(heading(page, 'Addresses')).toBeVisible();
   await page.goto(`/customer/new?from=${earlier.id}`);
   await page.getByRole('dialog').getByRole('button', { name: 'Replace' }).click();
-  await expect(page).toHaveURL('/customer/new');
+  await expect(page).toHaveURL('/customer/new/review');
   // The same link again carries on with that draft, and asks nothing.
   await page.goto(`/customer/new?from=${earlier.id}`);
-  await expect(page).toHaveURL('/customer/new');
-  for (const step of ['Move type', 'Addresses', 'Date', 'Belongings']) {
-    await expect(heading(page, step)).toBeVisible();
-    await next(page);
-  }
+  await expect(page).toHaveURL('/customer/new/review');
   await button(page, 'Request quotes').click();
 
   const { origin, destination, moveDate, items, wants } = earlier;

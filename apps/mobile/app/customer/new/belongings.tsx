@@ -11,7 +11,6 @@ import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { WantedServices } from '@/components/business/wizard/WantedServices';
 import { Button, Row, Text } from '@/components/ui';
 import { withItem } from '@/hooks/wizard/moveDraft';
-import { useMovePhotos } from '@/hooks/wizard/useMovePhotos';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
 
@@ -20,15 +19,13 @@ export default function BelongingsStep(): ReactElement {
   const problemText = useProblemText();
   const wizard = useWizardStep('belongings');
   const { draft, edit, problem } = wizard;
-  const uploads = useMovePhotos(wizard.isEditing ? 'edit' : 'new');
   const count = itemCount(draft.items);
-  const uploadFailure = uploads.pending.find((photo) => photo.failure)?.failure;
   const isTooBig = problem === 'small_move_items' || problem === 'small_move_appliances';
 
   return (
     <StepScreen
       wizard={wizard}
-      error={problemText((count > 0 ? problem : undefined) ?? uploadFailure)}
+      error={count > 0 ? problemText(problem) : undefined}
       footer={
         <>
           {isTooBig && (
@@ -43,11 +40,7 @@ export default function BelongingsStep(): ReactElement {
             <Text grow aria-live="polite" variant={count ? 'figure' : 'small'}>
               {count ? t('requests.items', { count }) : t('problems.no_items')}
             </Text>
-            <NextButton
-              grow
-              wizard={wizard}
-              disabled={Boolean(problem) || uploads.pending.length > 0}
-            />
+            <NextButton grow wizard={wizard} disabled={Boolean(problem)} />
           </Row>
         </>
       }
@@ -62,11 +55,7 @@ export default function BelongingsStep(): ReactElement {
         />
       ))}
       <WantedServices wants={draft.wants} onChange={(wants) => edit({ wants })} />
-      <MovePhotos
-        urls={draft.photoUrls}
-        uploads={uploads}
-        onRemove={(url) => edit({ photoUrls: draft.photoUrls.filter((kept) => kept !== url) })}
-      />
+      <MovePhotos store={wizard} />
       <NoteField
         multiline
         label={t('wizard.moveNote')}

@@ -9,9 +9,9 @@ import { StepLinks } from '@/components/business/wizard/StepLinks';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { Button, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
+import { usePendingUploads } from '@/hooks/uploads/usePendingUploads';
 import { requestFrom } from '@/hooks/wizard/moveBody';
 import { pathOfStep } from '@/hooks/wizard/moveSteps';
-import { useMovePhotos } from '@/hooks/wizard/useMovePhotos';
 import { usePostMove } from '@/hooks/wizard/usePostMove';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useFormat } from '@/i18n/useFormat';
@@ -22,7 +22,7 @@ export default function ReviewStep(): ReactElement {
   const now = useNow();
   const wizard = useWizardStep('review');
   const { post, write } = usePostMove(wizard);
-  const { pending } = useMovePhotos('new');
+  const pending = usePendingUploads(wizard.name);
   const request = requestFrom(wizard.draft);
 
   return (

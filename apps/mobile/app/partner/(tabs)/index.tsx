@@ -7,6 +7,7 @@ import { BellButton } from '@/components/business/notices/BellButton';
 import { FeedCard } from '@/components/business/quoting/FeedCard';
 import { FeedFilters } from '@/components/business/quoting/FeedFilters';
 import { GateNotice } from '@/components/business/quoting/GateNotice';
+import { Reminders } from '@/components/business/verification/Reminders';
 import { ListScreen, QueryView, Screen, shownData } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
@@ -28,7 +29,14 @@ export default function Feed(): ReactElement {
   if (!profile || !seesRequests) {
     return (
       <Screen title={t('tabs.feed')} actions={bell} onRefresh={verification.refetch}>
-        <QueryView query={verification}>{(known) => <GateNotice profile={known} />}</QueryView>
+        <QueryView query={verification}>
+          {(known) => (
+            <>
+              <GateNotice profile={known} />
+              <Reminders profile={known} />
+            </>
+          )}
+        </QueryView>
       </Screen>
     );
   }
@@ -41,6 +49,7 @@ export default function Feed(): ReactElement {
       header={
         <>
           <GateNotice profile={profile} />
+          <Reminders profile={profile} />
           <FeedFilters choice={choice} served={profile.moveTypes} onChange={setChoice} />
         </>
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WriteStatus } from '@/components/ui';
 import { useSubmitQuoteMutation, useUpdateQuoteMutation } from '@/store';
-import { isTransient, type ErrorCode } from '@/utils/apiError';
+import type { ErrorCode } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 
 import { useWrite } from '../forms/useWrite';
@@ -75,9 +75,8 @@ export function useQuoteEditor(
         standsAt(myQuote, quoteFormSchema.safeParse(form.getValues()).data),
       onDone: finish,
     },
-    onFailed(failure) {
-      const { code } = failure;
-      if (isTransient(failure) || failure.fields || code === 'signed_out') return false;
+    onFailed({ code, status }) {
+      if (status !== 403 && status !== 404 && status !== 409) return false;
       if (BEHIND.includes(code)) setRefused({ code, revisions });
       // Quoting has closed, and so will this screen. The reason must outlive it.
       else showToast({ tone: 'danger', message: t(`problems.${code}`) });

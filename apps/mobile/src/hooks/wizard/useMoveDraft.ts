@@ -8,9 +8,10 @@ const NEW: DraftKind<MoveDraft> = {
   blank: blankDraft,
 };
 const KINDS = { new: NEW, edit: { ...NEW, name: 'moveEdit' } };
-export type MoveDraftKind = keyof typeof KINDS;
 
 export type MoveDraftStore = {
+  /** Its uploads go by this name. */
+  name: string;
   /** Blank until something has been entered. */
   draft: MoveDraft;
   isStarted: boolean;
@@ -20,9 +21,10 @@ export type MoveDraftStore = {
 };
 
 /** A new move, or the changes to an open one. Each is saved on the device at every change. */
-export function useMoveDraft(kind: MoveDraftKind = 'new'): MoveDraftStore {
+export function useMoveDraft(kind: keyof typeof KINDS = 'new'): MoveDraftStore {
   const { draft, save, discard } = useDraft(KINDS[kind]);
   return {
+    name: KINDS[kind].name,
     draft: draft ?? blankDraft,
     isStarted: draft !== undefined,
     edit: (changes) =>

@@ -35,11 +35,16 @@ export function usePostMove(store: MoveDraftStore): {
   const write = useWrite(useCreateRequestMutation(), {
     onDone: open,
     onFailed(failure) {
-      if (isTransient(failure)) return false;
-      const { sent } = draft;
+      if (isTransient(failure) || failure.code === 'internal_error') return false;
       // This body was not taken, but an earlier one may have been.
-      const [body, ...earlier] = sent?.earlier ?? [];
-      edit({ sent: sent && body ? { ...sent, body, earlier } : undefined });
+      const [body, ...earlier] = draft.sent?.earlier ?? [];
+      const isKeySpent = failure.code === 'idempotency_mismatch';
+      const key = isKeySpent ? nanoid() : draft.sent?.key;
+      edit({ sent: key && body ? { key, body, earlier } : undefined });
+      if (isKeySpent) {
+        showToast({ tone: 'danger', message: t('wizard.maybePosted') });
+        return true;
+      }
       const step = noteRefusal(store, failure);
       if (step) router.dismissTo(pathOfStep(step));
       return step !== undefined;

@@ -6,6 +6,7 @@ import { useNow } from '@/contexts/clock';
 import { useGetRequestQuery } from '@/store';
 
 import { repostDraftFrom } from './moveDraft';
+import { firstUnfinishedStep, pathOfStep } from './moveSteps';
 import type { MoveDraftStore } from './useMoveDraft';
 
 type Repost = {
@@ -15,19 +16,19 @@ type Repost = {
   question?: { onDiscard: () => void; onKeep: () => void };
 };
 
-/** Fills the draft in from the request that `?from=` names. */
-export function useRepost({ draft, isStarted, replace }: MoveDraftStore): Repost {
+/** Fills the draft in from the request that `?from=` names, and skips the steps that it answers. */
+export function useRepost({ draft, isStarted, replace, discard }: MoveDraftStore): Repost {
   const { from } = useLocalSearchParams<{ from?: string }>();
   const now = useNow();
   const isWanted = Boolean(from) && draft.repostOf !== from;
   const query = useGetRequestQuery(from && isWanted ? { id: from } : skipToken);
   const earlier = isWanted ? query.currentData : undefined;
 
-  const leaveBe = (): void => router.setParams({ from: undefined });
-
   function fillIn(): void {
-    if (earlier) replace(repostDraftFrom(earlier, now));
-    leaveBe();
+    const filled = earlier ? repostDraftFrom(earlier, now) : draft;
+    if (earlier) discard();
+    replace(filled);
+    router.replace(pathOfStep(firstUnfinishedStep(filled, now)));
   }
 
   const fillInUnasked = useEffectEvent(fillIn);
@@ -39,6 +40,9 @@ export function useRepost({ draft, isStarted, replace }: MoveDraftStore): Repost
 
   return {
     awaited: isWanted && !earlier ? query : undefined,
-    question: earlier && isStarted ? { onDiscard: fillIn, onKeep: leaveBe } : undefined,
+    question:
+      earlier && isStarted
+        ? { onDiscard: fillIn, onKeep: () => router.setParams({ from: undefined }) }
+        : undefined,
   };
 }

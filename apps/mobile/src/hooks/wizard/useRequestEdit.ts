@@ -7,6 +7,7 @@ import { useEditRequestMutation } from '@/store';
 import { showToast } from '@/utils/toast';
 
 import { useWrite } from '../forms/useWrite';
+import { usePendingUploads, type PendingUpload } from '../uploads/usePendingUploads';
 import { bodyOfDraft, bodyOfRequest, editOf, requestFrom } from './moveBody';
 import { draftFrom, type MoveDraft } from './moveDraft';
 import { pathOfStep, type Step } from './moveSteps';
@@ -17,6 +18,7 @@ export type RequestEdit = {
   /** The request with the customer's changes, if they have made any. */
   draft: MoveDraft;
   isChanged: boolean;
+  pending: PendingUpload[];
   /** Given when the request was edited elsewhere after these changes were begun. */
   conflict?: { keepMine: () => void; takeTheirs: () => void };
   openStep: (step: Step) => void;
@@ -33,7 +35,10 @@ export function useRequestEdit(request: MoveRequest): RequestEdit {
   const begunAt = store.draft.editOf;
   const current = bodyOfRequest(request);
   const wanted = bodyOfDraft(store.draft);
-  const isChanged = begunAt?.id === id && wanted !== begunAt.body && wanted !== current;
+  const pending = usePendingUploads(store.name);
+  // One edit is kept at a time, so the stored one may be another request's.
+  const isOwn = begunAt?.id === id;
+  const isChanged = isOwn && wanted !== begunAt.body && wanted !== current;
   const draft = isChanged ? store.draft : { ...draftFrom(request), editOf: editOf(request) };
 
   function leave(): void {
@@ -59,17 +64,19 @@ export function useRequestEdit(request: MoveRequest): RequestEdit {
   return {
     draft,
     isChanged,
+    pending: isOwn ? pending : [],
     conflict:
       draft.editOf?.revision === revision
         ? undefined
         : { keepMine: () => store.edit({ editOf: editOf(request) }), takeTheirs: store.discard },
-    openStep(step) {
+    openStep(step): void {
       write.dismiss();
+      if (!isOwn) store.discard();
       store.replace(draft);
       router.push(pathOfStep(step, id));
     },
     leave,
-    save() {
+    save(): void {
       const body = requestFrom(draft);
       if (body) write.run({ id, body: { ...body, revision: draft.editOf?.revision } });
     },

@@ -115,8 +115,6 @@ export const wizard = bilingual({
     wantsDetail: 'Optional. A quote that leaves one out is flagged.',
     photosDetail: 'Optional, up to {{most}}. They help movers quote accurately.',
     addPhoto: 'Add a photo',
-    photosRefused:
-      'Photo access is off, so you can go on without photos. They help movers judge the load and keep to their price. To add some, allow access in your settings.',
     photoLost:
       'Photo {{number}} is no longer stored, so it was taken out. Add it again, or go on without it.',
     photosUploading: 'You can send this once your photos have uploaded.',
@@ -126,6 +124,7 @@ export const wizard = bilingual({
     quotesUntil: 'Quotes come in until {{time}}',
     privacy: 'Only the mover you choose sees your street address and phone number.',
     submit: 'Request quotes',
+    maybePosted: 'An earlier try went through. Check Home before you send this again.',
     alreadyPosted: 'This request had already been posted. Save to add your later changes.',
 
     edit: {
@@ -258,8 +257,6 @@ export const wizard = bilingual({
     wantsDetail: '선택 사항이에요. 고른 서비스가 빠진 견적은 따로 표시해 드려요.',
     photosDetail: '선택 사항이에요. {{most}}장까지 올리면 견적이 더 정확해져요.',
     addPhoto: '사진 추가',
-    photosRefused:
-      '사진 권한이 꺼져 있어 사진 없이 진행해요. 사진이 있으면 업체가 짐의 양을 보고 더 정확한 견적을 낼 수 있어요. 올리려면 설정에서 권한을 허용해 주세요.',
     photoLost:
       '{{number}}번째 사진은 보관 기간이 지나서 뺐어요. 다시 올리거나 그대로 진행해 주세요.',
     photosUploading: '사진을 다 올리면 보낼 수 있어요.',
@@ -269,6 +266,7 @@ export const wizard = bilingual({
     quotesUntil: '{{time}}까지 견적을 받아요',
     privacy: '상세 주소와 전화번호는 선택한 업체에만 공개돼요.',
     submit: '견적 요청하기',
+    maybePosted: '앞서 보낸 요청이 접수됐어요. 다시 보내기 전에 홈에서 확인해 주세요.',
     alreadyPosted: '앞서 보낸 요청이 이미 접수됐어요. 그 뒤에 바꾼 내용은 저장하면 반영돼요.',
 
     edit: {

@@ -18,6 +18,7 @@ import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, Notice, Row, Text } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
+import { useWithdrawQuote } from '@/hooks/quoting/useQuoteWrites';
 import { useGetRequestQuery, useGetVerificationQuery } from '@/store';
 
 function useMainAction(request: MoveRequest | undefined): ReactElement | null {
@@ -46,6 +47,7 @@ function useMainAction(request: MoveRequest | undefined): ReactElement | null {
 function Details({ request }: { request: MoveRequest }): ReactElement {
   const { t } = useTranslation();
   const { myQuote, actions, quoteCount } = request;
+  const withdrawal = useWithdrawQuote(myQuote);
   const isOpen = request.status === 'open';
   const mayWithdraw = actions.includes('withdrawQuote');
   return (
@@ -67,7 +69,7 @@ function Details({ request }: { request: MoveRequest }): ReactElement {
       {myQuote && <OwnQuote quote={myQuote} request={request} />}
       <MoveSummary move={request} />
       {isOpen && <Notice icon="lock-closed" message={t('quotes.masked')} />}
-      {mayWithdraw && myQuote?.outdated && <WithdrawButton quote={myQuote} />}
+      {mayWithdraw && myQuote?.outdated && <WithdrawButton {...withdrawal} />}
       {myQuote?.id === request.chosenQuoteId && <JobActions request={request} />}
     </>
   );

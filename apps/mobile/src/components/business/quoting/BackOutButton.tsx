@@ -1,22 +1,14 @@
-import { reasonSchema } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationDialog, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useBackOutMutation } from '@/store';
+import { useBackOut } from '@/hooks/quoting/useJobWrites';
 
 export function BackOutButton({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
-  const write = useWrite(useBackOutMutation(), {
-    form,
-    onDone: close,
-    lostReply: { provenBy: ['request_cancelled'], onDone: close },
-  });
+  const { control, write, send } = useBackOut(id, close);
   return (
     <>
       <Button
@@ -35,11 +27,11 @@ export function BackOutButton({ id }: { id: string }): ReactElement {
         cancelLabel={t('quotes.keep')}
         write={write}
         onCancel={close}
-        onConfirm={() => void form.handleSubmit((body) => write.run({ id, body }))()}
+        onConfirm={send}
       >
         <FormTextField
           multiline
-          control={form.control}
+          control={control}
           name="reason"
           label={t('quotes.backOutReason')}
         />

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useWrite } from '@/hooks/forms/useWrite';
+import { useCompleteJob } from '@/hooks/quoting/useJobWrites';
 import { useFormat } from '@/i18n/useFormat';
-import { useCompleteRequestMutation } from '@/store';
 
 /** The main action from the day of the move. Before it, it is quiet, and its dialog warns. */
 export function CompleteButton({ request }: { request: MoveRequest }): ReactElement {
@@ -14,9 +13,7 @@ export function CompleteButton({ request }: { request: MoveRequest }): ReactElem
   const format = useFormat();
   const { id, moveDate, customer } = request;
   const isEarly = isBeforeMove(moveDate, useNow());
-  const write = useWrite(useCompleteRequestMutation(), {
-    lostReply: { provenBy: ['request_completed'] },
-  });
+  const { write, send } = useCompleteJob(id);
   const day = format.day(moveDate);
   const route = `${format.region(request.origin)} → ${format.region(request.destination)}`;
   return (
@@ -27,7 +24,7 @@ export function CompleteButton({ request }: { request: MoveRequest }): ReactElem
       question={t('quotes.completeQuestion')}
       message={`${route}\n${[day, customer?.displayName].filter(Boolean).join(' · ')}`}
       write={write}
-      onConfirm={() => write.run({ id })}
+      onConfirm={send}
     >
       {isEarly ? (
         <Notice

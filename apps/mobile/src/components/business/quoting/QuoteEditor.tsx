@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack, Screen } from '@/components/layout';
 import { Button, ItemRow, Notice, Sheet, TapGuard } from '@/components/ui';
 import { useQuoteEditor } from '@/hooks/quoting/useQuoteEditor';
+import { useWithdrawQuote } from '@/hooks/quoting/useQuoteWrites';
 import { useFormat } from '@/i18n/useFormat';
 
 import { MoveSummary } from '../request/MoveSummary';
@@ -32,6 +33,7 @@ export function QuoteEditor({ request, vehicleType, back }: Props): ReactElement
   const format = useFormat();
   const leave = (): void => goBack(back);
   const editor = useQuoteEditor(request, vehicleType, leave);
+  const withdrawal = useWithdrawQuote(request.myQuote, leave);
   const { form, liveQuote, savedMeanwhile, refusal } = editor;
   const [showsMove, setShowsMove] = useState(false);
 
@@ -69,7 +71,7 @@ export function QuoteEditor({ request, vehicleType, back }: Props): ReactElement
       <SameDayNotice request={request} />
       <MoveChanges request={request} />
       <QuoteFields form={form} wants={request.wants} />
-      {liveQuote && <WithdrawButton quote={liveQuote} onDone={leave} />}
+      {liveQuote && <WithdrawButton {...withdrawal} />}
       <Sheet
         visible={showsMove}
         title={t('quotes.request')}

@@ -1,30 +1,11 @@
-import type { Quote } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/ui';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useUpdateQuoteMutation } from '@/store';
-import { showToast } from '@/utils/toast';
+import type { Action } from '@/hooks/quoting/useJobWrites';
 
-export function WithdrawButton({
-  quote,
-  onDone,
-}: {
-  quote: Quote;
-  onDone?: () => void;
-}): ReactElement {
+export function WithdrawButton({ write, send }: Action): ReactElement {
   const { t } = useTranslation();
-
-  function finish(): void {
-    onDone?.();
-    showToast({ tone: 'success', message: t('quotes.withdrawn') });
-  }
-
-  const write = useWrite(useUpdateQuoteMutation(), {
-    onDone: finish,
-    lostReply: { provenBy: ['quote_withdrawn'], onDone: finish },
-  });
   return (
     <ConfirmButton
       destructive
@@ -34,7 +15,7 @@ export function WithdrawButton({
       message={t('quotes.withdrawDetail')}
       cancelLabel={t('quotes.keep')}
       write={write}
-      onConfirm={() => write.run({ id: quote.id, body: { status: 'withdrawn' } })}
+      onConfirm={send}
     />
   );
 }

@@ -2,15 +2,31 @@ import { limits } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddPhotoTile, Notice, PhotoTile, Row, TitledGroup } from '@/components/ui';
-import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { AddPhotoTile, PhotoTile, Row, TitledGroup } from '@/components/ui';
+import { useUploads } from '@/hooks/uploads/useUploads';
+import type { MoveDraftStore } from '@/hooks/wizard/useMoveDraft';
 
-type Props = { urls: string[]; uploads: PhotoUploads; onRemove: (url: string) => void };
+import { PendingTile } from '../uploads/PendingTile';
+import { UploadPrompts } from '../uploads/UploadPrompts';
 
-export function MovePhotos({ urls, uploads, onRemove }: Props): ReactElement {
+export function MovePhotos({
+  store: { name, draft, edit },
+}: {
+  store: MoveDraftStore;
+}): ReactElement {
   const { t } = useTranslation();
+  const urls = draft.photoUrls;
+  const uploads = useUploads({
+    draft: name,
+    field: 'photos',
+    kind: 'photo',
+    room: limits.photos - urls.length,
+    onUploaded: (url) => edit(({ photoUrls }) => ({ photoUrls: [...photoUrls, url] })),
+  });
   const count = urls.length + uploads.pending.length;
   const nameAt = (index: number): string => t('requests.photo', { number: index + 1 });
+  const remove = (url: string): void =>
+    edit(({ photoUrls }) => ({ photoUrls: photoUrls.filter((kept) => kept !== url) }));
 
   return (
     <TitledGroup
@@ -19,27 +35,25 @@ export function MovePhotos({ urls, uploads, onRemove }: Props): ReactElement {
     >
       <Row wrap>
         {urls.map((url, index) => (
-          <PhotoTile key={url} url={url} label={nameAt(index)} onRemove={() => onRemove(url)} />
+          <PhotoTile key={url} url={url} label={nameAt(index)} onRemove={() => remove(url)} />
         ))}
-        {uploads.pending.map(({ uri, progress, failure }, index) => (
-          <PhotoTile
-            key={uri}
-            url={uri}
+        {uploads.pending.map((upload, index) => (
+          <PendingTile
+            key={upload.id}
+            upload={upload}
             label={nameAt(urls.length + index)}
-            progress={progress}
-            onRetry={failure && ((): void => uploads.retry(uri))}
-            onRemove={() => uploads.discard(uri)}
+            uploads={uploads}
           />
         ))}
         {count < limits.photos && (
           <AddPhotoTile
             label={t('wizard.addPhoto')}
             caption={`${count}/${limits.photos}`}
-            onPress={() => uploads.pick(limits.photos - count)}
+            onPress={uploads.add}
           />
         )}
       </Row>
-      {uploads.permissionRefused && <Notice tone="warning" message={t('wizard.photosRefused')} />}
+      <UploadPrompts uploads={uploads} />
     </TitledGroup>
   );
 }

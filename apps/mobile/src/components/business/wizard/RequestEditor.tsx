@@ -6,7 +6,6 @@ import { Screen } from '@/components/layout';
 import { Button, Intro, Notice, Row, TapGuard } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 import { firstUnfinishedStep, stepProblem } from '@/hooks/wizard/moveSteps';
-import { useMovePhotos } from '@/hooks/wizard/useMovePhotos';
 import { useRequestEdit, type RequestEdit } from '@/hooks/wizard/useRequestEdit';
 import { useProblemText } from '@/i18n/useProblemText';
 
@@ -42,8 +41,8 @@ export function RequestEditor({ request }: { request: MoveRequest }): ReactEleme
   const { t } = useTranslation();
   const problemText = useProblemText();
   const now = useNow();
-  const { draft, isChanged, conflict, openStep, leave, save, write } = useRequestEdit(request);
-  const { pending } = useMovePhotos('edit');
+  const { draft, isChanged, pending, conflict, openStep, leave, save, write } =
+    useRequestEdit(request);
   const [isLeaving, setLeaving] = useState(false);
   const unfinished = firstUnfinishedStep(draft, now);
   const problem = stepProblem(unfinished, draft, now);
@@ -52,7 +51,7 @@ export function RequestEditor({ request }: { request: MoveRequest }): ReactEleme
   return (
     <Screen
       title={t('wizard.edit.title')}
-      back={isChanged ? (): void => setLeaving(true) : leave}
+      back={isChanged || pending.length > 0 ? (): void => setLeaving(true) : leave}
       footer={
         conflict ? (
           <Conflict {...conflict} />
