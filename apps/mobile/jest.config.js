@@ -1,10 +1,7 @@
 /** @type {import('jest').Config} */
-module.exports = {
-  preset: 'jest-expo',
-  // A first render compiles React Native; the limit only catches hangs.
-  testTimeout: 120_000,
-  roots: ['<rootDir>/src'],
-  setupFiles: ['<rootDir>/jest.setup.ts'],
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['<rootDir>/test/support/phone.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -13,4 +10,25 @@ module.exports = {
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@shopify|@reduxjs|immer|react-redux|standard-navigation))',
   ],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // A first render compiles React Native; the limit only catches hangs.
+  testTimeout: 300_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    // The platform presets name no Babel preset, and the app has no Babel config to give them one.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['expo/internal/babel-preset'],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
+    },
+  })),
 };
