@@ -8,7 +8,6 @@ import { demoGreeting } from './demo/sample-people';
 import { SetupError } from './errors';
 import { listEntranceFiles } from './geo/entrance-files';
 import { createLogger } from './logger';
-import { startServer } from './server';
 import { addOperator } from './services/accounts/users';
 import { importAddresses } from './services/addresses/import';
 import {
@@ -32,6 +31,8 @@ const USAGE = `Usage: moving-quotes COMMAND
                        Load the government's address files, or a folder of them`;
 
 async function run(settings: Settings): Promise<void> {
+  // Loaded on demand, so that the other commands do not carry the service in memory.
+  const { startServer } = await import('./server');
   const { url, context, close } = await startServer(settings);
   // pg-boss does not await the write that ends a job, so an outage can surface here.
   process.on('unhandledRejection', (err) => {

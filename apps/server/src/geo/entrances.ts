@@ -17,7 +17,8 @@ export type SkipReason = 'without coordinates' | 'outside every district';
 /** Why a line cannot be a row of 위치정보요약DB. */
 export class LayoutError extends Error {}
 
-const COORDINATE = /^(\d+(\.\d+)?)?$/;
+/** Blank or zero where the entrance was never surveyed. */
+const COORDINATE = /^(-?\d{1,8}(\.\d+)?)?$/;
 const ANY = /^/;
 
 /** Every column in its order, with what it must look like. */

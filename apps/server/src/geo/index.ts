@@ -1,6 +1,6 @@
 export { measureDistance } from './distance';
 export { findRegion, regions } from './districts';
 export { outlinesAround } from './outlines';
-export { districtAt, districtOfAddress, placeAt, searchPlaces } from './places';
+export { districtOfAddress } from './places';
 export { searchRegions } from './region-search';
 export { isDistrictCenter } from './shapes';

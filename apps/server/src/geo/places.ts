@@ -31,11 +31,6 @@ export function placesAsTyped({ districts, provincial, street }: ParsedAddress):
   }));
 }
 
-/** Best first. */
-export function searchPlaces(query: string): Place[] {
-  return placesAsTyped(parseAddress(query));
-}
-
 export function placeAt(point: Point): Place | undefined {
   const district = locate(point);
   return district && placeIn(district, point, district.fullName);
@@ -44,8 +39,4 @@ export function placeAt(point: Point): Place | undefined {
 /** The region that holds an address's point, under the name that its label uses: 인천 검단구. */
 export function districtOfAddress(address: Point & { label: string }): Region | undefined {
   return locateNamed(address, parseAddress(address.label).districts)?.region;
-}
-
-export function districtAt(point: Point): Region | undefined {
-  return locate(point)?.region;
 }

@@ -1,6 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { describe, expect, it } from 'vitest';
-import { districtAt, findRegion, outlinesAround, placeAt, regions } from '../../src/geo';
+import { findRegion, outlinesAround, regions } from '../../src/geo';
+import { placeAt } from '../../src/geo/places';
 
 const districts = regions.filter(({ code }) => code.length === 5);
 
@@ -44,7 +45,7 @@ describe('the district at a point', () => {
     ['water that 인천 중구 encloses', 37.466, 126.6134, undefined],
     ['the Yellow Sea', 36, 125, undefined],
     ['Tokyo', 35.68, 139.77, undefined],
-  ])('%s', (_place, lat, lon, code) => expect(districtAt({ lat, lon })?.code).toBe(code));
+  ])('%s', (_place, lat, lon, code) => expect(placeAt({ lat, lon })?.region).toBe(code));
 
   it('keeps the point and labels it with the district', () => {
     expect(placeAt({ lat: 37.5, lon: 127.0365 })).toEqual({
@@ -73,7 +74,7 @@ describe('outlines', () => {
   it('keep 독도, where a pin can be placed', () => {
     const islets = outlinesAround('47940')[0].rings.filter(([[lon]]) => lon > 131.8);
     expect(islets).not.toHaveLength(0);
-    expect(districtAt({ lat: 37.2417, lon: 131.8648 })?.code).toBe('47940');
+    expect(placeAt({ lat: 37.2417, lon: 131.8648 })?.region).toBe('47940');
   });
 
   it('are small and drawn around their centre for every district', () => {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { districtAt, regions, searchPlaces } from '../../src/geo';
+import { districtOfAddress, regions, searchRegions } from '../../src/geo';
+import { placeAt } from '../../src/geo/places';
+import { searchPlaces } from './without-import';
 
 const districts = regions.filter(({ code }) => code.length === 5);
 const codesFor = (query) => searchPlaces(query).map(({ region }) => region);
@@ -137,6 +139,74 @@ describe('the label', () => {
   ])('of %s is %s', (query, label) => expect(searchPlaces(query)[0].label).toBe(label));
 });
 
+describe('what cannot be confirmed', () => {
+  it.each([
+    ['분당구 없는길 99999', ['typed']],
+    ['경기도 성남시 판교역로 235', ['typed', 'typed', 'typed']],
+    ['분당구', ['area']],
+    ['화성시 동탄구', ['area']],
+  ])('%s is marked as %j, at a district’s centre', (query, kinds) => {
+    expect(searchPlaces(query)).toMatchObject(
+      kinds.map((kind) => ({ kind, atDistrictCenter: true })),
+    );
+  });
+});
+
+describe('a district made in 2026', () => {
+  it.each([
+    [
+      '인천 검단구 원당대로 1025',
+      '인천광역시 검단구 원당대로 1025',
+      '인천 검단구',
+      'Geomdan-gu, Incheon',
+    ],
+    [
+      '인천 영종구 영종대로 100',
+      '인천광역시 영종구 영종대로 100',
+      '인천 영종구',
+      'Yeongjong-gu, Incheon',
+    ],
+    ['서해구 서곶로 307', '인천광역시 서해구 서곶로 307', '인천 서해구', 'Seohae-gu, Incheon'],
+    ['인천 제물포구', '인천광역시 제물포구', '인천 제물포구', 'Jemulpo-gu, Incheon'],
+    [
+      '동탄 순환대로 1',
+      '경기도 화성시 동탄구 동탄 순환대로 1',
+      '경기 화성시 동탄구',
+      'Dongtan-gu, Hwaseong-si, Gyeonggi-do',
+    ],
+  ])('keeps its name in %s, for bidders too', (query, label, name, nameEn) => {
+    const places = searchPlaces(query);
+    expect(places).toMatchObject([{ label, regionName: name }]);
+    expect(districtOfAddress(places[0])).toEqual({ code: places[0].region, name, nameEn });
+  });
+
+  it('is not taken from a label whose pin lies elsewhere', () => {
+    const address = { label: '인천 검단구 원당대로 1025', lat: 37.5, lon: 127.0365 };
+    expect(districtOfAddress(address)?.name).toBe('서울 강남구');
+  });
+});
+
+describe('a search for regions', () => {
+  const namesFor = (query: string) => searchRegions(query).map(({ name }) => name);
+
+  it.each([
+    ['검단구', ['인천 서구 (검단구)']],
+    ['동탄', ['경기 화성시 (동탄구)']],
+    ['강나', ['서울 강남구']],
+    ['Bundang', ['경기 성남시 분당구']],
+    ['제주도', ['제주특별자치도', '제주 제주시', '제주 서귀포시']],
+    ['없는곳', []],
+  ])('%s finds %j', (query, names) => expect(namesFor(query)).toEqual(names));
+
+  it.each([
+    ['전라북도', '52'],
+    ['서울시', '11'],
+    ['경기', '41'],
+  ])('%s finds its province and then only its districts', (query, province) => {
+    expect(searchRegions(query)).toEqual(regions.filter(({ code }) => code.startsWith(province)));
+  });
+});
+
 describe('every district', () => {
   it('is found by its own names and label, at a point inside it', () => {
     for (const { code, name, nameEn } of districts) {
@@ -144,7 +214,7 @@ describe('every district', () => {
       for (const query of [name, nameEn, place.label]) {
         expect(codesFor(query), query).toEqual([code]);
       }
-      expect(districtAt(place)?.code, name).toBe(code);
+      expect(placeAt(place)?.region, name).toBe(code);
     }
   });
 

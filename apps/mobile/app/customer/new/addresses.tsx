@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { StopFields } from '@/components/business/address/StopFields';
-import { Button } from '@/components/ui';
+import { NextButton } from '@/components/business/wizard/NextButton';
+import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { useStopEditor } from '@/hooks/address/useStopEditor';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
@@ -18,15 +18,15 @@ export default function AddressesStep(): ReactElement {
   const [showsGaps, setShowsGaps] = useState(false);
   const hasGaps = wizard.problem === 'required';
   const unfinished = Object.keys(stopProblems(origin.stop)).length > 0 ? 'origin' : 'destination';
-  const gapsError = showsGaps ? t(`wizard.finish.${unfinished}`) : undefined;
+  const gapsError = showsGaps ? t(`address.finish.${unfinished}`) : undefined;
 
   return (
     <StepScreen
       wizard={wizard}
       error={hasGaps ? gapsError : problemText(wizard.problem)}
       footer={
-        <Button
-          label={t('common.next')}
+        <NextButton
+          wizard={wizard}
           disabled={wizard.problem === 'same_address'}
           onPress={hasGaps ? (): void => setShowsGaps(true) : wizard.next}
         />

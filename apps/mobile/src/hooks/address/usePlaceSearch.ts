@@ -1,10 +1,9 @@
 import type { Place } from '@moving-quotes/core';
-import { useDebounce } from 'use-debounce';
 
 import { useSearchPlacesQuery } from '@/store';
 import { toApiError, type ErrorCode } from '@/utils/apiError';
 
-const TYPING_PAUSE = 200;
+import { useSettledText } from './useSettledText';
 
 export type PlaceSearch = {
   /** Undefined until there is an answer. */
@@ -17,7 +16,7 @@ export type PlaceSearch = {
 
 export function usePlaceSearch(typed: string): PlaceSearch {
   const text = typed.trim();
-  const [q] = useDebounce(text, TYPING_PAUSE);
+  const q = useSettledText(typed);
 
   const { data, currentData, error, isFetching, refetch } = useSearchPlacesQuery(
     { query: { q } },

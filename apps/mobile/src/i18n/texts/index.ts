@@ -1,3 +1,4 @@
+export { address } from './address';
 export { auth } from './auth';
 export { common } from './common';
 export { comparison } from './comparison';

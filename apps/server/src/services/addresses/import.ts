@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { advisoryLock, type Database, type Db } from '../../db/database';
 import { addresses, addressImports, addressNames } from '../../db/schema';
@@ -8,7 +9,7 @@ import { readEntrances } from '../../geo/entrance-files';
 import type { Entrance, SkipReason } from '../../geo/entrances';
 import { createStaging, publishProvince, stage } from './staging';
 
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 const PROGRESS_ROWS = 200_000;
 
 type Report = (line: string) => void;
@@ -45,7 +46,9 @@ async function* batchesOf(file: string, tally: Tally): AsyncGenerator<Entrance[]
 async function stageFile(db: Db, file: string, tally: Tally, report: Report): Promise<void> {
   const before = tally.taken;
   report(`Reading ${path.basename(file)}`);
-  for await (const batch of batchesOf(file, tally)) {
+  // The stream reads one batch ahead, so that parsing goes on while the database works.
+  const batches: AsyncIterable<Entrance[]> = Readable.from(batchesOf(file, tally));
+  for await (const batch of batches) {
     await stage(db, batch);
     tally.taken += batch.length;
     if ((tally.taken - before) % PROGRESS_ROWS === 0)

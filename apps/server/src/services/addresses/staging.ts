@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import type { Entrance } from '../../geo/entrances';
 import { searchKey } from '../../geo/search-key';
 
-const keys = new LRUCache<string, string>({ max: 10_000, memoMethod: searchKey });
+const keys = new LRUCache<string, string>({ max: 1000, memoMethod: searchKey });
 
 /** Rows wait in a table of the transaction's own, where no search has to step over them. */
 export async function createStaging(db: Db): Promise<void> {
@@ -20,9 +20,20 @@ export async function createStaging(db: Db): Promise<void> {
 }
 
 export async function stage(db: Db, entrances: Entrance[]): Promise<void> {
-  const rows = entrances.map(({ districtName, ...entrance }) => ({
-    ...entrance,
-    district_name: districtName,
+  // Field by field, since spreading six million objects is slow.
+  const rows = entrances.map((entrance) => ({
+    province: entrance.province,
+    district: entrance.district,
+    district_name: entrance.districtName,
+    neighbourhood: entrance.neighbourhood,
+    ward: entrance.ward,
+    road: entrance.road,
+    underground: entrance.underground,
+    number: entrance.number,
+    building: entrance.building,
+    postcode: entrance.postcode,
+    x: entrance.x,
+    y: entrance.y,
     neighbourhood_key: keys.memo(entrance.neighbourhood),
     ward_key: keys.memo(entrance.ward),
     road_key: keys.memo(entrance.road),

@@ -1,3 +1,4 @@
+import { truckAccesses } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,7 @@ import { stopProblems } from '@/hooks/wizard/moveSteps';
 
 type Props = { editor: StopEditor; focusFloor: boolean; showsGaps: boolean };
 
-/** What a mover needs beyond the street: floor, unit and elevator. */
+/** What a mover needs beyond the street: floor, elevator, unit and parking. */
 export function DwellingFields({ editor, focusFloor, showsGaps }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -22,13 +23,12 @@ export function DwellingFields({ editor, focusFloor, showsGaps }: Props): ReactE
     <>
       <Row gap="md" align="flex-start">
         <Column grow>
+          {/* The full keyboard, since no number pad can type B1 or 반지하. */}
           <TextField
             autoFocus={focusFloor}
             autoCorrect={false}
-            // A number pad has neither the B nor the minus of a basement.
-            keyboardType="numbers-and-punctuation"
-            label={t('wizard.floor')}
-            placeholder={t('wizard.floorExample')}
+            label={t('address.floor')}
+            placeholder={t('address.floorExample')}
             value={stop.floor}
             error={judgesFloor ? problemText(problems.floor) : undefined}
             onChangeText={(floor) => change({ floor })}
@@ -37,12 +37,12 @@ export function DwellingFields({ editor, focusFloor, showsGaps }: Props): ReactE
           />
         </Column>
         <Column grow gap="sm">
-          <Text variant="smallStrong">{t('wizard.elevator')}</Text>
+          <Text variant="smallStrong">{t('address.elevator')}</Text>
           <Segments
-            label={t('wizard.elevator')}
+            label={t('address.elevator')}
             options={[
-              { value: 'yes', label: t('wizard.hasElevator') },
-              { value: 'no', label: t('wizard.noElevator') },
+              { value: 'yes', label: t('address.elevatorAnswer.yes') },
+              { value: 'no', label: t('address.elevatorAnswer.no') },
             ]}
             value={stop.hasElevator === undefined ? undefined : elevator}
             onChange={(answer) => change({ hasElevator: answer === 'yes' })}
@@ -51,12 +51,24 @@ export function DwellingFields({ editor, focusFloor, showsGaps }: Props): ReactE
         </Column>
       </Row>
       <TextField
-        label={t('wizard.unit')}
-        placeholder={t('wizard.unitExample')}
+        label={t('address.unit')}
+        placeholder={t('address.unitExample')}
         value={stop.detail}
         error={problemText(problems.detail)}
         onChangeText={(detail) => change({ detail })}
       />
+      <Column gap="sm">
+        <Text variant="smallStrong">{t('address.parking')}</Text>
+        <Segments
+          label={t('address.parking')}
+          options={truckAccesses.map((value) => ({
+            value,
+            label: t(`address.parkingAnswer.${value}`),
+          }))}
+          value={stop.truckAccess}
+          onChange={(truckAccess) => change({ truckAccess })}
+        />
+      </Column>
     </>
   );
 }

@@ -2,34 +2,33 @@ import type { Place } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
-import type { PinNews } from '@/hooks/address/useStopEditor';
+import { Button, Notice, useAnnouncement } from '@/components/ui';
+import type { PinNews } from '@/hooks/address/stopChanges';
 
-type Props = { news: PinNews; onRestore: (place: Place) => void };
+type Props = { news: PinNews; onChoose: (place: Place) => void };
 
-export function PinNotice({ news, onRestore }: Props): ReactElement {
+export function PinNotice({ news, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
-  switch (news.kind) {
-    case 'failed':
-      return <Notice tone="danger" message={t(`problems.${news.code}`)} />;
-    case 'crossed':
-      return (
-        <Notice tone="warning" message={t('wizard.pinCrossed')}>
-          <Button
-            compact
-            variant="plain"
-            icon="arrow-undo"
-            label={t('wizard.restore', { address: news.from.label })}
-            onPress={() => onRestore(news.from)}
-          />
-        </Notice>
-      );
-    default:
-      return (
-        <Notice
-          tone={news.kind === 'located' ? 'brand' : 'warning'}
-          message={t(`wizard.location.${news.kind}`)}
+  const hasFailed = news.kind === 'failed';
+  const place = 'place' in news ? news.place : undefined;
+  const message = hasFailed
+    ? t(`problems.${news.code}`)
+    : t(`address.news.${news.kind}`, { address: place?.label ?? '' });
+  const tone = news.kind === 'refused' || news.kind === 'unknown' || place ? 'warning' : 'brand';
+  // A danger notice announces itself.
+  useAnnouncement(!hasFailed && message);
+
+  return (
+    <Notice tone={hasFailed ? 'danger' : tone} message={message}>
+      {place && (
+        <Button
+          compact
+          variant="plain"
+          icon="swap-horizontal"
+          label={t('address.useInstead')}
+          onPress={() => onChoose(place)}
         />
-      );
-  }
+      )}
+    </Notice>
+  );
 }

@@ -1,17 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, Card, Column, FieldMessage, ItemRow, TitledGroup } from '@/components/ui';
-import { corners, usePalette } from '@/design-system';
+import { Button, Card, FieldMessage, ItemRow, TitledGroup } from '@/components/ui';
+import { hasStreet } from '@/hooks/address/stopChanges';
 import type { StopEditor } from '@/hooks/address/useStopEditor';
-import { useProblemText } from '@/i18n/useProblemText';
 import { stopProblems } from '@/hooks/wizard/moveSteps';
+import { useProblemText } from '@/i18n/useProblemText';
 
 import { DwellingFields } from './DwellingFields';
-import { PinMap } from './PinMap';
 import { PinNotice } from './PinNotice';
+import { PlaceCard } from './PlaceCard';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
+import { StreetMap } from './StreetMap';
 
 type Props = {
   editor: StopEditor;
@@ -21,11 +22,11 @@ type Props = {
 
 export function StopFields({ editor, showsGaps }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const problemText = useProblemText();
   const [search, setSearch] = useState<'unused' | 'open' | 'used'>('unused');
   const { end, stop, news } = editor;
   const { place } = stop;
+  const problem = place && !hasStreet(place) ? 'street_required' : stopProblems(stop).label;
 
   return (
     <View testID={end}>
@@ -38,34 +39,33 @@ export function StopFields({ editor, showsGaps }: Props): ReactElement {
               needsNetwork
               variant="plain"
               icon="locate"
-              label={t('wizard.useLocation')}
+              label={t('address.useLocation')}
               busy={editor.isLocating}
               onPress={editor.locate}
             />
           )
         }
       >
-        <Card onPress={() => setSearch('open')}>
-          <ItemRow
-            icon={place ? 'location' : 'search'}
-            title={place?.label ?? t(`wizard.find.${end}`)}
-            detail={place ? t('wizard.changeAddress') : stop.search}
-          />
-        </Card>
-        {(showsGaps || place) && <FieldMessage error={problemText(stopProblems(stop).label)} />}
-        {place && (
-          <Column gap="sm">
-            <View
-              style={[styles.map, { backgroundColor: palette.muted, borderColor: palette.line }]}
-            >
-              <PinMap pin={place} outlines={editor.outlines} onMove={editor.movePin} />
-            </View>
-            <FieldMessage hint={t('wizard.pinHint')} />
-          </Column>
+        {place ? (
+          <PlaceCard place={place} outlines={editor.outlines} onChange={() => setSearch('open')} />
+        ) : (
+          <Card onPress={() => setSearch('open')}>
+            <ItemRow icon="search" title={t(`address.find.${end}`)} detail={stop.search} />
+          </Card>
         )}
-        {news && <PinNotice news={news} onRestore={editor.choose} />}
+        {showsGaps && <FieldMessage error={problemText(problem)} />}
+        {news && <PinNotice news={news} onChoose={editor.choose} />}
         {place && (
-          <DwellingFields editor={editor} focusFloor={search === 'used'} showsGaps={showsGaps} />
+          <>
+            <StreetMap place={place} onPin={editor.movePin} />
+            <DwellingFields
+              // Another address starts these fields afresh, with the floor in focus.
+              key={place.label}
+              editor={editor}
+              focusFloor={search === 'used' && stop.floor === ''}
+              showsGaps={showsGaps}
+            />
+          </>
         )}
       </TitledGroup>
       {search === 'open' && (
@@ -81,13 +81,3 @@ export function StopFields({ editor, showsGaps }: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  map: {
-    aspectRatio: 3 / 2,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: corners.card,
-  },
-});

@@ -1,14 +1,12 @@
 import type { Outline, Point } from '@moving-quotes/core';
 
-/** The share of the frame that the district fills. */
-const FILL = 0.9;
+/** The share of the square that the district fills. */
+const FILL = 0.8;
 
-export type Frame = { width: number; height: number };
 type Pixel = { x: number; y: number };
 
-export type Projection = {
+type Projection = {
   toPixel: (point: Point) => Pixel;
-  toPoint: (pixel: Pixel) => Point;
   toPath: (outline: Outline) => string;
 };
 
@@ -17,19 +15,19 @@ function rangeOf(values: number[]): { middle: number; span: number } {
   return { middle: (low + high) / 2, span: high - low };
 }
 
-/** Centres a district in a frame. At this size the earth is flat, with narrower degrees east-west. */
-export function fitDistrict({ rings }: Outline, { width, height }: Frame): Projection {
+/** Centres a district in a square. At this size the earth is flat, with narrower degrees east-west. */
+export function fitDistrict({ rings }: Outline, side: number): Projection {
   const corners = rings.flat();
   const lons = rangeOf(corners.map(([lon]) => lon));
   const lats = rangeOf(corners.map(([, lat]) => lat));
   const narrowing = Math.cos((lats.middle * Math.PI) / 180);
-  const perLat = FILL * Math.min(height / lats.span, width / (lons.span * narrowing));
+  const perLat = (FILL * side) / Math.max(lats.span, lons.span * narrowing);
   const perLon = perLat * narrowing;
 
   function toPixel({ lat, lon }: Point): Pixel {
     return {
-      x: width / 2 + (lon - lons.middle) * perLon,
-      y: height / 2 - (lat - lats.middle) * perLat,
+      x: side / 2 + (lon - lons.middle) * perLon,
+      y: side / 2 - (lat - lats.middle) * perLat,
     };
   }
 
@@ -40,10 +38,6 @@ export function fitDistrict({ rings }: Outline, { width, height }: Frame): Proje
 
   return {
     toPixel,
-    toPoint: ({ x, y }) => ({
-      lat: lats.middle - (y - height / 2) / perLat,
-      lon: lons.middle + (x - width / 2) / perLon,
-    }),
     toPath: (outline) => outline.rings.map(ringPath).join(''),
   };
 }

@@ -1,1 +1,0 @@
-export { OutlineMap as PinMap } from './OutlineMap';
