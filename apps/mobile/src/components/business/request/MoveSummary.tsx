@@ -81,7 +81,7 @@ export function MoveSummary({ move }: { move: Move }): ReactElement {
     distanceKm,
     approx = false,
     distanceRangeKm = null,
-    crossesSea,
+    crossesSea = false,
     note,
     items,
     wants,
