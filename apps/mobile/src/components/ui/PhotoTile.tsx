@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +6,7 @@ import { useOnline } from '@/contexts/online';
 import { corners, sizes, space, usePalette } from '@/design-system';
 
 import { Icon } from './Icon';
-import { Meter } from './Meter';
-import { Photo } from './Photo';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoPreview } from './PhotoPreview';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -36,60 +34,16 @@ export function RemovableTile({ label, onRemove, children }: RemovableProps): Re
   );
 }
 
-type Props = {
-  url: string;
-  label: string;
-  /** From 0 to 1 while the photo is being sent. */
-  progress?: number;
-  /** Turns the tile into a retry button. */
-  onRetry?: () => void;
-  onRemove?: () => void;
-};
+type Props = { url: string; label: string; onRemove?: () => void };
 
 /** A square thumbnail that opens the photo when tapped. */
-export function PhotoTile({ url, label, progress, onRetry, onRemove }: Props): ReactElement {
-  const { t } = useTranslation();
+export function PhotoTile({ url, label, onRemove }: Props): ReactElement {
   const palette = usePalette();
-  const [viewing, setViewing] = useState(false);
-  const [brokenUrl, setBrokenUrl] = useState<string>();
-
   return (
     <RemovableTile label={label} onRemove={onRemove}>
-      {onRetry ? (
-        <Tappable
-          aria-label={t('common.retryUpload', { name: label })}
-          onPress={() => onRetry()}
-          style={[
-            styles.tile,
-            { backgroundColor: palette.dangerTint, borderColor: palette.danger },
-          ]}
-        >
-          <Icon name="refresh" size="large" ink="danger" />
-          <Text variant="tinyStrong" ink="danger">
-            {t('common.retry')}
-          </Text>
-        </Tappable>
-      ) : (
-        <Tappable
-          aria-label={label}
-          onPress={() => setViewing(true)}
-          style={[styles.tile, { backgroundColor: palette.muted, borderColor: palette.line }]}
-        >
-          {brokenUrl === url ? (
-            <Text variant="tiny" ink="secondary" align="center">
-              {t('common.photoUnavailable')}
-            </Text>
-          ) : (
-            <Photo thumbnail url={url} label={label} onError={() => setBrokenUrl(url)} />
-          )}
-        </Tappable>
-      )}
-      {progress !== undefined && (
-        <View style={[styles.progress, { backgroundColor: palette.surface }]}>
-          <Meter share={progress} label={t('common.uploading', { name: label })} />
-        </View>
-      )}
-      {viewing && <PhotoViewer url={url} label={label} onClose={() => setViewing(false)} />}
+      <View style={[styles.tile, { backgroundColor: palette.muted, borderColor: palette.line }]}>
+        <PhotoPreview thumbnail url={url} label={label} />
+      </View>
     </RemovableTile>
   );
 }
@@ -128,14 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   dashed: { borderStyle: 'dashed', padding: space.xs },
-  progress: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    bottom: space.sm,
-    padding: space.xs,
-    borderRadius: corners.round,
-  },
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.xs },
   removeDisc: { padding: space.xs, borderRadius: corners.round },
 });

@@ -32,7 +32,9 @@ export function PhotoViewer({ url, label, onClose }: Props): ReactElement {
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ZoomablePhoto url={url} label={label} />
+        <View style={[styles.fill, { backgroundColor: palette.muted }]}>
+          <ZoomablePhoto url={url} label={label} />
+        </View>
       </View>
     </Overlay>
   );

@@ -79,7 +79,9 @@ export function PhotoViewport({
         position: 'absolute',
         inset: 0,
         display: 'flex',
-        overflow: 'auto',
+        // One scroll bar takes room, and must not call for the other.
+        overflowX: content.width * zoom > frame.width + 1 ? 'auto' : 'hidden',
+        overflowY: content.height * zoom > frame.height + 1 ? 'auto' : 'hidden',
         overflowAnchor: 'none',
         cursor: zoom > 1 ? 'zoom-out' : 'zoom-in',
       }}
