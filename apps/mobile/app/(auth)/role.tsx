@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ConsentChecks, type Ticks } from '@/components/business/account/ConsentChecks';
 import { Screen } from '@/components/layout';
 import { Button, ChoiceCard, Column, FormTextField, Intro } from '@/components/ui';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
-import { signOut, useStoreDispatch, useUpdateAccountMutation } from '@/store';
+import { useUpdateAccountMutation } from '@/store';
 
 const signUpSchema = userChangesSchema.pick({ role: true, displayName: true }).required();
 
@@ -19,7 +20,7 @@ const CHOICES = [
 
 export default function SignUp(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
+  const signOut = useSignOut();
   const form = useSchemaForm(signUpSchema, { defaultValues: { displayName: '' } });
   const { field: picked } = useController({ control: form.control, name: 'role' });
   const [ticks, setTicks] = useState<Ticks>({});
@@ -30,7 +31,7 @@ export default function SignUp(): ReactElement {
   return (
     <Screen
       title={t('auth.signUp')}
-      back={() => dispatch(signOut())}
+      back={signOut}
       footer={
         <Button
           label={t('auth.start')}

@@ -31,7 +31,7 @@ export default function Reports(): ReactElement {
         onChange={setView}
       />
     ),
-    keyOf: ({ id }: { id: string }) => id,
+    keyOf: ({ id }: { id: string }): string => id,
     empty: <EmptyView icon="flag-outline" title={t(`support.report.none.${view}`)} />,
   };
   return view === 'hidden' ? (

@@ -14,13 +14,17 @@ import { useWrite } from '../forms/useWrite';
 const messageSchema = newInquirySchema.pick({ body: true });
 const draftSchema = z.object({ body: z.string() });
 
-type InquiryForm = { control: Control<{ body: string }>; write: WriteStatus; send: () => void };
+export type TextForm<Field extends string> = {
+  control: Control<Record<Field, string>>;
+  write: WriteStatus;
+  send: () => void;
+};
 
 /** `newest` is the user's latest inquiry, which shows whether a call with no reply got through. */
 export function useInquiryForm(
   requestId: string | undefined,
   newest: Inquiry | undefined,
-): InquiryForm {
+): TextForm<'body'> {
   const { t } = useTranslation();
   const kind = useMemo(
     () => ({

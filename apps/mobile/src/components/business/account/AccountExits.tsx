@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, ConfirmButton } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useUser } from '@/hooks/account/useUser';
-import { signOut, useStoreDispatch } from '@/store';
 
 /** Signing out, and deleting any account but an operator's. */
 export function AccountExits(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
+  const signOut = useSignOut();
   const isOperator = useUser()?.role === 'operator';
   const deletion = useDeleteAccount();
   return (
     <Column gap="sm">
-      <Button
-        variant="secondary"
-        label={t('settings.signOut')}
-        onPress={() => dispatch(signOut())}
-      />
+      <Button variant="secondary" label={t('settings.signOut')} onPress={signOut} />
       {!isOperator && (
         <ConfirmButton
           destructive

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton, Notice } from '@/components/ui';
-import { useWrite } from '@/hooks/forms/useWrite';
+import { useRestoreReview } from '@/hooks/support/useModeration';
 import { useFormat } from '@/i18n/useFormat';
-import { useRestoreReviewMutation } from '@/store';
 
 import { ReviewCaseCard } from './ReviewCaseCard';
 
 export function HiddenReviewCard({ hidden }: { hidden: HiddenReview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const restore = useWrite(useRestoreReviewMutation());
+  const restore = useRestoreReview(hidden.id);
   return (
     <ReviewCaseCard item={hidden} testID="hidden-review">
       <Notice
@@ -25,8 +24,8 @@ export function HiddenReviewCard({ hidden }: { hidden: HiddenReview }): ReactEle
         label={t('support.hidden.restore')}
         question={t('support.hidden.question')}
         message={t('support.hidden.detail')}
-        write={restore}
-        onConfirm={() => restore.run({ id: hidden.id })}
+        write={restore.write}
+        onConfirm={restore.send}
       />
     </ReviewCaseCard>
   );

@@ -9,8 +9,8 @@ export function PersonRow({ label, person }: { label: string; person: Person }):
   const { t } = useTranslation();
   if (person.deleted) return <FactRow label={label} value={t('terms.formerUser')} />;
 
-  const { role, businessName, displayName, phone, businessPhone } = person;
-  const names = [businessName ?? (role && t(`terms.role.${role}`)), displayName];
+  const { businessName, displayName, phone, businessPhone } = person;
+  const names = [businessName, displayName];
   return (
     <FactRow label={label} value={names.filter(Boolean).join(' · ')}>
       {[...new Set([phone, businessPhone])].map(

@@ -1,21 +1,15 @@
-import { inquiryReplySchema, type Inquiry } from '@moving-quotes/core';
+import type { Inquiry } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationDialog, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useAnswerInquiryMutation } from '@/store';
+import { useReplyForm } from '@/hooks/support/useInquiryActions';
 
 /** The form lives out here, so closing the dialog to look at the move keeps what was typed. */
 export function ReplyButton({ inquiry }: { inquiry: Inquiry }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const form = useSchemaForm(inquiryReplySchema, {
-    mode: 'onSubmit',
-    defaultValues: { reply: '' },
-  });
-  const answer = useWrite(useAnswerInquiryMutation(), { form, onDone: () => setOpen(false) });
+  const { control, write, send } = useReplyForm(inquiry.id, () => setOpen(false));
   return (
     <>
       <Button
@@ -30,11 +24,11 @@ export function ReplyButton({ inquiry }: { inquiry: Inquiry }): ReactElement {
         title={t('support.answer')}
         message={inquiry.body}
         confirmLabel={t('support.sendReply')}
-        write={answer}
+        write={write}
         onCancel={() => setOpen(false)}
-        onConfirm={form.handleSubmit((body) => answer.run({ id: inquiry.id, body }))}
+        onConfirm={send}
       >
-        <FormTextField multiline control={form.control} name="reply" label={t('support.reply')} />
+        <FormTextField multiline control={control} name="reply" label={t('support.reply')} />
       </ConfirmationDialog>
     </>
   );

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmButton, FactRow, Notice, Row } from '@/components/ui';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useDismissReportMutation, useHideReviewMutation } from '@/store';
+import { useDismissReport, useHideReview } from '@/hooks/support/useModeration';
 
 import { PersonRow } from './PersonRow';
 import { ReviewCaseCard } from './ReviewCaseCard';
 
 export function ReportCard({ report }: { report: ReviewReport }): ReactElement {
   const { t } = useTranslation();
-  const dismiss = useWrite(useDismissReportMutation());
-  const hide = useWrite(useHideReviewMutation());
-  const { id, review, reason, status } = report;
+  const dismiss = useDismissReport(report);
+  const hide = useHideReview(report);
+  const { review, reason, status } = report;
 
   return (
     <ReviewCaseCard item={report} testID="report">
@@ -33,8 +32,8 @@ export function ReportCard({ report }: { report: ReviewReport }): ReactElement {
               compact
               variant="secondary"
               label={t('support.report.dismiss')}
-              write={dismiss}
-              onPress={() => dismiss.run({ id })}
+              write={dismiss.write}
+              onPress={dismiss.send}
             />
           )}
           <ConfirmButton
@@ -45,8 +44,8 @@ export function ReportCard({ report }: { report: ReviewReport }): ReactElement {
             label={t('support.report.hide')}
             question={t('support.report.question')}
             message={t('support.report.detail')}
-            write={hide}
-            onConfirm={() => hide.run({ id: review.id, body: { reason } })}
+            write={hide.write}
+            onConfirm={hide.send}
           />
         </Row>
       )}

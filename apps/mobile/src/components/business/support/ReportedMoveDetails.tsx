@@ -1,12 +1,10 @@
-import { reasonSchema, type ReportedMove } from '@moving-quotes/core';
+import type { ReportedMove } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ConfirmButton, FactRow, FormTextField, ItemRow } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
+import { useCancelMoveForm } from '@/hooks/support/useInquiryActions';
 import { useFormat } from '@/i18n/useFormat';
-import { useCancelRequestAsOperatorMutation } from '@/store';
 
 import { QuoteTermRows } from '../comparison/QuoteTermRows';
 import { requestStyle } from '../request/requestStyle';
@@ -14,8 +12,7 @@ import { PersonRow } from './PersonRow';
 
 function CancelMoveButton({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
-  const cancel = useWrite(useCancelRequestAsOperatorMutation(), { form });
+  const { control, write, send } = useCancelMoveForm(id);
   return (
     <ConfirmButton
       compact
@@ -25,15 +22,10 @@ function CancelMoveButton({ id }: { id: string }): ReactElement {
       question={t('support.move.question')}
       message={t('support.move.detail')}
       cancelLabel={t('support.move.keep')}
-      write={cancel}
-      onConfirm={form.handleSubmit((body) => cancel.run({ id, body }))}
+      write={write}
+      onConfirm={send}
     >
-      <FormTextField
-        multiline
-        control={form.control}
-        name="reason"
-        label={t('support.move.reason')}
-      />
+      <FormTextField multiline control={control} name="reason" label={t('support.move.reason')} />
     </ConfirmButton>
   );
 }

@@ -1,0 +1,6 @@
+import { signOut, useStoreDispatch } from '@/store';
+
+export function useSignOut(): () => void {
+  const dispatch = useStoreDispatch();
+  return () => void dispatch(signOut());
+}
