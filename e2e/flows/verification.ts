@@ -15,8 +15,6 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const verificationStatus = (page: Page) =>
   page.getByTestId('verification-status').filter({ visible: true });
 
-export { verificationStatus as standing };
-
 /** Leaves the step, once any upload has finished. */
 export async function next(page: Page) {
   await button(page, 'Next').click();

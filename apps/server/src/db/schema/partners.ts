@@ -131,12 +131,9 @@ export const submissions = pgTable(
       .on(table.seq)
       .where(sql`status = 'pending'`),
     index('submissions_fingerprints').using('gin', table.fingerprints).where(isCurrent),
-    index('submissions_name')
-      .using('gin', charactersOf(searchable(submittedName)))
-      .where(isCurrent),
-    index('submissions_number_runs')
-      .using('gin', trigramsOf(submittedNumber, REGISTRATION_DIGITS))
-      .where(isCurrent),
+    // Not partial: only then does the planner learn which searches match too much to use them.
+    index('submissions_name').using('gin', charactersOf(searchable(submittedName))),
+    index('submissions_number_runs').using('gin', trigramsOf(submittedNumber, REGISTRATION_DIGITS)),
   ],
 );
 

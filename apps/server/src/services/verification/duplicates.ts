@@ -20,6 +20,10 @@ export async function duplicatesOf(
 ): Promise<Duplicate[]> {
   if (fingerprints.length === 0) return [];
   const number = fingerprint('bizRegNo', application.bizRegNo);
+  const sharers = db
+    .select({ id: submissions.partnerId })
+    .from(submissions)
+    .where(and(isCurrent, arrayOverlaps(submissions.fingerprints, fingerprints)));
   const rows = await db
     .select({
       ...partnerRowColumns,
@@ -30,7 +34,8 @@ export async function duplicatesOf(
     .where(
       and(
         isCurrent,
-        arrayOverlaps(submissions.fingerprints, fingerprints),
+        // As a join, PostgreSQL would expect many matches and read every partner.
+        sql`${partners.userId} = any(array(${sharers}))`,
         ne(partners.userId, partnerId),
         isNull(partners.deletedAt),
       ),

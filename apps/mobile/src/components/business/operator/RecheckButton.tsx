@@ -19,6 +19,8 @@ export function RecheckButton({
   return (
     <ConfirmButton
       compact
+      variant="secondary"
+      icon="checkmark-circle-outline"
       label={t('operator.recheck.action')}
       question={t('operator.recheck.question')}
       message={t('operator.recheck.detail', { name })}
