@@ -1,6 +1,5 @@
 import type { Instant } from '@moving-quotes/core';
 import { claimDatabase, openDatabase } from './db/open';
-import { addSampleData } from './demo/sample-data';
 import { SetupError } from './errors';
 import { buildApp } from './http/app';
 import { serveSockets } from './http/sockets';
@@ -36,7 +35,11 @@ export async function startServer(
   }
 
   const context = createContext({ database, settings, log, hashKey, now });
-  if (mode === 'demo') await database.exclusively(() => addSampleData(context));
+  if (mode === 'demo') {
+    // Loaded on demand, so that the live service does not carry what draws the sample documents.
+    const { addSampleData } = await import('./demo/sample-data');
+    await database.exclusively(() => addSampleData(context));
+  }
 
   const app = await buildApp(context);
   const sockets = serveSockets(app.server, context, database.pool);

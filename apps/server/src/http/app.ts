@@ -46,6 +46,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     },
   });
   await app.register((api) => serveApi(api, context));
-  await app.register((web) => serveWebApp(web, context.settings));
+  await app.register(serveWebApp);
   return app;
 }

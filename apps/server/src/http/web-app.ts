@@ -3,28 +3,21 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { refuse } from '../errors';
 import { WEB_FOLDER } from '../paths';
-import type { Settings } from '../settings';
 
 /** The export names these files by their content, so they never change. */
 const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build, and its page for any address that a browser navigates to. */
-export async function serveWebApp(app: FastifyInstance, settings: Settings): Promise<void> {
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
-        // A provider's token endpoint need not share its issuer's origin.
-        connectSrc:
-          settings.OIDC_PROVIDERS.length > 0
-            ? ['*', 'data:', 'blob:']
-            : ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
         // The demo is opened over plain HTTP on a local network.
         upgradeInsecureRequests: null,
       },
     },
-    // A social sign-in returns through a pop-up that talks to its opener.
-    crossOriginOpenerPolicy: false,
   });
   await app.register(serveStatic, {
     root: WEB_FOLDER,

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import { createPushService } from '../adapters/expo-push';
 import type { Context } from '../services/context';
+import { spreadAnnouncement } from '../services/notices/announcements';
 import { checkReceipts, deliver, type Ticket } from '../services/push/delivery';
 import { BATCH_SIZE, claimDue, type Lane } from '../services/push/outbox';
 
@@ -34,6 +35,17 @@ export async function runPush(context: Context, boss: PgBoss, signal: AbortSigna
   const { log, settings } = context;
   const expo = createPushService(settings.EXPO_ACCESS_TOKEN);
 
+  /** Runs `step` until the signal aborts. Each step says how long to wait before the next. */
+  async function repeat(step: () => Promise<number>): Promise<void> {
+    while (!signal.aborted) {
+      const waitMs = await step().catch((err: unknown) => {
+        log.warn({ err }, 'outbox could not be read');
+        return OUTAGE_PAUSE_MS;
+      });
+      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
   async function push(noticeIds: string[]): Promise<void> {
     const tickets = await deliver(context, expo, noticeIds);
     if (tickets.length > 0)
@@ -44,25 +56,16 @@ export async function runPush(context: Context, boss: PgBoss, signal: AbortSigna
     const { concurrentCalls, pauseMs, busyPauseMs } = lanes[lane];
     const calls = new Set<Promise<unknown>>();
 
-    /** Returns how long to wait before the next batch. */
-    async function startBatch(): Promise<number> {
+    await repeat(async () => {
       const noticeIds = await claimDue(context, lane);
       if (noticeIds.length === 0) return pauseMs;
       const call: Promise<unknown> = push(noticeIds)
         .catch((err: unknown) => log.error({ err, count: noticeIds.length }, 'push failed'))
         .finally(() => calls.delete(call));
       calls.add(call);
-      return noticeIds.length === BATCH_SIZE ? busyPauseMs : pauseMs;
-    }
-
-    while (!signal.aborted) {
-      const waitMs = await startBatch().catch((err: unknown) => {
-        log.warn({ err }, 'push outbox could not be read');
-        return OUTAGE_PAUSE_MS;
-      });
-      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
       if (calls.size >= concurrentCalls) await Promise.race(calls);
-    }
+      return noticeIds.length === BATCH_SIZE ? busyPauseMs : pauseMs;
+    });
     await Promise.all(calls);
   }
 
@@ -73,5 +76,9 @@ export async function runPush(context: Context, boss: PgBoss, signal: AbortSigna
       throw err;
     });
   });
-  await Promise.all([runLane('personal'), runLane('bulk')]);
+  await Promise.all([
+    runLane('personal'),
+    runLane('bulk'),
+    repeat(async () => ((await spreadAnnouncement(context)) ? 0 : lanes.bulk.pauseMs)),
+  ]);
 }

@@ -27,3 +27,9 @@ export const notices = pgTable(
     index('notices_age').on(table.createdAt),
   ],
 );
+
+/** New requests whose many partners have yet to get their notices. */
+export const announcements = pgTable('announcements', {
+  requestId: uuid().primaryKey(),
+  ...seqColumn,
+});
