@@ -255,12 +255,12 @@ test('the feed shows floors, parking and a booked day, and filters', async ({ ma
   await filter('Home');
   await expect(cards).toHaveText([/Home.*₩250,000/]);
   await expect(cards).not.toContainText('Booked that day');
-  await filter('Not quoted yet');
+  await filter('Unquoted');
   await expect(page.getByText('No requests match')).toBeVisible();
   await filter('Home');
   await expect(cards).toHaveText([/Small/]);
-  await filter('Not quoted yet');
-  await button(page, 'Any date').click();
+  await filter('Unquoted');
+  await button(page, 'Date').click();
   await pickDay(page, inDays(20));
   await expect(cards).toHaveText([/Home/]);
   await page.getByRole('group', { name: 'Filters' }).getByRole('button').click();

@@ -25,14 +25,17 @@ function find(typed: string, patterns: Pattern[]): PrivateDetail[] {
   const found: PrivateDetail[] = [];
   let unclaimed = text;
   for (const { kind, regex } of patterns) {
-    unclaimed = unclaimed.replace(regex, (match, ...rest: [string, number] | [number, string]) => {
-      const [cue, at] = typeof rest[0] === 'string' ? [rest[0], Number(rest[1])] : ['', rest[0]];
-      const first = sources[at + cue.length];
-      const last = sources[at + match.length - 1];
-      if (kind !== 'harmless' && first && last)
-        found.push({ kind, start: first.start, end: last.end });
-      return cue.padEnd(match.length, CLAIMED);
-    });
+    unclaimed = unclaimed.replace(
+      regex(),
+      (match, ...rest: [string, number] | [number, string]) => {
+        const [cue, at] = typeof rest[0] === 'string' ? [rest[0], Number(rest[1])] : ['', rest[0]];
+        const first = sources[at + cue.length];
+        const last = sources[at + match.length - 1];
+        if (kind !== 'harmless' && first && last)
+          found.push({ kind, start: first.start, end: last.end });
+        return cue.padEnd(match.length, CLAIMED);
+      },
+    );
   }
   return found.sort((a, b) => a.start - b.start);
 }

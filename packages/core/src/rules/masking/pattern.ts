@@ -4,14 +4,16 @@ export type PrivateKind = 'phone' | 'street' | 'unit' | 'doorCode' | 'messenger'
  * Matches folded text. A first group, if there is one, is the cue that leads up to the detail and
  * stays readable. A `harmless` match is only claimed, so that no later pattern mistakes it.
  */
-export type Pattern = { kind: PrivateKind | 'harmless'; regex: RegExp };
+export type Pattern = { kind: PrivateKind | 'harmless'; regex: () => RegExp };
 
 /** Stands in for what an earlier pattern has claimed. Folded text never holds it. */
 export const CLAIMED = '■';
 
 /** Every repeat in a source is bounded or cannot fail, which keeps matching linear. */
 export function pattern(kind: Pattern['kind'], source: string): Pattern {
-  return { kind, regex: new RegExp(source, 'g') };
+  // Compiled on first use, so that starting the app does not pay for it.
+  let regex: RegExp | undefined;
+  return { kind, regex: () => (regex ??= new RegExp(source, 'g')) };
 }
 
 export const ZERO = '(?:제로|zero|[0o공영빵])';

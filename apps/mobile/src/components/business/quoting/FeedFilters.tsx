@@ -36,14 +36,14 @@ export function FeedFilters({ choice, served, onChange }: Props): ReactElement {
         compact
         variant={when ? 'primary' : 'secondary'}
         icon="calendar-outline"
-        label={nameOf(when)}
+        label={when ? nameOf(when) : t('quotes.filters.date')}
         onPress={() => setPicking(true)}
       />
       {served.length > 1 &&
         moveTypes.map((moveType) => (
           <ChoiceChip
             key={moveType}
-            label={t(`terms.moveType.${moveType}`)}
+            label={t(`quotes.filters.moveType.${moveType}`)}
             selected={choice.moveType === moveType}
             onPress={() =>
               onChange({ ...choice, moveType: choice.moveType === moveType ? undefined : moveType })

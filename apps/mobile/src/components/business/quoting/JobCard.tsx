@@ -1,4 +1,4 @@
-import { itemCount, type Job } from '@moving-quotes/core';
+import type { Job } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,12 +26,7 @@ export function JobCard({ job, onPress }: { job: Job; onPress: () => void }): Re
         <Column>
           <Row gap="md">
             <IconTile icon={icon} tone={tone} />
-            <Caption
-              variant="bodyStrong"
-              ink={tones[tone].ink}
-              title={label}
-              detail={`${slot} · ${t('requests.items', { count: itemCount(request.items) })}`}
-            />
+            <Caption variant="bodyStrong" ink={tones[tone].ink} title={label} detail={slot} />
             <Text variant="figure">{format.won(job.priceKrw)}</Text>
           </Row>
           {customer ? (

@@ -1,9 +1,9 @@
 import { catalog, catalogIds, type CatalogGroup } from '@moving-quotes/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, TitledGroup } from '@/components/ui';
+import { Card, Divider, Row, TitledGroup } from '@/components/ui';
 import { space } from '@/design-system';
 import type { Line } from '@/hooks/wizard/moveDraft';
 
@@ -32,8 +32,11 @@ export function CatalogSection({ group, items, onChange }: Props): ReactElement 
       </Row>
       {chosen.length > 0 && (
         <Card>
-          {chosen.map((item) => (
-            <ItemLine key={item.catalogId} item={item} onChange={onChange} />
+          {chosen.map((item, index) => (
+            <Fragment key={item.catalogId}>
+              {index > 0 && <Divider />}
+              <ItemLine item={item} onChange={onChange} />
+            </Fragment>
           ))}
         </Card>
       )}

@@ -1,3 +1,4 @@
+import { limits } from '@moving-quotes/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,10 @@ export function StepScreen({ wizard, error, footer, children }: Props): ReactEle
         </>
       }
     >
-      <Intro title={t(`wizard.steps.${step}.question`)} detail={t(`wizard.steps.${step}.detail`)} />
+      <Intro
+        title={t(`wizard.steps.${step}.question`)}
+        detail={t(`wizard.steps.${step}.detail`, limits)}
+      />
       {children}
     </Screen>
   );
