@@ -55,5 +55,3 @@ export function batched<Row extends { key: string }>(
   });
   return (db, key) => loaderOn(db).load(key);
 }
-
-export { packed, packedIfJoined } from './packed';

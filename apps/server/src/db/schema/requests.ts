@@ -66,7 +66,7 @@ export const requests = pgTable(
     distanceRangeKm: jsonb().$type<[low: number, high: number]>(),
     crossesSea: boolean().notNull().default(false),
     move: jsonb().$type<Move>().notNull(),
-    /** Kept apart so that a partner's listing never reads it. Null once erased. */
+    /** Only for the customer and the chosen partner. Null once erased. */
     streets: jsonb().$type<Ends<PrivateAddress>>(),
 
     status: text().$type<RequestStatus>().notNull().default('open'),

@@ -11,10 +11,10 @@ import { firstOrNotFound, refuse, refuseIf } from '../../errors';
 import { lockUser } from '../accounts/users';
 import type { Context, Transaction } from '../context';
 import { countTowardsDailyLimit } from '../daily-limits';
-import { notify } from '../notices/notify';
+import { announce } from '../notices/announcements';
 import { hasStatus } from '../sql-rules';
 import { attachUploads } from '../uploads/storage';
-import { getCustomerRequest, partnersWhoMayQuote } from './customer-view';
+import { getCustomerRequest } from './customer-view';
 import { detailsOf } from './details';
 
 /** The request that an earlier call with the same key made, if there was one. */
@@ -76,7 +76,7 @@ export async function postRequest(
         })
         .returning({ id: requests.id }),
     );
-    await notify(tx, 'newRequest', await partnersWhoMayQuote(tx, id), id);
+    await announce(tx, id);
     return getCustomerRequest(tx, customerId, id);
   });
 }
