@@ -7,3 +7,9 @@ declare module '*.woff2' {
   const assetId: number;
   export default assetId;
 }
+
+/** Written by metro.config.js. */
+declare module 'route-files' {
+  const files: string[];
+  export default files;
+}

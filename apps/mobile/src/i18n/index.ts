@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { languages, type Language } from '@moving-quotes/core';
+import type { Locale } from 'expo-localization';
 import { createInstance, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -17,6 +18,15 @@ function textsIn(language: Language): ResourceKey {
   return Object.fromEntries(
     Object.entries(texts).map(([feature, both]) => [feature, both[language]]),
   );
+}
+
+/** The language that the user chose, or else the first of the device's that the app speaks. */
+export function languageFor(chosen: Language | 'system', locales: Locale[]): Language {
+  if (chosen !== 'system') return chosen;
+  const [language = 'en'] = locales.flatMap(({ languageCode }) =>
+    languages.filter((known) => known === languageCode),
+  );
+  return language;
 }
 
 export const i18n = createInstance();

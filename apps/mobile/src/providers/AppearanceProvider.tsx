@@ -1,4 +1,3 @@
-import { languages } from '@moving-quotes/core';
 import { useLocales } from 'expo-localization';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { paperIcon } from '@/components/ui';
 import { palettes, paperTheme, SchemeContext, type Scheme } from '@/design-system';
-import { i18n } from '@/i18n';
+import { i18n, languageFor } from '@/i18n';
 import { shell } from '@/services/shell';
 import { useStoreSelector } from '@/store';
 
@@ -35,19 +34,16 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const appearance = useStoreSelector((state) => state.device.appearance);
   const chosenLanguage = useStoreSelector((state) => state.device.language);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [deviceLanguage = 'en'] = useLocales().flatMap(({ languageCode }) =>
-    languages.filter((known) => known === languageCode),
-  );
+  const language = languageFor(chosenLanguage, useLocales());
 
   const scheme = appearance === 'system' ? deviceScheme : appearance;
-  const language = chosenLanguage === 'system' ? deviceLanguage : chosenLanguage;
   const themes = useMemo(
     () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
     [scheme],
   );
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
+    if (i18n.language !== language) void i18n.changeLanguage(language);
     shell.applyTheme({
       appearance,
       language,

@@ -1,16 +1,17 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
 import { sizes, usePalette, type Ink } from '@/design-system';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { Glyph } from './Glyph';
+
+export type IconName = keyof typeof Glyph.glyphMap;
 
 type Props = { name: IconName; size?: keyof typeof sizes.icon; ink?: Ink };
 
 /** Decoration only: whatever holds an icon also names it for screen readers. */
 export function Icon({ name, size = 'medium', ink = 'text' }: Props): ReactElement {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={sizes.icon[size]} color={palette[ink]} />;
+  return <Glyph aria-hidden name={name} size={sizes.icon[size]} color={palette[ink]} />;
 }
 
 /** Paper's icon provider, so that its components draw Ionicons too. */
@@ -23,5 +24,5 @@ export function paperIcon({
   size: number;
   color?: string;
 }): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  return <Glyph aria-hidden name={name} size={size} color={color} />;
 }

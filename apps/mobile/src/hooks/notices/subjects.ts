@@ -34,7 +34,7 @@ type Navigator = { routes: { name: string; params?: object; state?: Navigator }[
 function openPaths({ routes }: Navigator, base = ''): string[] {
   return routes.flatMap(({ name, params = {}, state }) => {
     const id = 'id' in params ? String(params.id) : '';
-    const path = `${base}/${name}`.replace('[id]', id).replace(/\/(\(\w+\)|index$)/g, '');
+    const path = `${base}/${name}`.replace('[id]', id).replace(/\/(__root|\(\w+\)|index$)/g, '');
     return state ? openPaths(state, path) : path;
   });
 }
