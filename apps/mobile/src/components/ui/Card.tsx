@@ -8,6 +8,8 @@ import { Tappable } from './Tappable';
 type Props = {
   children: ReactNode;
   gap?: Space;
+  /** Less room above and below, where several must share the screen. */
+  dense?: boolean;
   /** Filled with the muted surface in place of an edge. */
   muted?: boolean;
   /** Draws the edge in this colour, to single the card out. */
@@ -20,6 +22,7 @@ type Props = {
 export function Card({
   children,
   gap = 'md',
+  dense,
   muted,
   accent,
   onPress,
@@ -28,6 +31,7 @@ export function Card({
   const palette = usePalette();
   const style = [
     styles.card,
+    dense && styles.dense,
     {
       gap: space[gap],
       backgroundColor: muted ? palette.muted : palette.surface,
@@ -47,4 +51,5 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { padding: space.lg, borderWidth: 1, borderRadius: corners.card },
+  dense: { paddingVertical: space.md },
 });

@@ -98,7 +98,7 @@ export function SideBySide<Item extends { id: string }>({
       ))}
       {!isUnfolded && folded.rows.length > 0 && (
         <View role="row">
-          <Animated.View role="cell" style={[{ width: room }, pinLeft]}>
+          <Animated.View role="cell" style={[{ maxWidth: room }, pinLeft]}>
             <Button
               compact
               variant="plain"
@@ -119,6 +119,7 @@ export function SideBySide<Item extends { id: string }>({
       <TableScroller
         label={label}
         width={columnWidth * items.length}
+        fits={outOfView === 0}
         head={isPinned && top}
         foot={isPinned && bottom}
         body={body}

@@ -14,6 +14,8 @@ export type PinLeft = Animated.WithAnimatedValue<ViewStyle>;
 export type TableScrollerProps = {
   label: string;
   width: number;
+  /** Every column is in view, so the table gives way to a browser's scroll bar. */
+  fits?: boolean;
   head: ReactNode;
   foot: ReactNode;
   body: (pinLeft: PinLeft) => ReactNode;

@@ -10,6 +10,7 @@ const PINNED = { position: 'sticky', zIndex: 1 } as const;
 export function TableScroller({
   label,
   width,
+  fits,
   head,
   foot,
   body,
@@ -21,7 +22,7 @@ export function TableScroller({
       style={{ flex: '0 1 auto', overflow: 'auto' }}
       onScroll={({ currentTarget }) => onScrollX(currentTarget.scrollLeft)}
     >
-      <div role="table" aria-label={label} style={{ width }}>
+      <div role="table" aria-label={label} style={{ width: fits ? '100%' : width }}>
         <div style={{ ...PINNED, top: 0 }}>{head}</div>
         {body(PIN_LEFT)}
         <div style={{ ...PINNED, bottom: 0 }}>{foot}</div>

@@ -26,6 +26,7 @@ export { LoadingCards } from './LoadingCards';
 export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { Photo } from './Photo';
+export { PhotoPreview } from './PhotoPreview';
 export { AddPhotoTile, PhotoTile } from './PhotoTile';
 export { PhotoViewer } from './PhotoViewer';
 export { Placeholder, PlaceholderBlock } from './Placeholder';

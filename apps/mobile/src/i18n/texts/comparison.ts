@@ -14,7 +14,6 @@ export const comparison = bilingual({
       },
       choosing: {
         title: 'Choose your partner',
-        detail: 'Choose by {{deadline}}.',
       },
       confirming: {
         title: 'Partners are checking your changes',
@@ -153,7 +152,6 @@ export const comparison = bilingual({
       },
       choosing: {
         title: '마음에 드는 견적을 골라 주세요',
-        detail: '{{deadline}}까지 고를 수 있어요.',
       },
       confirming: {
         title: '업체가 바뀐 내용을 확인하고 있어요',

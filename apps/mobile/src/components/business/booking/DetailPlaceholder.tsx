@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Placeholder, PlaceholderBlock, Row } from '@/components/ui';
 import { sizes, space } from '@/design-system';
 
-const STATUS_HEIGHT = 2 * sizes.titleBar;
+const STATUS_HEIGHT = sizes.control + space.xl;
 
 /** The outline of a request's quotes, under that of its status card where that is missing too. */
 export function DetailPlaceholder({ withStatus }: { withStatus?: boolean }): ReactElement {

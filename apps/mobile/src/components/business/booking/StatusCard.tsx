@@ -23,13 +23,13 @@ export function StatusCard({ request, children }: Props): ReactElement {
   const { status, quoteDeadline, cancelReason, cancelNote } = request;
   const stage = stageOf(request, useNow());
   const { icon, tone } = styleOf(request, stage);
-  const detail = t(`comparison.stage.${stage}.detail`, {
-    deadline: format.dateTime(quoteDeadline),
-    day: format.day(request.moveDate),
-  });
+  // While there are quotes to choose from, the room is theirs.
+  const detail =
+    stage !== 'choosing' &&
+    t(`comparison.stage.${stage}.detail`, { day: format.day(request.moveDate) });
 
   return (
-    <Card muted gap="sm" testID="request-status">
+    <Card muted dense={!detail} gap="sm" testID="request-status">
       <Row gap="md">
         <IconTile solid icon={icon} tone={tone} />
         <Column grow gap="none">
@@ -53,9 +53,11 @@ export function StatusCard({ request, children }: Props): ReactElement {
           text={t('comparison.cancelNote', { note: cancelNote })}
         />
       ) : null}
-      <Text variant="small" ink="secondary">
-        {detail}
-      </Text>
+      {detail && (
+        <Text variant="small" ink="secondary">
+          {detail}
+        </Text>
+      )}
       {children}
     </Card>
   );

@@ -143,7 +143,14 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
     {
       label: t('comparison.term.note'),
-      cell: ({ note }) => (note ? <ClampedText text={note} lines={6} /> : <Fact text="–" />),
+      cell: ({ note }) =>
+        note ? (
+          <View style={styles.note}>
+            <ClampedText text={note} lines={6} />
+          </View>
+        ) : (
+          <Fact text="–" />
+        ),
     },
     {
       label: t('partners.rating'),
@@ -192,6 +199,7 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  note: { maxWidth: '100%', paddingHorizontal: space.xs },
   action: {
     flexGrow: 1,
     alignSelf: 'stretch',

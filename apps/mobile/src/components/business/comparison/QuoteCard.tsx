@@ -33,6 +33,8 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   const { crew, trucks, includes, note, outdated } = quote;
+  const isBestDeal = appraisal?.isBestDeal;
+  const gap = appraisal && !outdated && <PriceGap appraisal={appraisal} />;
   const facts = [
     crew && format.crew(crew),
     trucks && format.trucks(trucks),
@@ -41,15 +43,14 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
   const offer = <IconLine icon="people-outline" text={facts.filter(Boolean).join(' · ')} />;
 
   return (
-    <Card gap="sm" testID="quote-card" accent={appraisal?.isBestDeal ? 'success' : undefined}>
-      {appraisal?.isBestDeal && (
-        <Row>
+    <Card dense gap="sm" testID="quote-card" accent={isBestDeal ? 'success' : undefined}>
+      {isBestDeal && (
+        <Row wrap justify="space-between">
           <StatusChip tone="success" icon="ribbon" label={t('comparison.bestDeal')} />
+          {gap}
         </Row>
       )}
-      <QuoteHeader quote={quote}>
-        {appraisal && !outdated && <PriceGap appraisal={appraisal} />}
-      </QuoteHeader>
+      <QuoteHeader quote={quote}>{!isBestDeal && gap}</QuoteHeader>
       <Divider />
       <Column gap="xs">
         <ExtraChargesLine charges={quote.extraCharges} />
@@ -66,7 +67,7 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
             )}
           </Column>
           {!outdated && (
-            <ChooseButton quote={quote} isRecommended={appraisal?.isBestDeal} onChoose={onChoose} />
+            <ChooseButton quote={quote} isRecommended={isBestDeal} onChoose={onChoose} />
           )}
         </Row>
       </Column>
@@ -92,7 +93,7 @@ function Unavailable({ label, reason }: { label: string; reason: string }): Reac
 export function LostQuoteCard({ quote }: { quote: ReceivedQuote }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card gap="sm" testID="quote-card">
+    <Card dense gap="sm" testID="quote-card">
       <QuoteHeader quote={quote} />
       {quote.lossReason && (
         <Unavailable
