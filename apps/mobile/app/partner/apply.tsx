@@ -22,7 +22,7 @@ import {
 } from '@/components/ui';
 import { fieldsOfStep } from '@/hooks/verification/applicationForm';
 import { useApplication } from '@/hooks/verification/useApplication';
-import { useListRegionsQuery } from '@/store';
+import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
 
 function ApplicationForm({ profile }: { profile: PartnerProfile | null }): ReactElement {
   const { t } = useTranslation();
@@ -128,8 +128,9 @@ function ApplicationForm({ profile }: { profile: PartnerProfile | null }): React
 
 export default function Apply(): ReactElement {
   const { t } = useTranslation();
+  const query = useGetVerificationQuery();
   return (
-    <ProfileGate title={t('verification.applyTitle')}>
+    <ProfileGate query={query} title={t('verification.applyTitle')}>
       {(profile) => <ApplicationForm profile={profile} />}
     </ProfileGate>
   );

@@ -10,6 +10,7 @@ import { ProfileGate, STATUS_SCREEN } from '@/components/business/verification/P
 import { Screen } from '@/components/layout';
 import { Button, Intro, Notice } from '@/components/ui';
 import { useRenewal } from '@/hooks/verification/useRenewal';
+import { useGetVerificationQuery } from '@/store';
 
 function RenewalForm({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
@@ -43,8 +44,9 @@ function RenewalForm({ profile }: { profile: PartnerProfile }): ReactElement {
 
 export default function Insurance(): ReactElement {
   const { t } = useTranslation();
+  const query = useGetVerificationQuery();
   return (
-    <ProfileGate title={t('verification.renewal.name')}>
+    <ProfileGate query={query} title={t('verification.renewal.name')}>
       {(profile) => profile?.verification === 'approved' && <RenewalForm profile={profile} />}
     </ProfileGate>
   );

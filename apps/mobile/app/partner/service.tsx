@@ -10,7 +10,7 @@ import { Button, Intro } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { offeringOf } from '@/hooks/verification/applicationForm';
-import { useListRegionsQuery, useUpdateOfferingMutation } from '@/store';
+import { useGetVerificationQuery, useListRegionsQuery, useUpdateOfferingMutation } from '@/store';
 import { showToast } from '@/utils/toast';
 
 function ServiceForm({ profile }: { profile: PartnerProfile }): ReactElement {
@@ -49,8 +49,9 @@ function ServiceForm({ profile }: { profile: PartnerProfile }): ReactElement {
 
 export default function Service(): ReactElement {
   const { t } = useTranslation();
+  const query = useGetVerificationQuery();
   return (
-    <ProfileGate title={t('verification.step.service.name')}>
+    <ProfileGate query={query} title={t('verification.step.service.name')}>
       {(profile) => profile && <ServiceForm profile={profile} />}
     </ProfileGate>
   );

@@ -20,8 +20,9 @@ import { VerificationStatusCard } from '@/components/business/verification/Verif
 import { WithdrawChange } from '@/components/business/verification/WithdrawChange';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button } from '@/components/ui';
+import { useWrite } from '@/hooks/forms/useWrite';
 import { usePushOffer } from '@/hooks/notices/usePush';
-import { useGetVerificationQuery, useListRegionsQuery } from '@/store';
+import { useGetVerificationQuery, useListRegionsQuery, useWithdrawChangeMutation } from '@/store';
 
 const NEXT_STEP = {
   none: { action: 'apply', href: '/partner/apply' },
@@ -40,6 +41,9 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   const pushOffer = usePushOffer();
   const { submission, approvedSubmission: approved } = profile;
   const hasChange = approved !== null && approved.submissionId !== submission.submissionId;
+  const withdraw = useWrite(useWithdrawChangeMutation(), {
+    lostReply: { isDone: () => !hasChange },
+  });
 
   const editButton = (part: 'business' | 'service' | 'documents'): ReactElement | false =>
     profile.verification !== 'suspended' && (
@@ -57,7 +61,9 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   return (
     <>
       <VerificationStatusCard profile={profile} />
-      {hasChange && profile.verification === 'approved' && <WithdrawChange />}
+      {hasChange && profile.verification === 'approved' && (
+        <WithdrawChange write={withdraw} onConfirm={() => withdraw.run({ body: {} })} />
+      )}
       <Reminders profile={profile} />
       {pushOffer && <PushOffer {...pushOffer} />}
       <History profile={profile} />

@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/ui';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useRecheckPartnerMutation } from '@/store';
-import { showToast } from '@/utils/toast';
+import { useRecheck } from '@/hooks/verification/useRecheck';
 
 type Props = { partner: Pick<PartnerRow, 'userId' | 'businessName'> };
 
@@ -13,9 +11,7 @@ export function RecheckButton({
   partner: { userId: id, businessName: name },
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite(useRecheckPartnerMutation(), {
-    onDone: () => showToast({ tone: 'success', message: t('operator.recheck.done', { name }) }),
-  });
+  const write = useRecheck(name);
   return (
     <ConfirmButton
       compact

@@ -1,36 +1,19 @@
-import { reasonSchema } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton, FormTextField } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useWrite } from '@/hooks/forms/useWrite';
-import {
-  useReinstatePartnerMutation,
-  useRevokePartnerMutation,
-  useSuspendPartnerMutation,
-} from '@/store';
-import { showToast } from '@/utils/toast';
+import { useSanction, type Sanction } from '@/hooks/verification/useSanction';
 
 type Props = {
   partnerId: string;
-  sanction: 'suspend' | 'reinstate' | 'revoke';
+  sanction: Sanction;
   /** Says what will happen, where that is not the usual. */
   message?: string;
 };
 
-export function SanctionButton({ partnerId: id, sanction, message }: Props): ReactElement {
+export function SanctionButton({ partnerId, sanction, message }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(reasonSchema, { mode: 'onSubmit', defaultValues: { reason: '' } });
-  const mutations = {
-    suspend: useSuspendPartnerMutation(),
-    reinstate: useReinstatePartnerMutation(),
-    revoke: useRevokePartnerMutation(),
-  };
-  const write = useWrite(mutations[sanction], {
-    form,
-    onDone: () => showToast({ tone: 'success', message: t(`operator.${sanction}.done`) }),
-  });
+  const { form, write, send } = useSanction(partnerId, sanction);
   const destructive = sanction !== 'reinstate';
 
   return (
@@ -42,7 +25,7 @@ export function SanctionButton({ partnerId: id, sanction, message }: Props): Rea
       question={t(`operator.${sanction}.question`)}
       message={message ?? t(`operator.${sanction}.detail`)}
       write={write}
-      onConfirm={form.handleSubmit((body) => write.run({ id, body }))}
+      onConfirm={send}
     >
       <FormTextField
         multiline

@@ -13,10 +13,9 @@ import {
   Sheet,
   TextField,
 } from '@/components/ui';
-import { useSettledText } from '@/hooks/address/useSettledText';
 import { districtsOf, isProvince, toggleRegion } from '@/hooks/verification/regions';
+import { useRegionSearch } from '@/hooks/verification/useRegionSearch';
 import { useFormat } from '@/i18n/useFormat';
-import { useListRegionsQuery } from '@/store';
 
 /** Under its province's heading, a district needs no "서울 " before it or ", Seoul" after. */
 const PROVINCE_PART = /^[가-힣]+ |, [^,]+$/;
@@ -32,10 +31,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState('');
-  const q = useSettledText(typed);
-  const search = useListRegionsQuery({ query: { q } }, { skip: !q });
-  // The last matches stay while the next are fetched, so that the list does not flash.
-  const matches = { ...search, currentData: search.error ? undefined : search.data };
+  const matches = useRegionSearch(typed);
 
   const toggle = ({ code }: Region): void => onChange(toggleRegion(code, chosen, regions));
   const wholeOf = (province: Region): string =>
@@ -99,7 +95,7 @@ export function RegionPicker({ regions, chosen, onChange, onClose }: Props): Rea
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <Column gap="xs">
-        {q ? (
+        {matches ? (
           <QueryView query={matches}>
             {({ items }) =>
               items.length > 0 ? (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmButton } from '@/components/ui';
-import { useWrite } from '@/hooks/forms/useWrite';
-import { useWithdrawChangeMutation } from '@/store';
+import { ConfirmButton, type WriteStatus } from '@/components/ui';
 
-export function WithdrawChange(): ReactElement {
+type Props = { write: WriteStatus; onConfirm: () => void };
+
+export function WithdrawChange(props: Props): ReactElement {
   const { t } = useTranslation();
-  const withdraw = useWrite(useWithdrawChangeMutation());
   return (
     <ConfirmButton
       destructive
@@ -16,8 +15,7 @@ export function WithdrawChange(): ReactElement {
       question={t('verification.withdraw.question')}
       message={t('verification.withdraw.detail')}
       cancelLabel={t('verification.withdraw.keep')}
-      write={withdraw}
-      onConfirm={() => withdraw.run({ body: {} })}
+      {...props}
     />
   );
 }
