@@ -3,7 +3,6 @@ import type {
   QuoteStatus,
   RequestStatus,
   SubmissionStatus,
-  VerificationEvent,
   VerificationStatus,
 } from '@moving-quotes/core';
 
@@ -26,7 +25,6 @@ export type DomainEvent =
     }
   | {
       type: 'verificationChanged';
-      event?: VerificationEvent;
       partnerId: string;
       status: VerificationStatus;
       submissionStatus?: SubmissionStatus;
