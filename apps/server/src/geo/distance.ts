@@ -48,7 +48,7 @@ async function betweenPins(
 }
 
 /** No road is shorter than the straight line between the districts' nearest edges. */
-function rangeAround(from: Point, to: Point, distanceKm: number): [number, number] | null {
+function rangeAround(from: Point, to: Point, distanceKm: number): Distance['distanceRangeKm'] {
   if (!isDistrictCenter(from) && !isDistrictCenter(to)) return null;
   const { nearestKm, farthestKm } = separation(from, to);
   // A road that must go round a bay or a mountain does so from anywhere in the district.
@@ -67,7 +67,7 @@ export async function measureDistance(
   from: Point,
   to: Point,
   osrmUrl: string | undefined,
-): Promise<Required<Distance>> {
+): Promise<Distance> {
   const { distanceKm, approx } = await betweenPins(from, to, osrmUrl);
   return {
     distanceKm,

@@ -63,8 +63,7 @@ export const distanceSchema = z.object({
   /** The truck must take a ferry. */
   crossesSea: z.boolean(),
 });
-type Measured = z.infer<typeof distanceSchema>;
-export type Distance = Pick<Measured, 'distanceKm' | 'approx'> & Partial<Measured>;
+export type Distance = z.infer<typeof distanceSchema>;
 
 export const outlineSchema = regionSchema.extend({
   center: pointSchema,

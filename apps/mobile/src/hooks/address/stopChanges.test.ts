@@ -1,6 +1,7 @@
 import type { Place } from '@moving-quotes/core';
 
-import { blankStop, type Stop } from '@/hooks/wizard/moveDraft';
+import { readStop } from '@/hooks/wizard/moveBody';
+import { blankStop, moveDraftSchema, type Stop } from '@/hooks/wizard/moveDraft';
 
 import { isPinned, withFix, withPlace, withTap } from './stopChanges';
 
@@ -103,4 +104,13 @@ describe('tapping the street map', () => {
   it('changes nothing when it falls in another district', () => {
     expect(withTap(filled, point, mapo).stop).toEqual(filled);
   });
+});
+
+it('opens a saved stop that has no parking answer and does not say how its place was found', () => {
+  const place = { ...gangnam, ...point, label: typed.label };
+  const saved = { search: typed.label, place, detail: '', floor: '3', hasElevator: true };
+  const stop = moveDraftSchema.shape.origin.parse(saved);
+  expect(stop).toEqual(saved);
+  expect(readStop(stop).success).toBe(true);
+  expect(isPinned(place)).toBe(false);
 });

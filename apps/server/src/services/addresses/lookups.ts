@@ -21,8 +21,13 @@ export interface Probe {
 
 /** A house farther away than this is not where the customer stands. */
 const NEARBY_METRES = 300;
+/** Most districts have a 중앙로, and the number may be on any of them. */
+const EVERY_DISTRICT = 300;
+const NUMBERS_A_ROAD = 6;
 
 const arg = sql.placeholder;
+/** Written into the statement, where the planner can see it. */
+const literal = (value: number): SQL => sql.raw(String(value));
 const texts = (name: string): SQL => listArg(name, addresses.province);
 
 const PLACE_FIELDS = sql`'district', district, 'districtName', district_name,
@@ -47,64 +52,65 @@ function lookup<Row extends ImportedPlace>(
 
 const PROBES = sql`unnest(${texts('kinds')}, ${texts('lows')}, ${texts('highs')},
   ${listArg('limits', addressImports.addresses)}) as probe (wanted, low, high, most)`;
-const NAME_FIELDS = sql`${PLACE_FIELDS}, 'kind', kind, 'key', key`;
-
-const namesAnywhere = lookup<FoundName>(
-  'address_names_anywhere',
-  sql`select name.* from ${PROBES}, lateral (
-    select * from ${addressNames} where kind = wanted and key between low and high
-    order by key, district limit most) as name`,
-  NAME_FIELDS,
-);
-
-const namesInDistricts = lookup<FoundName>(
-  'address_names_in_districts',
-  sql`select name.* from ${PROBES}, unnest(${texts('districts')}) as scope (code), lateral (
+const NAMES_ANYWHERE = sql`select name.* from ${PROBES}, lateral (
+  select * from ${addressNames} where kind = wanted and key between low and high
+  order by key, district limit most) as name`;
+const NAMES_IN_DISTRICTS = sql`select name.*
+  from ${PROBES}, unnest(${texts('districts')}) as scope (code), lateral (
     select * from ${addressNames} where district = code and kind = wanted and key between low and high
-    order by key limit most) as name`,
-  NAME_FIELDS,
-);
+    order by key limit most) as name`;
 
-/** Each probe's limit holds for each district, or for the whole country when none is given. */
-export function findNames(db: Db, districts: string[], probes: Probe[]): Promise<FoundName[]> {
-  return (districts.length > 0 ? namesInDistricts : namesAnywhere)(db, {
-    districts,
-    kinds: probes.map(({ kind }) => kind),
-    lows: probes.map(({ from }) => from),
-    highs: probes.map(({ to }) => to),
-    limits: probes.map(({ limit }) => limit),
-  });
+/** A lookup that starts from names, in the given districts or else in the whole country. */
+function lookupByName<Row extends ImportedPlace>(
+  name: string,
+  rowsFrom: (names: SQL) => SQL,
+  fields?: SQL,
+): (db: Db, districts: string[], probes: Probe[], args?: object) => Promise<Row[]> {
+  const anywhere = lookup<Row>(`${name}_anywhere`, rowsFrom(NAMES_ANYWHERE), fields);
+  const inDistricts = lookup<Row>(`${name}_in_districts`, rowsFrom(NAMES_IN_DISTRICTS), fields);
+  return (db, districts, probes, args) =>
+    (districts.length > 0 ? inDistricts : anywhere)(db, {
+      ...args,
+      districts,
+      kinds: probes.map(({ kind }) => kind),
+      lows: probes.map(({ from }) => from),
+      highs: probes.map(({ to }) => to),
+      limits: probes.map(({ limit }) => limit),
+    });
 }
 
-const MOST = sql.raw(String(MAX_RESULTS));
-
-const numbersOnRoads = lookup(
-  'addresses_on_roads',
-  sql`select address.* from unnest(${texts('districts')}, ${texts('roads')}) as street (code, name),
-    lateral (
-      select * from ${addresses}
-      where district = code and road = name and number between ${arg('from')} and ${arg('to')}
-      order by number limit ${arg('each')}) as address
-    limit ${MOST}`,
+/** Each probe's limit holds for each district, or for the whole country when none is given. */
+export const findNames = lookupByName<FoundName>(
+  'address_names',
+  (names) => names,
+  sql`${PLACE_FIELDS}, 'kind', kind, 'key', key`,
 );
 
-/** The first few addresses on each road whose numbers lie in a range of text. */
+const numbersOnRoads = lookupByName(
+  'addresses_on_roads',
+  (roads) => sql`select address.* from (${roads}) as street, lateral (
+      select * from ${addresses}
+      where district = street.district and road = street.road
+        and number between ${arg('from')} and ${arg('to')}
+      order by number limit ${literal(NUMBERS_A_ROAD)}) as address
+    limit ${literal(MAX_RESULTS)}`,
+);
+
+/** The first few addresses whose numbers lie in a range of text, on each road with this key. */
 export function findNumbers(
   db: Db,
-  roads: ImportedPlace[],
-  range: { from: string; to: string; each: number },
+  districts: string[],
+  key: string,
+  range: { from: string; to: string },
 ): Promise<ImportedPlace[]> {
-  return numbersOnRoads(db, {
-    ...range,
-    districts: roads.map(({ district }) => district),
-    roads: roads.map(({ road }) => road),
-  });
+  const roads: Probe = { kind: 'road', from: key, to: key, limit: EVERY_DISTRICT };
+  return numbersOnRoads(db, districts, [roads], range);
 }
 
 const withPostcode = lookup(
   'addresses_with_postcode',
   sql`select * from ${addresses} where postcode = ${arg('postcode')}
-    order by building = '', road, length(number), number limit ${MOST}`,
+    order by building = '', road, length(number), number limit ${literal(MAX_RESULTS)}`,
 );
 
 /** Named buildings come first, since a postcode holds more addresses than a list can. */
@@ -116,7 +122,7 @@ const HERE = sql`point(${arg('x')}, ${arg('y')})`;
 
 const nearest = lookup(
   'address_nearest',
-  sql`select * from ${addresses} where location <@ circle(${HERE}, ${sql.raw(String(NEARBY_METRES))})
+  sql`select * from ${addresses} where location <@ circle(${HERE}, ${literal(NEARBY_METRES)})
     order by location <-> ${HERE} limit 1`,
 );
 

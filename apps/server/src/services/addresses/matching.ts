@@ -17,21 +17,23 @@ export interface Matches {
   unit?: string;
 }
 
+/** A name that starts the text, and the places that bear it. */
+type LeadingName = Cut & { places: FoundName[] };
+
 const NO_MATCHES: Matches = { exact: [], completions: [], within: [] };
 
-/** Most districts have a 중앙로, and the number may be on any of them. */
-const EVERY_DISTRICT = 300;
+/** Dozens of districts have a 중앙동. */
+const NAMESAKE_NEIGHBOURHOODS = 50;
 /** Enough of one district's namesakes to find the one in the typed neighbourhood. */
 const NAMES_IN_SCOPE = 2 * MAX_RESULTS;
 /** Longer numbers are suggested on this many roads at most; on more they would crowd out the rest. */
 const FEW_ROADS = 3;
-const NUMBERS_A_ROAD = 6;
 const WORTH_COMPLETING = /[가-힣a-z].|.[가-힣a-z]/i;
 
-function probesFor(text: string, districts: string[]): Probe[] {
+function probesFor(text: string, districts: string[], kinds: readonly NameKind[]): Probe[] {
   const limit = districts.length > 0 ? Math.ceil(NAMES_IN_SCOPE / districts.length) : MAX_RESULTS;
   const whole = searchKey(text);
-  return nameKinds.flatMap((kind) => [
+  return kinds.flatMap((kind) => [
     ...(whole && WORTH_COMPLETING.test(text)
       ? [{ kind, from: whole, to: whole + KEY_END, limit }]
       : []),
@@ -39,17 +41,13 @@ function probesFor(text: string, districts: string[]): Probe[] {
       kind,
       from: key,
       to: key,
-      limit: kind === 'building' ? limit : EVERY_DISTRICT,
+      limit: kind === 'neighbourhood' ? NAMESAKE_NEIGHBOURHOODS : limit,
     })),
   ]);
 }
 
-/** The longest name of a kind that the text starts with, and every place that bears it. */
-function leadingName(
-  text: string,
-  kind: NameKind,
-  names: FoundName[],
-): (Cut & { places: FoundName[] }) | undefined {
+/** The longest name of a kind that the text starts with. */
+function leadingName(text: string, kind: NameKind, names: FoundName[]): LeadingName | undefined {
   return cutsOf(text, kind)
     .map((cut) => ({
       ...cut,
@@ -62,14 +60,15 @@ function putFirst<Item>(items: Item[], isWanted: (item: Item) => boolean): Item[
   return items.toSorted((a, b) => Number(isWanted(b)) - Number(isWanted(a)));
 }
 
-async function matchOnRoads(db: Db, roads: ImportedPlace[], text: string): Promise<Matches> {
-  const typed = readHouseNumber(text);
+async function matchOnRoads(db: Db, districts: string[], road: LeadingName): Promise<Matches> {
+  const { key, places: roads } = road;
+  const typed = readHouseNumber(road.rest);
   if (!typed) return { ...NO_MATCHES, within: roads };
 
   const { number, underground, rest } = typed;
   const mayGoOn = /^-?$/.test(rest) && roads.length <= FEW_ROADS;
   const to = mayGoOn ? number + KEY_END : number;
-  const found = await findNumbers(db, roads, { from: number, to, each: NUMBERS_A_ROAD });
+  const found = await findNumbers(db, districts, key, { from: number, to });
   return {
     exact: putFirst(
       found.filter((address) => address.number === number),
@@ -87,7 +86,10 @@ async function matchInNeighbourhoods(
   text: string,
 ): Promise<Matches> {
   const districts = [...new Set(areas.map(({ district }) => district))];
-  const { exact, completions, within, unit } = await match(db, districts, text);
+  const { exact, completions, within, unit } = await match(db, districts, text, [
+    'road',
+    'building',
+  ]);
   // The rest of the district stays, since people mistake one 동 for the next.
   const isInside = (place: ImportedPlace): boolean =>
     areas.some(({ neighbourhood }) => neighbourhood === place.neighbourhood);
@@ -100,27 +102,37 @@ async function matchInNeighbourhoods(
 }
 
 /** Reads on from the road, neighbourhood or building that the text starts with. */
-async function matchAfterName(db: Db, text: string, names: FoundName[]): Promise<Matches> {
+async function matchAfterName(
+  db: Db,
+  districts: string[],
+  text: string,
+  names: FoundName[],
+): Promise<Matches> {
   const [neighbourhood, road, building] = nameKinds.map((kind) => leadingName(text, kind, names));
   const length = (name: Cut | undefined): number => name?.key.length ?? 0;
   // Some buildings are registered under the name of their road or neighbourhood.
   if (building && length(building) > Math.max(length(road), length(neighbourhood))) {
     return { ...NO_MATCHES, exact: building.places, unit: unitIn(building.rest) };
   }
-  if (road && length(road) > length(neighbourhood)) return matchOnRoads(db, road.places, road.rest);
+  if (road && length(road) > length(neighbourhood)) return matchOnRoads(db, districts, road);
   return neighbourhood
     ? matchInNeighbourhoods(db, neighbourhood.places, neighbourhood.rest)
     : NO_MATCHES;
 }
 
 /** Looks for text that names no district, in the given districts or else everywhere. */
-export async function match(db: Db, districts: string[], text: string): Promise<Matches> {
-  const probes = probesFor(text, districts);
+export async function match(
+  db: Db,
+  districts: string[],
+  text: string,
+  kinds: readonly NameKind[] = nameKinds,
+): Promise<Matches> {
+  const probes = probesFor(text, districts, kinds);
   if (probes.length === 0) return NO_MATCHES;
 
   const names = await findNames(db, districts, probes);
   const whole = searchKey(text);
-  const further = await matchAfterName(db, text, names);
+  const further = await matchAfterName(db, districts, text, names);
   return {
     ...further,
     exact: [...names.filter(({ key }) => key === whole), ...further.exact],

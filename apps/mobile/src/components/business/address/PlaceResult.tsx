@@ -20,10 +20,12 @@ export function PlaceResult({ place, disabled, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind = 'typed', label, neighbourhood, postcode } = place;
+  // A label is Korean, so readers of English get the district in theirs.
+  const district = format.language === 'en' && format.region(place);
   const details = {
-    address: [neighbourhood, postcode],
-    typed: [t('address.useAsTyped'), format.region(place)],
-    area: [t('address.addStreet')],
+    address: [district || neighbourhood, postcode],
+    typed: [t('address.useAsTyped'), district],
+    area: [district, t('address.addStreet')],
   }[kind];
 
   return (
