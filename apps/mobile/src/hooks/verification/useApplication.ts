@@ -12,7 +12,7 @@ import { documentsIn, fieldsOfStep } from './applicationForm';
 import { hasReceived } from './edits';
 import { useApplicationDraft, type ApplicationDraft } from './useApplicationDraft';
 import { useDocumentUploads } from './useDocumentUploads';
-import { APPLICATION_DRAFT } from './useSavedApplication';
+import { APPLICATION_DRAFT } from './applicationDraft';
 
 type ApplicationFlow = ApplicationDraft & {
   uploads: Record<DocumentKind, Uploads>;

@@ -1,7 +1,7 @@
 import type { DocumentKind } from '@moving-quotes/core';
 
 import { useUploads, type Uploads } from '../uploads/useUploads';
-import { APPLICATION_DRAFT } from './useSavedApplication';
+import { APPLICATION_DRAFT } from './applicationDraft';
 
 /** One uploader per slot, held above the steps so that a file reaches the form on any of them. */
 export function useDocumentUploads(

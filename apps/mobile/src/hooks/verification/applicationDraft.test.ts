@@ -3,7 +3,7 @@ import type { PartnerProfile, Submission } from '@moving-quotes/core';
 import { salvage } from '../forms/salvage';
 import { valuesOf } from './applicationForm';
 import { editsTo } from './edits';
-import { APPLICATION_DRAFT, resume } from './useSavedApplication';
+import { APPLICATION_DRAFT, resume } from './applicationDraft';
 
 const service = { vehicleType: '1t', moveTypes: ['small'], regions: ['11'] } as const;
 const submission = {
