@@ -51,6 +51,8 @@ test("an operator erases a customer from every table, and the review stays as a 
   });
   await customer.call('reportReview', { id: review.id, body: { reason: '지울신고' } });
   await customer.call('createInquiry', { body: { body: '지울문의', requestId: done.id } });
+  const edited = await make.openRequest(customer, request);
+  await customer.call('editRequest', { id: edited.id, body: make.requestBody() });
   const dropped = await make.matchedJob({ customer, partner });
   await partner.call('backOut', { id: dropped.request.id, body: { reason: '지울사유' } });
   await customer.call('registerDevice', { body: { token: 'ExponentPushToken[erased]' } });

@@ -29,7 +29,7 @@ export const support = bilingual({
       cancel: 'Cancel the move',
       question: 'Cancel this move?',
       detail:
-        'Both sides are told, and it does not count as a completed job. This cannot be undone.',
+        'Both sides are told your reason, and it does not count as a completed job. This cannot be undone.',
       reason: 'Reason',
       keep: 'Keep it',
     },
@@ -96,7 +96,7 @@ export const support = bilingual({
       quote: '확정 견적',
       cancel: '이사 취소',
       question: '이 이사를 취소할까요?',
-      detail: '고객과 업체에 알림이 가고, 업체의 완료 건수에서 빠져요. 되돌릴 수 없어요.',
+      detail: '고객과 업체에 취소 사유가 전달되고, 업체의 완료 건수에서 빠져요. 되돌릴 수 없어요.',
       reason: '취소 사유',
       keep: '그대로 두기',
     },
