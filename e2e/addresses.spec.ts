@@ -6,7 +6,14 @@ import { entranceFolder } from '../apps/server/test/support/entrance-file';
 import { runCli, startServer } from '../apps/server/test/support/server-process';
 import { button } from './flows/quote';
 import { enterAddress, next, pickDay, searchAddress, startSmallMove } from './flows/request';
-import { addresses, expect, expectAccessible, openDevice, test } from './support';
+import {
+  addresses,
+  expect,
+  expectAccessible,
+  expectUnavailable,
+  openDevice,
+  test,
+} from './support';
 
 const position = ({ lat, lon }: { lat: number; lon: number }) => ({
   latitude: lat,
@@ -60,7 +67,7 @@ test.describe('without an import', () => {
     await enterAddress(page, 'destination', '서울시 강남구 강남대로396');
     await field(page, 'destination', 'Floor').fill('B1');
     await expect(page.getByRole('alert')).toContainText('must be different addresses');
-    await expect(button(page, 'Next')).toBeDisabled();
+    await expectUnavailable(button(page, 'Next'));
 
     await test.step('another address is asked about afresh', async () => {
       const destination = page.getByTestId('destination');

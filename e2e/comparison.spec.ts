@@ -10,7 +10,7 @@ import {
   startChoosing,
 } from './flows/comparison';
 import { button, sendQuote } from './flows/quote';
-import { addresses, expect, expectAccessible, test } from './support';
+import { addresses, expect, expectAccessible, expectUnavailable, test } from './support';
 
 const CHEAP = '알뜰이사';
 const THOROUGH = '꼼꼼익스프레스';
@@ -106,8 +106,8 @@ test('11. Offline behaviour', async ({ make, openAs }) => {
   async function expectReadOnly() {
     await expect(page.getByText('Offline', { exact: true })).toBeVisible();
     await expect(quoteCards(page)).toContainText(['₩250,000', '₩320,000']);
-    await expect(button(page, `Choose ${CHEAP}`)).toBeDisabled();
-    await expect(button(page, 'Cancel request')).toBeDisabled();
+    await expectUnavailable(button(page, `Choose ${CHEAP}`));
+    await expectUnavailable(button(page, 'Cancel request'));
   }
 
   await page.context().setOffline(true);
