@@ -57,6 +57,7 @@ export function findPosted({ sent }: MoveDraft, requests: MoveRequest[]): MoveRe
   if (!sent) return undefined;
   return requests.find(
     (request) =>
+      !sent.older.includes(request.id) &&
       (request.status === 'open' || request.status === 'matched') &&
       [sent.body, ...sent.earlier].includes(bodyOfRequest(request)),
   );

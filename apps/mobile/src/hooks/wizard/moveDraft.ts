@@ -53,7 +53,13 @@ export const moveDraftSchema = z.object({
   editOf: z.object({ id: z.string(), revision: z.number(), body: z.string() }).optional(),
   /** The bodies that got no answer. They share one Idempotency-Key, so at most one was taken. */
   sent: z
-    .object({ key: z.string(), body: z.string(), earlier: z.array(z.string()).default([]) })
+    .object({
+      key: z.string(),
+      body: z.string(),
+      earlier: z.array(z.string()).default([]),
+      /** The requests listed before the first of them, which one of them may merely resemble. */
+      older: z.array(z.string()).default([]),
+    })
     .optional(),
   /** What the server refused, until the next edit. */
   refusal: z.object({ field: z.string(), code: z.string() }).optional(),

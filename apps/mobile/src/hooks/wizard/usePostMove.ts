@@ -10,11 +10,11 @@ import { isTransient } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 
 import { useWrite } from '../forms/useWrite';
-import { bodyOfDraft, bodyOfRequest, editOf } from './moveBody';
+import { bodyOfDraft, bodyOfRequest, editOf, findPosted } from './moveBody';
 import { pathOfStep } from './moveSteps';
 import { noteRefusal } from './refusal';
 import { useMoveDraft, type MoveDraftStore } from './useMoveDraft';
-import { usePostedRequest } from './usePostedRequest';
+import { useRecentRequests } from './useRecentRequests';
 
 /** Posts the draft and opens the new request, or leads back to the step that was refused. */
 export function usePostMove(store: MoveDraftStore): {
@@ -24,7 +24,8 @@ export function usePostMove(store: MoveDraftStore): {
   const { t } = useTranslation();
   const { draft, edit, discard } = store;
   const edits = useMoveDraft('edit');
-  const posted = usePostedRequest(draft);
+  const listed = useRecentRequests();
+  const posted = findPosted(draft, listed);
 
   function open({ id }: MoveRequest): void {
     router.dismissTo('/customer');
@@ -37,10 +38,15 @@ export function usePostMove(store: MoveDraftStore): {
     onFailed(failure) {
       if (isTransient(failure) || failure.code === 'internal_error') return false;
       // This body was not taken, but an earlier one may have been.
-      const [body, ...earlier] = draft.sent?.earlier ?? [];
+      const { sent } = draft;
+      const [body, ...earlier] = sent?.earlier ?? [];
       const isKeySpent = failure.code === 'idempotency_mismatch';
-      const key = isKeySpent ? nanoid() : draft.sent?.key;
-      edit({ sent: key && body ? { key, body, earlier } : undefined });
+      edit({
+        sent:
+          sent && body
+            ? { ...sent, body, earlier, key: isKeySpent ? nanoid() : sent.key }
+            : undefined,
+      });
       if (isKeySpent) {
         showToast({ tone: 'danger', message: t('wizard.maybePosted') });
         return true;
@@ -68,7 +74,8 @@ export function usePostMove(store: MoveDraftStore): {
     const { sent } = draft;
     const key = sent?.key ?? nanoid();
     const earlier = sent ? [...new Set([sent.body, ...sent.earlier])] : [];
-    edit({ sent: { key, body: bodyOfDraft(draft), earlier } });
+    const older = sent?.older ?? listed.map(({ id }) => id);
+    edit({ sent: { key, body: bodyOfDraft(draft), earlier, older } });
     write.run({ body: request, idempotencyKey: key });
   }
 

@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ItemRow, Row, StepProgress } from '@/components/ui';
-import { bodyOfDraft, bodyOfRequest } from '@/hooks/wizard/moveBody';
+import { bodyOfDraft, bodyOfRequest, findPosted } from '@/hooks/wizard/moveBody';
 import type { MoveDraft } from '@/hooks/wizard/moveDraft';
 import { steps, type Step } from '@/hooks/wizard/moveSteps';
 import { useMoveDraft } from '@/hooks/wizard/useMoveDraft';
-import { usePostedRequest } from '@/hooks/wizard/usePostedRequest';
+import { useRecentRequests } from '@/hooks/wizard/useRecentRequests';
 import { useFormat } from '@/i18n/useFormat';
 
 type Props = { draft: MoveDraft; step: Step; onContinue: () => void; onDiscard: () => void };
@@ -16,7 +16,7 @@ export function DraftCard({ draft, step, onContinue, onDiscard }: Props): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const { discard } = useMoveDraft();
-  const posted = usePostedRequest(draft);
+  const posted = findPosted(draft, useRecentRequests());
   const isFocused = useIsFocused();
   // A post whose reply was lost is finished all the same, once Home lists it.
   const isFinished =

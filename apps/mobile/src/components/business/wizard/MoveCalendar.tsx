@@ -4,7 +4,7 @@ import { LoadingCards } from '@/components/ui';
 
 import type { DayChoice } from './MonthGrid';
 
-// Code that two routes import is put in the app's first download, unless it is imported like this.
+// The feed is in the web app's first download, which the calendar and its tables must not join.
 const MonthGrid = lazy(async () => ({ default: (await import('./MonthGrid')).MonthGrid }));
 
 export function MoveCalendar(choice: DayChoice): ReactElement {
