@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 import { quoteCard } from './flows/comparison';
 import { button, noExtras, priceField } from './flows/quote';
 import { startSmallMove } from './flows/request';
-import { expect, expectAccessible, loseNextReply, noWorker, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  expectUnavailable,
+  loseNextReply,
+  noWorker,
+  test,
+} from './support';
 
 async function addItem(page: Page, name: string) {
   await button(page, 'Edit: Belongings').click();
@@ -31,7 +38,7 @@ test('a request is edited under three quotes: one is confirmed, one repriced, on
   await startSmallMove(page);
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('small');
   await page.goto(`/customer/requests/${id}/edit`);
-  await expect(button(page, 'No changes yet')).toBeDisabled();
+  await expectUnavailable(button(page, 'No changes yet'));
   await addItem(page, 'Sofa');
   await expect(page.getByText('Your 3 quotes become outdated')).toBeInViewport();
   await expectAccessible(page);
@@ -78,7 +85,7 @@ test('an edit is sent only when it changes something, knowingly, and once', asyn
   await button(page, 'Edit: Belongings').click();
   await button(page, 'Remove one: Sofa').click();
   await button(page, 'Done').click();
-  await expect(button(page, 'No changes yet')).toBeDisabled();
+  await expectUnavailable(button(page, 'No changes yet'));
 
   await addItem(page, 'Chair');
   await page.route(`**/requests/${id}`, async (route) => {

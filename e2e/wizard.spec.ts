@@ -15,6 +15,7 @@ import {
   doubleTap,
   expect,
   expectAccessible,
+  expectUnavailable,
   failNextWrite,
   loseNextReply,
   noWorker,
@@ -95,7 +96,7 @@ test('3. Past date rejected', async ({ make, openAs }) => {
   ] as const) {
     await pickDay(page, day);
     await expect(page.getByRole('alert')).toContainText(reason);
-    await expect(button(page, 'Next')).toBeDisabled();
+    await expectUnavailable(button(page, 'Next'));
   }
   await expectAccessible(page);
 
@@ -122,7 +123,7 @@ test('4. Small-move limit', async ({ make, openAs }) => {
   await button(page, 'Add one: Chair').click();
 
   await expect(page.getByRole('alert')).toContainText('at most 25 items. Switch to Home.');
-  await expect(button(page, 'Next')).toBeDisabled();
+  await expectUnavailable(button(page, 'Next'));
   await expectAccessible(page);
 
   await button(page, 'Switch to Home').click();
@@ -149,7 +150,7 @@ test('a draft keeps its photo over a reload, and names one that the server has l
   await button(page, 'Continue').click();
 
   await page.context().setOffline(true);
-  await expect(button(page, 'Request quotes')).toBeDisabled();
+  await expectUnavailable(button(page, 'Request quotes'));
   await page.context().setOffline(false);
 
   await interceptSubmit(page, (route) => {
@@ -294,7 +295,7 @@ test('Home explains the cap, and a cancelled request can be posted again', async
   await make.openRequest(customer);
   const page = await openAs(customer);
   await expect(page.getByText('You can have at most 3 open requests.')).toBeVisible();
-  await expect(button(page, 'Start a move')).toBeDisabled();
+  await expectUnavailable(button(page, 'Start a move'));
 
   await customer.call('cancelRequest', { id: earlier.id });
   await startSmallMove(page);
