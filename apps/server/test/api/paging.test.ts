@@ -1,6 +1,7 @@
 import { DAY, limits, type EndpointName, type Page } from '@moving-quotes/core';
 import { expect, test } from 'vitest';
 import type { AnyCall, Api } from '../support/api';
+import { demoPhones } from '../support/samples';
 import { serverForFile } from './setup';
 
 const { make, clock } = await serverForFile();
@@ -50,6 +51,7 @@ async function expectWhole(caller: Api, name: EndpointName, ids: string[], call:
 test.each<[EndpointName, Api, string, AnyCall?]>([
   ['listRequests', customer, 'requests'],
   ['listJobs', partner, 'requests'],
+  ['listJobs', partner, 'requests', { query: { sort: 'soonest' } }],
   ['listNotices', customer, 'requests'],
   ['listInquiries', customer, 'inquiries'],
   ['listPartnerReviews', customer, 'reviews', { id: partner.id }],
@@ -74,4 +76,11 @@ test('the lists of what an operator has dealt with go on past their first page',
   await expectWhole(operator, 'listReviewReports', reviews, { query: { status: 'closed' } });
   await expectWhole(operator, 'listOpenInquiries', inquiries, { query: { status: 'answered' } });
   await expectWhole(operator, 'listDeletions', deletions, { query: { status: 'done' } });
+});
+
+test('the list of rechecks goes on past its first page', async () => {
+  const ids = [];
+  while (ids.length <= limits.pageSize) ids.push((await make.approvedPartner()).id);
+  clock.advance((limits.recheckDays + 1) * DAY);
+  await expectWhole(await make.signIn(demoPhones.operator), 'listRechecks', ids);
 });
