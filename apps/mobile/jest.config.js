@@ -15,7 +15,9 @@ const shared = {
 /** @type {import('jest').Config} */
 module.exports = {
   // A first render compiles React Native; the limit only catches hangs.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
+  // An app never shuts down, so its store's cache timers outlive the last test.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     ...shared,
     displayName: platform,
@@ -26,6 +28,7 @@ module.exports = {
         'babel-jest',
         {
           presets: ['expo/internal/babel-preset'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
           caller: { name: 'metro', bundler: 'jest', platform },
         },
       ],

@@ -78,3 +78,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: measure(80),
   };
 });
+
+// A phone whose user has not allowed push.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  unregisterForNotificationsAsync: async () => undefined,
+  dismissAllNotificationsAsync: async () => undefined,
+}));

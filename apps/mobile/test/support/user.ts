@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 type Name = string | RegExp;
 
@@ -9,24 +10,28 @@ export const WAIT = { timeout: 30_000, interval: 100 };
 export const startingWith = (text: string) =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
-/** Taps the topmost control of this name, once it takes taps. */
-export async function tap(name: Name, role = 'button') {
-  const control = await waitFor(() => {
-    const found = screen.getAllByRole(role, { name }).at(-1)!;
-    expect(found).toBeEnabled();
-    return found;
-  }, WAIT);
-  await userEvent.press(control);
+/** A dialog or a sheet covers everything else. */
+function inReach() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return modal ? within(modal) : screen;
 }
 
-export async function fillIn(label: string, text: string) {
-  const field = await waitFor(() => {
-    const inputs = screen.getAllByLabelText(label).filter(({ type }) => `${type}` === 'TextInput');
-    expect(inputs).not.toEqual([]);
-    return inputs.at(-1)!;
+/** Taps the last control of this name, once it takes taps. */
+export const tap = (name: Name, role = 'button') =>
+  waitFor(() => {
+    const control = inReach().getAllByRole(role, { name }).at(-1)!;
+    expect(control).toBeEnabled();
+    // In the same tick, since a reply from the server may replace the control.
+    fireEvent.press(control);
   }, WAIT);
-  fireEvent.changeText(field, text);
-  fireEvent(field, 'blur');
-}
+
+export const fillIn = (label: string, text: string) =>
+  waitFor(() => {
+    const field = inReach()
+      .getAllByLabelText(label)
+      .findLast(({ type }) => `${type}` === 'TextInput')!;
+    fireEvent.changeText(field, text);
+    fireEvent(field, 'blur');
+  }, WAIT);
 
 export const see = (text: Name) => screen.findAllByText(text, {}, WAIT);
