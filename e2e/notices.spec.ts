@@ -7,7 +7,9 @@ import { expect, expectAccessible, test } from './support';
 async function listen(page: Page) {
   const connected = page
     .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived', (frame) => /^40/.test(`${frame.payload}`)));
+    .then((socket) =>
+      socket.waitForEvent('framereceived', (frame) => /^40/.test(`${frame.payload}`)),
+    );
   await page.goto('/');
   await connected;
   return page;
@@ -83,7 +85,10 @@ test('a partner hears of a new request, a reinstatement and a reply, but not of 
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
 
   const inquiry = await partner.call('createInquiry', { body: { body: '정산은 언제 되나요?' } });
-  await operator.call('answerInquiry', { id: inquiry.id, body: { reply: '고객과 직접 정산해요.' } });
+  await operator.call('answerInquiry', {
+    id: inquiry.id,
+    body: { reply: '고객과 직접 정산해요.' },
+  });
   await expect(toast).toContainText(noticeTable.answered.en);
   await toast.getByRole('button', { name: 'View' }).click();
   await expect(page.getByText('고객과 직접 정산해요.')).toBeVisible();

@@ -13,7 +13,10 @@ export type Fonts = {
 
 export const fonts: Fonts = {
   sources: {
- 'Pretendard-Regular': regular, 'Pretendard-SemiBold': semiBold, 'Pretendard-Bold': bold },
+    'Pretendard-Regular': regular,
+    'Pretendard-SemiBold': semiBold,
+    'Pretendard-Bold': bold,
+  },
   families: {
     regular: 'Pretendard-Regular',
     semiBold: 'Pretendard-SemiBold',

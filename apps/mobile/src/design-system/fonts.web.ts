@@ -14,7 +14,10 @@ function declare(family: string, url: unknown, display: FontDisplay): void {
 
 export const fonts: Fonts = {
   sources: {
- 'Pretendard-Regular': regular, 'Pretendard-SemiBold': semiBold, 'Pretendard-Bold': bold },
+    'Pretendard-Regular': regular,
+    'Pretendard-SemiBold': semiBold,
+    'Pretendard-Bold': bold,
+  },
   families: {
     regular: `Pretendard-Regular, ${FALLBACK}`,
     semiBold: `Pretendard-SemiBold, ${FALLBACK}`,

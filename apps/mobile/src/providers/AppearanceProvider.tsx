@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { paperIcon } from '@/components/ui';
 import { palettes, paperTheme, SchemeContext, type Scheme } from '@/design-system';
 import { i18n, languageFor } from '@/i18n';
+import { useLocales } from '@/services/locales';
 import { shell } from '@/services/shell';
 import { useStoreSelector } from '@/store';
 

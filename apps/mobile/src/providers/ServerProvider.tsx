@@ -1,10 +1,4 @@
-import {
-  lazy,
-  Suspense,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { lazy, Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { apiOrigin } from '@/config/settings';
 import { ClockOffsetContext } from '@/contexts/clock';
@@ -33,9 +27,11 @@ export function ServerProvider({ children }: { children: ReactNode }): ReactElem
 
   return (
     <OnlineContext value={online}>
-<BehindServerContext value={isBehind}><ClockOffsetContext value={clockOffset}>
-        <PhotoAccessContext value={photoAccess}>{children}</PhotoAccessContext>
-      </ClockOffsetContext></BehindServerContext>
+      <BehindServerContext value={isBehind}>
+        <ClockOffsetContext value={clockOffset}>
+          <PhotoAccessContext value={photoAccess}>{children}</PhotoAccessContext>
+        </ClockOffsetContext>
+      </BehindServerContext>
       <Suspense>{user?.role && <NoticeListener role={user.role} />}</Suspense>
     </OnlineContext>
   );

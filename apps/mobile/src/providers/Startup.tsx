@@ -2,21 +2,20 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
-import { fonts } from '@/design-system';
 import { shell } from '@/services/shell';
 
 import { AppearanceProvider } from './AppearanceProvider';
-import { booting, store } from './boot';
+import { booting, hasBooted, store } from './boot';
 import { ServerProvider } from './ServerProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until the session is known, then gives the routes their providers. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
-  const [ready, setReady] = useState(false);
+  const [ready, setReady] = useState(hasBooted);
 
   useEffect(() => {
-    void Promise.all([booting, fonts.load()]).then(() => setReady(true));
+    void booting.then(() => setReady(true));
   }, []);
 
   useEffect(() => {

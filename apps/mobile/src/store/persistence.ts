@@ -13,7 +13,10 @@ import { attemptAdvanced, signedIn } from './slices/session';
 import { signOutQueued } from './slices/signOuts';
 
 /** A keychain that cannot be read, as after restoring a backup, means signing in again. */
-async function readSecret<Value>(vault: Vault, schema: z.ZodType<Value>): Promise<Value | undefined> {
+async function readSecret<Value>(
+  vault: Vault,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
   try {
     return schema.parse(JSON.parse((await vault.read()) ?? ''));
   } catch {

@@ -58,7 +58,11 @@ export function ListScreen<Item>({
         tabIndex={0}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => <View style={row}><TapGuard watch={`${index}:${keyOf(item)}`}>{renderItem(item)}</TapGuard></View>}
+        renderItem={({ item, index }) => (
+          <View style={row}>
+            <TapGuard watch={`${index}:${keyOf(item)}`}>{renderItem(item)}</TapGuard>
+          </View>
+        )}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -69,7 +73,11 @@ export function ListScreen<Item>({
             </Column>
           ) : null
         }
-        ListEmptyComponent={<View style={row}>{data ? empty : <MissingData query={query} placeholder={placeholder} />}</View>}
+        ListEmptyComponent={
+          <View style={row}>
+            {data ? empty : <MissingData query={query} placeholder={placeholder} />}
+          </View>
+        }
         ListFooterComponent={
           hasMore ? (
             <View style={row}>

@@ -42,7 +42,11 @@ export function MissingData({ query, placeholder = <LoadingCards /> }: MissingPr
   return query.isFetching ? placeholder : <ErrorView message={message} onRetry={query.refetch} />;
 }
 
-type Props<Data> = { query: QueryState<Data>; placeholder?: ReactNode; children: (data: Data) => ReactNode };
+type Props<Data> = {
+  query: QueryState<Data>;
+  placeholder?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
 
 export function QueryView<Data>({ query, placeholder, children }: Props<Data>): ReactNode {
   const data = shownData(query);

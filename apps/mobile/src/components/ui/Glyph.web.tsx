@@ -7,7 +7,10 @@ type Props = TextProps & { name: keyof typeof glyphs; size: number; color?: stri
 /** Holds its place from the first paint. The library's icon is empty until its font has come. */
 export function Glyph({ name, size, color, ...rest }: Props): ReactElement {
   return (
-    <Text {...rest} style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size }]}>
+    <Text
+      {...rest}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size }]}
+    >
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

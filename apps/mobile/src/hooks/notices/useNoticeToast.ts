@@ -10,7 +10,9 @@ import { useUser } from '../account/useUser';
 import { destinationOf, subjectOf, useOpenSubject } from './subjects';
 
 /** Shows a notice that the user has asked for, until they have gone to what it is about. */
-export function useNoticeToast(role: Role): (notice: Pick<InboxNotice, 'kind' | 'requestId'>) => void {
+export function useNoticeToast(
+  role: Role,
+): (notice: Pick<InboxNotice, 'kind' | 'requestId'>) => void {
   const { t } = useTranslation();
   const { language } = useFormat();
   const toggles = useUser()?.notifications;

@@ -30,7 +30,11 @@ function closuresIn(state: StoreState, entries: Entry[], copies: Copy[]): Closur
   ];
 }
 
-function holdsClosedDetails({ request, entry }: Copy, closures: Closure[], state: StoreState): boolean {
+function holdsClosedDetails(
+  { request, entry }: Copy,
+  closures: Closure[],
+  state: StoreState,
+): boolean {
   const { id, customer, contactClosesAt } = request;
   if (!customer) return false;
   if (contactClosesAt && onDevice(contactClosesAt, state) <= Date.now()) return true;
