@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { seoul } from '../apps/server/test/geo/sample-entrances';
 import { builders } from '../apps/server/test/support/builders';
 import { entranceFolder } from '../apps/server/test/support/entrance-file';
-import { runCli, startServer } from '../apps/server/test/support/server-process';
+import { BUNDLED_CLI, runCli } from '../apps/server/test/support/server-process';
 import { button } from './flows/quote';
 import { enterAddress, next, pickDay, searchAddress, startSmallMove } from './flows/request';
 import {
@@ -11,7 +11,9 @@ import {
   expect,
   expectAccessible,
   expectUnavailable,
+  noWorker,
   openDevice,
+  startBuiltServer,
   test,
 } from './support';
 
@@ -29,13 +31,17 @@ test.describe('without an import', () => {
     make,
     openAs,
   }) => {
-    const page = await openAs(await make.customer());
+    const page = await openAs(await make.customer(), '/', noWorker);
     const origin = page.getByTestId('origin');
     await startSmallMove(page);
 
     await searchAddress(page, 'origin', '테헤란로 152');
     await expect(page.getByText('Which 시/군/구 is it in?')).toBeVisible();
+
+    await page.context().setOffline(true);
     await searchField(page).fill('중구');
+    await expect(page.getByText('Searching needs a connection')).toBeVisible();
+    await page.context().setOffline(false);
     await expect(results(page).filter({ hasText: /서울|부산|대구/ })).toHaveCount(3);
     await searchField(page).fill('경기도 성남시 판교역로 235');
     await expect(page.getByText('Which district (구) is it in?')).toBeVisible();
@@ -139,10 +145,12 @@ test('with an import, the location and a building’s name each give a confirmed
   const { folder, write, remove } = await entranceFolder();
   const env = { DATA_DIR: `${folder}/data` };
   await write('entrc_seoul.txt', seoul);
-  expect(await runCli({ args: ['addresses', 'import', folder], env })).toMatchObject({
+  expect(
+    await runCli({ command: BUNDLED_CLI, args: ['addresses', 'import', folder], env }),
+  ).toMatchObject({
     exitCode: 0,
   });
-  const server = await startServer({ env });
+  const server = await startBuiltServer(env);
   const page = await openDevice(browser, server.url, await builders(server.url).customer(), {
     permissions: ['geolocation'],
     geolocation: position({ lat: 37.5863, lon: 126.9982 }),

@@ -1,10 +1,17 @@
 import { addDays, HOUR, koreanDay, startOfDay } from '@moving-quotes/core';
 import type { Page } from '@playwright/test';
 import { builders } from '../apps/server/test/support/builders';
-import { startServer } from '../apps/server/test/support/server-process';
-import { quoteCards, requestStatus } from './flows/comparison';
+import { openProfile, quoteCards, requestStatus } from './flows/comparison';
 import { button } from './flows/quote';
-import { expect, expectAccessible, loseNextReply, noWorker, openDevice, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  loseNextReply,
+  noWorker,
+  openDevice,
+  startBuiltServer,
+  test,
+} from './support';
 
 const homeCard = (page: Page) => page.getByTestId('request-card').filter({ visible: true });
 
@@ -39,6 +46,33 @@ test('Home and the detail follow a chosen partner who is suspended, reinstated a
   await expect(quoteCards(page)).toContainText(['Former user']);
 });
 
+test('a booking is insured only if the cover lasts until its day, and a profile while it lasts', async ({
+  make,
+  openAs,
+}) => {
+  const expiresOn = addDays(koreanDay(Date.now()), 5);
+  const applicant = await make.newPartner();
+  const body = await make.application(applicant);
+  body.documents.push({ kind: 'cargo_insurance', url: await make.upload(applicant), expiresOn });
+  const profile = await applicant.call('submitVerification', { body });
+  const partner = await make.approve({ ...applicant, profile });
+  const customer = await make.customer();
+  const book = (moveDate: string) => make.matchedJob({ customer, partner, request: { moveDate } });
+  await book(expiresOn);
+  await book(addDays(expiresOn, 1));
+  const page = await openAs(customer);
+
+  await homeCard(page).last().click();
+  await expect(quoteCards(page)).toContainText('Insured');
+  await button(page, 'Back').click();
+  await homeCard(page).first().click();
+  await expect(quoteCards(page)).toContainText('Verified');
+  await expect(quoteCards(page)).not.toContainText('Insured');
+
+  await openProfile(page, body.businessName);
+  await expect(page.getByText('Covered until')).toBeVisible();
+});
+
 test('a profile that fails to load on a booked move says so, and Retry brings Call', async ({
   make,
   openAs,
@@ -59,7 +93,8 @@ test('an early completion is undone, and a partner who backs out is named with t
   openAs,
 }) => {
   const { customer, partner, request } = await make.completedJob();
-  const page = await openAs(customer, `/customer/requests/${request.id}`, noWorker);
+  const page = await openAs(customer, '/', noWorker);
+  await homeCard(page).getByText('Your partner marked the move completed').click();
   await expect(requestStatus(page)).toContainText('Your partner marked the move completed');
   await expectAccessible(page);
 
@@ -67,6 +102,8 @@ test('an early completion is undone, and a partner who backs out is named with t
   await confirm(page, 'This move has not happened');
   await expect(requestStatus(page)).toContainText('Matched');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(requestStatus(page)).toContainText('Morning');
+  await expect(button(page, 'Cancel booking')).toBeVisible();
   await expect(page.getByTestId('timeline')).toContainText(
     /Request posted.*Quote chosen.*Moving day/,
   );
@@ -86,8 +123,10 @@ test('as days pass, a move is tomorrow and today, and a suspended partner’s is
   const day = addDays(koreanDay(Date.now()), 3);
   const noon = (offset: number) => startOfDay(addDays(day, offset)) + 12 * HOUR;
   const startAt = (now: number, PORT = '0') =>
-    startServer({
-      env: { DATA_DIR: testInfo.outputPath('data'), PORT, DEMO_NOW: new Date(now).toISOString() },
+    startBuiltServer({
+      DATA_DIR: testInfo.outputPath('data'),
+      PORT,
+      DEMO_NOW: new Date(now).toISOString(),
     });
 
   let server = await startAt(noon(-1));

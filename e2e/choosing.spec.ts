@@ -161,6 +161,34 @@ test('a double tap books no price that was raised meanwhile, and the change is i
   await expect(dialog.getByText('₩450,000')).toBeInViewport({ ratio: 1 });
 });
 
+test('on a small phone, many changes leave the terms and the buttons in reach, until another device books', async ({
+  make,
+  openAs,
+}) => {
+  const { customer, id, bids, path } = await quoted(make, { priceKrw: 250_000, crew: 3 });
+  const page = await openAs(customer, path, { viewport: { width: 320, height: 568 } });
+  const dialog = await startChoosing(page, A);
+
+  const { id: quoteId, revision } = await bids[0]!({
+    priceKrw: 450_000,
+    crew: 1,
+    trucks: { type: '1t', count: 2 },
+    includes: ['packing', 'unpacking', 'furniture_assembly'],
+    extraCharges: [{ kind: 'stairs', priceKrw: 20_000 }, { kind: 'waiting' }],
+  });
+  await button(page, 'Choose').click();
+
+  await expect(dialog.getByText('₩450,000')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Accept new terms')).toBeInViewport({ ratio: 1 });
+  const lastLine = dialog.getByText('Your contract is with');
+  await lastLine.scrollIntoViewIfNeeded();
+  await expect(lastLine).toBeInViewport({ ratio: 0.9 });
+
+  await customer.call('chooseQuote', { id, body: { quoteId, revision } });
+  await expect(requestStatus(page)).toContainText('Matched');
+  await expect(dialog).toHaveCount(0);
+});
+
 test('a failed choice leaves no Retry behind, and a lost reply still ends booked', async ({
   make,
   openAs,

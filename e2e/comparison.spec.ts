@@ -1,5 +1,4 @@
 import { formatPhone, formatRegistrationNumber } from '@moving-quotes/core';
-import type { Builders } from '../apps/server/test/support/builders';
 import {
   chooseQuote,
   compareQuotes,
@@ -10,7 +9,14 @@ import {
   startChoosing,
 } from './flows/comparison';
 import { button, sendQuote } from './flows/quote';
-import { addresses, expect, expectAccessible, expectUnavailable, test } from './support';
+import {
+  addresses,
+  expect,
+  expectAccessible,
+  expectUnavailable,
+  test,
+  type Builders,
+} from './support';
 
 const CHEAP = '알뜰이사';
 const THOROUGH = '꼼꼼익스프레스';
@@ -19,8 +25,10 @@ const THOROUGH = '꼼꼼익스프레스';
 async function twoQuotes(make: Builders) {
   const customer = await make.customer();
   const request = await make.openRequest(customer, { wants: ['ladder_truck'] });
-  const cheap = await make.approvedPartner({ businessName: CHEAP, businessPhone: '02-123-4567' });
-  const thorough = await make.approvedPartner({ businessName: THOROUGH });
+  const [cheap, thorough] = await Promise.all([
+    make.approvedPartner({ businessName: CHEAP, businessPhone: '02-123-4567' }),
+    make.approvedPartner({ businessName: THOROUGH }),
+  ]);
   const cheapQuote = await make.quote(cheap, request, { priceKrw: 250_000, note: '<b>hi</b>' });
   await make.quote(thorough, request, {
     priceKrw: 320_000,
@@ -97,6 +105,7 @@ test('11. Offline behaviour', async ({ make, openAs }) => {
   const { customer, path } = await twoQuotes(make);
   const page = await openAs(customer, path);
   await expect(button(page, `Choose ${CHEAP}`)).toBeEnabled();
+  await expect(button(page, 'Cancel request')).toBeEnabled();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.waitForFunction(
     (name) => Object.values(localStorage).some((stored) => stored.includes(name)),

@@ -13,6 +13,7 @@ test('10. Review after the move', async ({ make, openAs }) => {
 
   await markCompleted(await openAs(partner), request.id);
   await button(page, 'Write review').click();
+  await expect(page.getByText(new RegExp(`${businessName}\\s+Gangnam`))).toBeVisible();
   const text = page.getByRole('textbox', { name: 'Your review' });
   await text.fill('좋아요');
   await button(page, 'Post review').click();

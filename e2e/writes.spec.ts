@@ -95,3 +95,22 @@ test('a draft that no longer fits keeps what does, and says so', async ({ make, 
   await expect(page.getByTestId('toast')).toContainText('Part of your saved draft');
   await expect(page.getByRole('textbox', { name: 'Your review' })).toHaveValue(draft.value.text);
 });
+
+test('an earlier inquiry in the same words does not pass for one that failed', async ({
+  make,
+  openAs,
+}) => {
+  const customer = await make.customer();
+  const body = '날짜를 바꿀 수 있나요?';
+  await customer.call('createInquiry', { body: { body } });
+  const page = await openAs(customer, '/settings/inquiries', noWorker);
+  const message = page.getByRole('textbox', { name: 'How can we help?' });
+  await expect(page.getByText('Waiting for a reply')).toBeVisible();
+  await message.fill(body);
+
+  await failNextWrite(page, '**/inquiries');
+  await button(page, 'Send inquiry').click();
+
+  await expect(button(page, 'Retry')).toBeEnabled();
+  await expect(message).toHaveValue(body);
+});

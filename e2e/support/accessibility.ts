@@ -1,9 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-async function seriousViolations(page: Page) {
+/** Only the colours differ between the themes, so one of them is checked for contrast alone. */
+const RULES = { dark: { runOnly: ['color-contrast'] }, light: {} };
+
+async function seriousViolations(page: Page, colorScheme: keyof typeof RULES) {
+  // The legacy mode runs in the page itself, where the default opens a second one for every check.
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], ...RULES[colorScheme] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -24,7 +29,9 @@ export async function expectAccessible(page: Page) {
     await nextPaint(page);
     // Polled, because text that is still fading in has too little contrast.
     await expect
-      .poll(() => seriousViolations(page), { message: `axe, in the ${colorScheme} theme` })
+      .poll(() => seriousViolations(page, colorScheme), {
+        message: `axe, in the ${colorScheme} theme`,
+      })
       .toEqual([]);
   }
 }

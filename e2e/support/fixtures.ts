@@ -8,7 +8,11 @@ import {
   type Page,
 } from '@playwright/test';
 import { builders, type Builders } from '../../apps/server/test/support/builders';
-import { startServer, type ServerProcess } from '../../apps/server/test/support/server-process';
+import {
+  BUNDLED_CLI,
+  startServer,
+  type ServerProcess,
+} from '../../apps/server/test/support/server-process';
 
 /** Where the web app keeps its session. */
 const SESSION_KEY = 'session';
@@ -28,6 +32,10 @@ interface TestFixtures {
   /** Uncaught errors from every page. Any left at the end fail the test. */
   pageErrors: string[];
 }
+
+/** The server as it was built, which starts several times faster than its source. */
+export const startBuiltServer = (env: Record<string, string>) =>
+  startServer({ command: BUNDLED_CLI, env });
 
 function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
@@ -52,7 +60,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   server: [
     async ({ serverEnv }, use) => {
-      const server = await startServer({ env: { RATE_LIMIT: '1000000', ...serverEnv } });
+      const server = await startBuiltServer({ RATE_LIMIT: '1000000', ...serverEnv });
       await use(server);
       await server.stop();
     },

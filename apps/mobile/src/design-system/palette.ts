@@ -16,6 +16,8 @@ const light = {
   danger: '#B3261E',
   /** Saturdays, as Korean calendars draw them. */
   blue: '#1D5FC4',
+  /** Ratings, which must not read as warnings. Too light for text. */
+  star: '#C27C00',
   brandTint: '#E1F0F4',
   successTint: '#E4F4EB',
   warningTint: '#FCF2DA',
@@ -39,6 +41,7 @@ const dark: Palette = {
   warning: '#E8BE5A',
   danger: '#FF8A80',
   blue: '#8DB8FF',
+  star: '#FFC53D',
   brandTint: '#11343D',
   successTint: '#11312A',
   warningTint: '#332B14',
@@ -51,4 +54,4 @@ export type Scheme = keyof typeof palettes;
 
 /** The colours that text and icons may take. */
 export type Ink =
-  'text' | 'secondary' | 'brand' | 'onBrand' | 'success' | 'warning' | 'danger' | 'blue';
+  'text' | 'secondary' | 'brand' | 'onBrand' | 'success' | 'warning' | 'danger' | 'blue' | 'star';

@@ -1,6 +1,7 @@
 import {
   catalog,
   DAY,
+  groupDigits,
   HOUR,
   itemSizes,
   koreanClock,
@@ -45,6 +46,8 @@ export type Formats = {
   /** A range where a pin is not exact. */
   distance: (distance: Distance) => string;
   region: (region: NamedRegion) => string;
+  /** From one district to the other. */
+  route: (move: Record<'origin' | 'destination', NamedRegion>) => string;
   item: (catalogId: CatalogId) => string;
   size: (size: ItemSize) => string;
   services: (included: readonly Service[]) => string;
@@ -85,11 +88,16 @@ export function formatsFor(language: Language, t: TFunction, clockOffset: number
     return level < 0 ? `B${-level}` : t('format.floor', { level });
   }
 
-  const won: Formats['won'] = (amount) =>
-    t('format.won', { amount: amount.toLocaleString('en-US') });
+  const won: Formats['won'] = (amount) => t('format.won', { amount: groupDigits(amount) });
   const day: Formats['day'] = (when) => t('format.day', partsOf(startOfDay(when)));
 
   const homeSize: Formats['homeSize'] = (size) => t('format.pyeong', { size });
+
+  function region(named: NamedRegion): string {
+    const [ko, en] =
+      'name' in named ? [named.name, named.nameEn] : [named.regionName, named.regionNameEn];
+    return { ko, en }[language];
+  }
 
   function kilometres({ distanceKm, approx, distanceRangeKm }: Distance): string {
     if (distanceRangeKm)
@@ -142,11 +150,8 @@ export function formatsFor(language: Language, t: TFunction, clockOffset: number
       ),
     distance: (distance) =>
       dotted(kilometres(distance), distance.crossesSea && t('format.byFerry')),
-    region(region): string {
-      const [ko, en] =
-        'name' in region ? [region.name, region.nameEn] : [region.regionName, region.regionNameEn];
-      return { ko, en }[language];
-    },
+    region,
+    route: ({ origin, destination }) => `${region(origin)} → ${region(destination)}`,
     item: (catalogId) => catalog[catalogId][language],
     size: (size) => itemSizes[size][language],
     services: (included) =>

@@ -5,9 +5,9 @@ import { StopFields } from '@/components/business/address/StopFields';
 import { NextButton } from '@/components/business/wizard/NextButton';
 import { StepScreen } from '@/components/business/wizard/StepScreen';
 import { useStopEditor } from '@/hooks/address/useStopEditor';
+import { stopProblems } from '@/hooks/wizard/moveSteps';
 import { useWizardStep } from '@/hooks/wizard/useWizardStep';
 import { useProblemText } from '@/i18n/useProblemText';
-import { stopProblems } from '@/hooks/wizard/moveSteps';
 
 export default function AddressesStep(): ReactElement {
   const { t } = useTranslation();

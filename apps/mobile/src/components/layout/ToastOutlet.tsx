@@ -3,17 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { Button, Icon, IconButton, Row, Text, useAnnouncement, type IconName } from '@/components/ui';
-import { corners, sizes, space, tones, usePalette, type Tone } from '@/design-system';
+import { Button, Icon, IconButton, Row, Text, toneIcons, useAnnouncement } from '@/components/ui';
+import { corners, sizes, space, tones, usePalette } from '@/design-system';
 import { dropFailureToast, hideToast, resumeToast, type ToastContent } from '@/utils/toast';
 
-const ICONS: Record<Tone, IconName> = {
-  neutral: 'information-circle',
-  brand: 'notifications',
-  success: 'checkmark-circle',
-  warning: 'warning',
-  danger: 'alert-circle',
-};
+const ICONS = { ...toneIcons, brand: 'notifications' } as const;
 
 type CardProps = ToastContent & { onHeight: (height: number) => void };
 
@@ -28,7 +22,7 @@ function ToastCard({ message, tone = 'brand', action, onHeight }: CardProps): Re
       role="alert"
       gap="none"
       testID="toast"
- onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + 2 * space.sm)}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + 2 * space.sm)}
       style={[styles.card, { backgroundColor: palette.surface, borderColor: palette[ink] }]}
     >
       <Icon name={ICONS[tone]} ink={ink} />
@@ -37,7 +31,7 @@ function ToastCard({ message, tone = 'brand', action, onHeight }: CardProps): Re
       </Text>
       {action && (
         <Button
- key={message}
+          key={message}
           compact
           variant="secondary"
           label={action.label}
@@ -57,7 +51,10 @@ export function ToastOutlet(): ReactElement {
   const [height, setHeight] = useState(0);
   // The library only slides a hidden toast out of sight, where screen readers would still find it.
   const config = useMemo<ToastConfig>(
-    () => ({ app: ({ isVisible, props }): ReactNode => isVisible && <ToastCard {...props} onHeight={setHeight} /> }),
+    () => ({
+      app: ({ isVisible, props }): ReactNode =>
+        isVisible && <ToastCard {...props} onHeight={setHeight} />,
+    }),
     [],
   );
   useEffect(() => {

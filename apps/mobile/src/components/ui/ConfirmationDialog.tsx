@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { corners, sizes, space, usePalette } from '@/design-system';
 
 import { Button } from './Button';
+import { DialogBody } from './DialogBody';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stacks';
 import { TapGuard } from './TapGuard';
@@ -24,7 +25,7 @@ type Props = {
   /** The dialog cannot close while it runs, and shows its failure. Left out where confirming changes only this device. */
   write?: WriteStatus;
   confirmDisabled?: boolean;
-  /** Stays in view under the title, however far the rest is scrolled. */
+  /** Stays in view under the title, however far the rest is scrolled, unless it is too tall. */
   pinned?: ReactNode;
   children?: ReactNode;
 };
@@ -53,38 +54,43 @@ export function ConfirmationDialog({
     onCancel();
   }
 
+  const top = (
+    <>
+      <Text role="heading" aria-level={2} variant="title">
+        {title}
+      </Text>
+      {pinned}
+    </>
+  );
+
   return (
     <Overlay label={title} onDismiss={cancel} style={styles.centred}>
       <Column padding="xl" style={[styles.dialog, { backgroundColor: palette.surface }]}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-          {title}
-        </Text>
-        {pinned}
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-          <Column>
-            {message ? <Text ink="secondary">{message}</Text> : null}
-            {children}
-          </Column>
-        </ScrollView>
+        <DialogBody top={top}>
+          {message ? <Text ink="secondary">{message}</Text> : null}
+          {children}
+        </DialogBody>
         {write && <WriteError write={write} onRetry={onConfirm} />}
         <TapGuard watch={write?.failed}>
-          <Row align="stretch" style={styles.buttons}>
-            <Button
-              grow
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              disabled={write?.busy}
-              onPress={cancel}
-            />
-            <Button
-              grow
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              busy={write?.busy}
-              disabled={confirmDisabled}
-              needsNetwork={Boolean(write)}
-              onPress={onConfirm}
-            />
+          <Row wrap style={styles.buttons}>
+            <View style={styles.button}>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                disabled={write?.busy}
+                onPress={cancel}
+              />
+            </View>
+            <View style={styles.button}>
+              <Button
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                busy={write?.busy}
+                disabled={confirmDisabled}
+                needsNetwork={Boolean(write)}
+                onPress={onConfirm}
+              />
+            </View>
           </Row>
         </TapGuard>
       </Column>
@@ -94,7 +100,8 @@ export function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
-  title: { flexShrink: 0 },
   buttons: { paddingTop: space.sm },
+  // Side by side where both labels fit on a line, and otherwise one above the other.
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   dialog: { width: '100%', maxWidth: sizes.dialog, maxHeight: '90%', borderRadius: corners.sheet },
 });

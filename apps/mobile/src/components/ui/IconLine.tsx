@@ -1,21 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Ink } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Row } from './Stacks';
 import { Text } from './Text';
 
 type Props = { icon: IconName; ink?: Ink; strong?: boolean; text?: string; children?: ReactNode };
 
-/** A short fact beside a small icon, which stays level with the first line. */
+/** A short fact beside a small icon. */
 export function IconLine({ icon, ink = 'secondary', strong, text, children }: Props): ReactElement {
   return (
     <Row align="flex-start">
-      <View style={styles.icon}>
-        <Icon name={icon} size="small" ink={ink} />
-      </View>
+      <LineIcon name={icon} size="small" ink={ink} />
       {children ?? (
         <Text grow variant={strong ? 'smallStrong' : 'small'} ink={ink}>
           {text}
@@ -24,5 +22,3 @@ export function IconLine({ icon, ink = 'secondary', strong, text, children }: Pr
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ icon: { paddingTop: 2 } });

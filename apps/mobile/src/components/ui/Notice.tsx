@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { corners, space, tones, usePalette, type Tone } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const ICONS: Record<Tone, IconName> = {
+export const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle',
   brand: 'information-circle',
   success: 'checkmark-circle',
@@ -34,7 +35,7 @@ export function Notice({ tone = 'neutral', title, message, icon, children }: Pro
       style={[styles.notice, { backgroundColor: palette[fill] }]}
     >
       <Row align="flex-start">
-        <Icon name={icon ?? ICONS[tone]} ink={ink} />
+        <LineIcon name={icon ?? toneIcons[tone]} ink={ink} />
         <Column grow gap="xs">
           {title ? (
             <Text variant="smallStrong" ink={ink}>

@@ -6,6 +6,7 @@ import { corners, space, usePalette } from '@/design-system';
 import { Row } from './Stacks';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 type Props<Value extends string> = {
   /** Names the group for screen readers. */
@@ -22,9 +23,11 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const raised = { backgroundColor: palette.canvas, borderColor: palette.outline };
   return (
     <Row
+      wrap={isLargeText}
       role="radiogroup"
       aria-label={label}
       gap="none"
@@ -39,7 +42,7 @@ export function Segments<Value extends string>({
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && raised]}
+            style={[styles.segment, isLargeText ? styles.fitted : styles.equal, selected && raised]}
           >
             <Text variant="smallStrong" ink={selected ? 'brand' : 'secondary'} align="center">
               {option.label}
@@ -55,8 +58,9 @@ const INSET = 2;
 
 const styles = StyleSheet.create({
   track: { padding: INSET, borderRadius: corners.control },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1 },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     padding: space.xs,
     borderWidth: 1,

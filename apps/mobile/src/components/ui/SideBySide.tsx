@@ -11,7 +11,8 @@ import { Row } from './Stacks';
 import { TableScroller, type PinLeft } from './TableScroller';
 import { Text } from './Text';
 
-const LEAST_COLUMN_WIDTH = 106;
+/** Columns give up a few points of this to let a further one show. */
+const COLUMN_WIDTH = 106;
 /** The share of a further column that stays in view, to show that there is more. */
 const PEEK = 0.3;
 /** In a lower window, a pinned head and foot would leave the rows no room. */
@@ -30,8 +31,8 @@ type Props<Item> = {
 };
 
 function columnsInView(count: number, room: number): number {
-  const fitting = room / LEAST_COLUMN_WIDTH;
-  return count <= fitting ? count : Math.max(1, Math.floor(fitting - PEEK)) + PEEK;
+  const fitting = room / COLUMN_WIDTH;
+  return count <= fitting ? count : Math.max(1, Math.floor(fitting - PEEK / 2)) + PEEK;
 }
 
 function MoreToTheSide({ before, after }: { before: number; after: number }): ReactElement {

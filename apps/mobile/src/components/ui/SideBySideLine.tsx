@@ -11,7 +11,7 @@ export type SideBySideRow<Item> = {
   detail?: string;
   cell: (item: Item) => ReactNode;
   toneOf?: (item: Item) => Tone | undefined;
-  /** Leaves out the space above and below, so that the row reads as one with its neighbour. */
+  /** Leaves out the space below, so that the row reads as one with the next. */
   tight?: boolean;
 };
 
@@ -43,7 +43,7 @@ export function SideBySideLine<Item extends { id: string }>({
           </Text>
           {row.detail ? (
             <Text variant="tiny" ink="brand">
-              {row.detail}
+              · {row.detail}
             </Text>
           ) : null}
         </Animated.View>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   label: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderLeftWidth: 1,
   },
-  tight: { paddingVertical: 0 },
+  tight: { justifyContent: 'center', paddingTop: space.xs, paddingBottom: 0 },
 });

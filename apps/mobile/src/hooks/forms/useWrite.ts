@@ -33,6 +33,9 @@ export type Write<Call> = WriteStatus & { run: (call: Call) => void };
 
 type Progress = Pick<WriteStatus, 'busy' | 'failed' | 'error'>;
 
+/** `isDone` proves nothing about a call if it held before the call was sent. */
+type Attempt<Call> = { call: Call; lookedDone: boolean };
+
 const IDLE: Progress = { busy: false, failed: false };
 
 /** Puts each problem beside the field of that name, and tells whether every one found its field. */
@@ -59,7 +62,7 @@ export function useWrite<Call, Reply, Values extends FieldValues>(
   const latest = useLatest(options);
   const [progress, setProgress] = useState(IDLE);
   const running = useRef(false);
-  const unanswered = useRef<{ call: Call }[]>([]);
+  const unanswered = useRef<Attempt<Call>[]>([]);
   const control = useRef<WriteControl>(null);
   const hideFailure = useRef<() => void>(undefined);
 
@@ -93,12 +96,12 @@ export function useWrite<Call, Reply, Values extends FieldValues>(
     });
   }
 
-  function fail(failure: ApiError, call: Call): void {
+  function fail(failure: ApiError, attempt: Attempt<Call>): void {
     const { lostReply } = latest.current;
     const [earlier] = unanswered.current;
     if (earlier && lostReply?.provenBy?.includes(failure.code))
       return finish(() => lostReply.onDone?.(earlier.call));
-    if (isTransient(failure)) unanswered.current.push({ call });
+    if (isTransient(failure)) unanswered.current.push(attempt);
     report(failure);
   }
 
@@ -107,18 +110,21 @@ export function useWrite<Call, Reply, Values extends FieldValues>(
     running.current = true;
     hideFailure.current?.();
     setProgress({ busy: true, failed: false });
+    const lookedDone = Boolean(latest.current.lostReply?.isDone?.(call));
     void mutate(call)
       .unwrap()
       .finally(() => (running.current = false))
       .then(
         (reply) => finish(() => latest.current.onDone?.(reply, call)),
-        (error: unknown) => fail(toApiError(error), call),
+        (error: unknown) => fail(toApiError(error), { call, lookedDone }),
       );
   }
 
   useEffect(() => {
     const { isDone, onDone } = options.lostReply ?? {};
-    const carriedOut = unanswered.current.find(({ call }) => isDone?.(call));
+    const carriedOut = unanswered.current.find(
+      ({ call, lookedDone }) => !lookedDone && isDone?.(call),
+    );
     if (carriedOut && !running.current) finish(() => onDone?.(carriedOut.call));
   });
 

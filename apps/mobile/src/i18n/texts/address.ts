@@ -6,6 +6,10 @@ export const address = bilingual({
     field: 'Address',
     hint: 'Start with the 시/군/구, then the street and number.',
     clear: 'Clear',
+    offline: {
+      title: 'Searching needs a connection',
+      detail: 'What you typed is kept, and will be searched once you are back online.',
+    },
     useAsTyped: 'Use as typed',
     addStreet: 'Add the street and number',
     advice: {
@@ -64,6 +68,10 @@ export const address = bilingual({
     field: '주소',
     hint: '시/군/구부터 도로명과 건물 번호까지 입력해 주세요.',
     clear: '지우기',
+    offline: {
+      title: '인터넷에 연결해야 검색할 수 있어요',
+      detail: '다시 연결되면 입력한 주소를 바로 찾아 드려요.',
+    },
     useAsTyped: '입력한 대로 사용',
     addStreet: '도로명과 건물 번호 이어서 입력',
     advice: {

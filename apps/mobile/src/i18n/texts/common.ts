@@ -50,7 +50,7 @@ export const common = bilingual({
     moreToTheSide: '옆으로 {{count}}개 더',
     loadFailed: '불러오지 못했어요',
     offline: '오프라인',
-    offlineDetail: '마지막으로 불러온 내용이에요. 연결되면 바꿀 수 있어요.',
+    offlineDetail: '인터넷에 연결될 때까지 저장된 내용만 볼 수 있어요.',
     step: '{{total}}단계 중 {{step}}단계',
     more: '{{name}} 하나 더하기',
     fewer: '{{name}} 하나 빼기',

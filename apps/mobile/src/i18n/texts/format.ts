@@ -47,7 +47,7 @@ export const format = bilingual({
     elevator: '엘리베이터 있음',
     noElevator: '엘리베이터 없음',
     km: '{{km}}km',
-    approxKm: '약 {{km}}km',
+    approxKm: '약\u00a0{{km}}km',
     kmRange: '{{low}}~{{high}}km',
     byFerry: '배편 이용',
     pyeong: '{{size}}평',

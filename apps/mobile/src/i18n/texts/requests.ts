@@ -31,7 +31,7 @@ export const requests = bilingual({
     moveDate: '이사 날짜',
     moveType: '이사 종류',
     distance: '거리',
-    whyRange: '주소를 시·군·구까지만 확인해서 범위로 알려 드려요.',
+    whyRange: '주소를 시/군/구까지만 확인해서 범위로 알려 드려요.',
     note: '요청 사항',
     belongings: '옮길 짐',
     items_other: '짐 {{count}}개',

@@ -38,18 +38,18 @@ export default function Compare(): ReactElement {
       onRefresh={refetch}
     >
       <QueryView query={requestQuery}>
-        {({ wants }) => (
+        {(request) => (
           <>
             <QueryView query={quotesQuery}>
               {({ items }) =>
                 items.length === 0 ? (
                   <EmptyView icon="grid-outline" title={t('requests.noQuotes')} />
                 ) : (
-                  <ComparisonTable quotes={quotes} wants={wants} onChoose={choice.open} />
+                  <ComparisonTable quotes={quotes} wants={request.wants} onChoose={choice.open} />
                 )
               }
             </QueryView>
-            <ChoiceDialog choice={choice} quotes={quotes} wants={wants} />
+            <ChoiceDialog choice={choice} request={request} quotes={quotes} />
           </>
         )}
       </QueryView>

@@ -134,7 +134,7 @@ export default function RequestDetail(): ReactElement {
               />
             )}
             <CancelRequest request={request} cancel={writes.cancel} />
-            <ChoiceDialog choice={choice} quotes={quotes} wants={request.wants} />
+            <ChoiceDialog choice={choice} request={request} quotes={quotes} />
           </TapGuard>
         )}
       </QueryView>

@@ -2,12 +2,13 @@ import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { partnerName } from '@/components/business/partner/partnerName';
 import { ReviewFields } from '@/components/business/review/ReviewFields';
 import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button, EmptyView, Intro, Notice } from '@/components/ui';
 import { useReviewForm } from '@/hooks/review/useReviewForm';
 import { useFormat } from '@/i18n/useFormat';
-import { useGetRequestQuery } from '@/store';
+import { useGetRequestQuery, useListReceivedQuotesQuery } from '@/store';
 import { showToast } from '@/utils/toast';
 
 export default function WriteReview(): ReactElement {
@@ -18,7 +19,10 @@ export default function WriteReview(): ReactElement {
   const detail: Href = `/customer/requests/${id}`;
   const shown = shownData(query);
   const mayReview = shown?.actions.includes('review');
-  const isPosted = shown?.status === 'completed' && !mayReview;
+  const chosen = useListReceivedQuotesQuery({ id }).currentData?.items.find(
+    ({ status }) => status === 'won',
+  );
+  const isPosted = Boolean(shown?.review);
   const { control, post, write } = useReviewForm(id, isPosted, () => {
     showToast({ tone: 'success', message: t('reviews.posted') });
     router.dismissTo(detail);
@@ -31,12 +35,18 @@ export default function WriteReview(): ReactElement {
       footer={mayReview && <Button label={t('reviews.post')} write={write} onPress={post} />}
     >
       <QueryView query={query}>
-        {({ status, origin, destination, moveDate }) =>
+        {(request) =>
           mayReview ? (
             <>
               <Intro
                 title={t('reviews.question')}
-                detail={`${format.region(origin)} → ${format.region(destination)}\n${format.day(moveDate)}`}
+                detail={[
+                  chosen && partnerName(chosen.partner, t),
+                  format.route(request),
+                  format.day(request.moveDate),
+                ]
+                  .filter(Boolean)
+                  .join('\n')}
               />
               <ReviewFields control={control} />
               <Notice message={t('reviews.public')} />
@@ -45,7 +55,7 @@ export default function WriteReview(): ReactElement {
             <EmptyView
               icon="star-outline"
               title={t(
-                status === 'completed'
+                request.status === 'completed'
                   ? 'problems.already_reviewed'
                   : 'problems.move_not_completed',
               )}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, FieldMessage, Row, Segments, Text, TextField } from '@/components/ui';
 import type { StopEditor } from '@/hooks/address/useStopEditor';
-import { useProblemText } from '@/i18n/useProblemText';
 import { stopProblems } from '@/hooks/wizard/moveSteps';
+import { useProblemText } from '@/i18n/useProblemText';
 
 type Props = { editor: StopEditor; focusFloor: boolean; showsGaps: boolean };
 

@@ -3,7 +3,8 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { Column, ErrorView, IconButton, Sheet, Spinner, TextField } from '@/components/ui';
+import { Column, ErrorView, IconButton, Notice, Sheet, Spinner, TextField } from '@/components/ui';
+import { useOnline } from '@/contexts/online';
 import { hasStreet } from '@/hooks/address/stopChanges';
 import type { StopEditor } from '@/hooks/address/useStopEditor';
 import { useProblemText } from '@/i18n/useProblemText';
@@ -17,6 +18,7 @@ type Props = { editor: StopEditor; onChoose: (place: Place) => void; onClose: ()
 export function PlaceSearchSheet({ editor, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const online = useOnline();
   const input = useRef<TextInput>(null);
   const { places, isStale, failure, retry } = editor.search;
   const [onlyPlace] = places?.length === 1 && !isStale ? places : [];
@@ -61,8 +63,16 @@ export function PlaceSearchSheet({ editor, onChoose, onClose }: Props): ReactEle
         />
       }
     >
-      {failure && <ErrorView message={problemText(failure)} onRetry={retry} />}
-      {isStale && !places && <Spinner />}
+      {!online && !places && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('address.offline.title')}
+          message={t('address.offline.detail')}
+        />
+      )}
+      {online && failure && <ErrorView message={problemText(failure)} onRetry={retry} />}
+      {online && isStale && !places && <Spinner />}
       {places && <SearchAdvice places={places} />}
       <Column gap="xs">
         {places?.map((place) => (

@@ -18,14 +18,15 @@ export function CancelRequest({
   if (actions.includes('confirmMove')) return null;
   if (!actions.includes('cancel'))
     return isBooked ? <Notice message={t('problems.cancel_too_late')} /> : null;
+  const subject = isBooked ? 'booking' : 'request';
   return (
     <ConfirmButton
       destructive
       variant="plainDanger"
-      label={t('comparison.cancel')}
+      label={t(`comparison.cancel.${subject}.label`)}
       cancelLabel={t('comparison.keep')}
-      question={t('comparison.cancelQuestion')}
-      message={t(isBooked ? 'comparison.cancelMatched' : 'comparison.cancelOpen')}
+      question={t(`comparison.cancel.${subject}.question`)}
+      message={t(`comparison.cancel.${subject}.detail`)}
       {...cancel}
     />
   );

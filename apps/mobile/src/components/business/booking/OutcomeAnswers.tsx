@@ -34,7 +34,7 @@ export function OutcomeAnswers({ actions, writes }: Props): ReactElement | null 
         destructive
         variant="plainDanger"
         label={t('comparison.didNotHappen')}
-        question={t('comparison.cancelQuestion')}
+        question={t('comparison.cancel.booking.question')}
         message={t('comparison.didNotHappenDetail')}
         {...writes.cancel}
       />

@@ -38,6 +38,7 @@ export function StatusCard({ request, children }: Props): ReactElement {
               {t(`terms.requestStatus.${status}`)}
             </Text>
             {status === 'open' && <Countdown deadline={quoteDeadline} />}
+            {status === 'matched' && <Text variant="smallStrong">{format.slot(request)}</Text>}
           </Row>
           <Text role="heading" aria-level={2} variant="heading">
             {cancelReason

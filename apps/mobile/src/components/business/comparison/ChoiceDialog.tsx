@@ -2,6 +2,7 @@ import {
   appraise,
   formatRegistrationNumber,
   isAllIn,
+  type MoveRequest,
   type ReceivedQuote,
   type Service,
 } from '@moving-quotes/core';
@@ -26,14 +27,14 @@ import { MissingServicesLine } from './MissingServicesLine';
 import { QuoteNote, QuoteTermRows } from './QuoteTermRows';
 import { TermChanges } from './TermChanges';
 
-type Context = { quotes: ReceivedQuote[]; wants: Service[] };
-
 function mayChargeMore({ extraCharges }: ReceivedQuote): boolean {
   return extraCharges?.length !== 0;
 }
 
+type CaveatsProps = { quote: ReceivedQuote; quotes: ReceivedQuote[]; wants: Service[] };
+
 /** Why this price may not be the last word, and the lowest one that is. */
-function Caveats({ quote, quotes, wants }: Context & { quote: ReceivedQuote }): ReactElement {
+function Caveats({ quote, quotes, wants }: CaveatsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const best = quotes.find(
@@ -58,25 +59,26 @@ function Caveats({ quote, quotes, wants }: Context & { quote: ReceivedQuote }): 
   );
 }
 
-export function ChoiceDialog({
-  choice,
-  quotes,
-  wants,
-}: Context & { choice: QuoteChoice }): ReactElement | null {
+type Props = { choice: QuoteChoice; request: MoveRequest; quotes: ReceivedQuote[] };
+
+export function ChoiceDialog({ choice, request, quotes }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { quote, refused } = choice;
-  if (!quote) return null;
+  const { wants, actions } = request;
+  // Another device, or the deadline, may settle the request while the dialog is open.
+  if (!quote || !actions.includes('choose')) return null;
 
   const { businessName, bizRegNo } = quote.partner;
   const offer = (
     <>
-      {refused && <TermChanges before={refused} after={quote} />}
       <Column gap="xs">
-        <Text variant="bodyStrong">{businessName}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {businessName}
+        </Text>
         <Text variant="figureLarge">{format.won(quote.priceKrw)}</Text>
       </Column>
-      <Divider />
+      {refused ? <TermChanges before={refused} after={quote} /> : <Divider />}
     </>
   );
 
@@ -86,7 +88,7 @@ export function ChoiceDialog({
         visible
         title={t('comparison.chooseQuestion')}
         pinned={offer}
-        confirmLabel={t(refused ? 'comparison.acceptChanged' : 'comparison.choose')}
+        confirmLabel={t(refused ? 'comparison.acceptChanged' : 'comparison.confirmChoice')}
         confirmDisabled={quote === refused}
         write={choice.write}
         onConfirm={choice.confirm}
@@ -98,6 +100,7 @@ export function ChoiceDialog({
           <QuoteNote label={t('comparison.earlierNote')} note={refused.note} />
         ) : null}
         <Divider />
+        <FactRow label={t('requests.moveDate')} value={format.slot(request)} />
         <FactRow label={t('terms.target.bizRegNo')} value={formatRegistrationNumber(bizRegNo)} />
         <IconLine icon="eye-outline" text={t('comparison.reveals')} />
         <IconLine icon="document-text-outline" text={t('comparison.contract')} />

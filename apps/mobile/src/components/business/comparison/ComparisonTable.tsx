@@ -1,53 +1,26 @@
-import { appraise, services, type ReceivedQuote, type Service } from '@moving-quotes/core';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  appraise,
+  services,
+  type Appraisal,
+  type ReceivedQuote,
+  type Service,
+} from '@moving-quotes/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ClampedText,
-  Icon,
-  SideBySide,
-  StatusChip,
-  TapGuard,
-  Text,
-  type SideBySideRow,
-} from '@/components/ui';
-import { space, type Ink } from '@/design-system';
+import { SideBySide, TapGuard, Text, type SideBySideRow } from '@/components/ui';
+import { space, type Tone } from '@/design-system';
 import { useFormat } from '@/i18n/useFormat';
 
-import { partnerName } from '../partner/partnerName';
 import { RatingLine } from '../partner/RatingLine';
 import { ChooseButton } from './ChooseButton';
-import { PartnerLink } from './PartnerLink';
-import { PriceGap } from './PriceGap';
-
-/** From here on, a price in large figures would not fit a phone's column. */
-const LONG_PRICE = 1_000_000;
+import { ExtraChargesCell, NameCell, NoteCell, PriceCell, TextCell, TickCell } from './QuoteCells';
 
 type QuoteRow = SideBySideRow<ReceivedQuote>;
 
-function Fact({ text, ink }: { text: string; ink?: Ink }): ReactElement {
-  return (
-    <Text variant={ink ? 'smallStrong' : 'small'} ink={ink} align="center">
-      {text}
-    </Text>
-  );
-}
-
-/** A tick or a dash. Something wanted that is lacking is spelled out. */
-function Mark({ has, wanted }: { has: boolean; wanted?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const label = t(has ? 'comparison.included' : 'comparison.notIncluded');
-  if (wanted && !has) return <Fact text={label} ink="warning" />;
-  return (
-    <View accessible role="img" aria-label={label}>
-      <Icon name={has ? 'checkmark-circle' : 'remove'} ink={has ? 'success' : 'secondary'} />
-    </View>
-  );
-}
-
 function factRow(label: string, factOf: (quote: ReceivedQuote) => string): QuoteRow {
-  return { label, cell: (quote) => <Fact text={factOf(quote)} /> };
+  return { label, cell: (quote) => <TextCell text={factOf(quote)} /> };
 }
 
 type Props = {
@@ -59,25 +32,11 @@ type Props = {
 export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const priceStyle = quotes.some(({ priceKrw }) => priceKrw >= LONG_PRICE)
-    ? 'figureSmall'
-    : 'figure';
-  const isBest = (quote: ReceivedQuote): boolean => appraise(quote, quotes, wants).isBestDeal;
-  const bestTone = (quote: ReceivedQuote): 'success' | undefined =>
-    isBest(quote) ? 'success' : undefined;
-
-  function verdict(quote: ReceivedQuote): ReactNode {
-    if (quote.outdated) return <StatusChip label={t('terms.outdated')} />;
-    if (!isBest(quote))
-      return (
-        quotes.length > 1 && <PriceGap appraisal={appraise(quote, quotes, wants)} align="center" />
-      );
-    return (
-      <Text variant="tinyStrong" ink="success" align="center">
-        {t('comparison.bestDeal')}
-      </Text>
-    );
-  }
+  const highest = Math.max(...quotes.map(({ priceKrw }) => priceKrw));
+  const appraisalOf = (quote: ReceivedQuote): Appraisal | undefined =>
+    quotes.length > 1 ? appraise(quote, quotes, wants) : undefined;
+  const bestTone = (quote: ReceivedQuote): Tone | undefined =>
+    appraisalOf(quote)?.isBestDeal ? 'success' : undefined;
 
   function serviceRow(service: Service): QuoteRow {
     const wanted = wants.includes(service);
@@ -85,7 +44,7 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
       label: t(`terms.service.${service}`),
       detail: wanted ? t('comparison.wanted') : undefined,
       toneOf: ({ includes }) => (wanted && !includes.includes(service) ? 'warning' : undefined),
-      cell: ({ includes }) => <Mark has={includes.includes(service)} wanted={wanted} />,
+      cell: ({ includes }) => <TickCell has={includes.includes(service)} wanted={wanted} />,
     };
   }
 
@@ -94,25 +53,12 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
       label: t('comparison.partner'),
       tight: true,
       toneOf: bestTone,
-      cell: ({ partner }) => (
-        <PartnerLink partner={partner}>
-          <Text variant="smallStrong" ink="brand" align="center" numberOfLines={2}>
-            {partnerName(partner, t)}
-          </Text>
-        </PartnerLink>
-      ),
+      cell: (quote) => <NameCell quote={quote} />,
     },
     {
       label: t('comparison.price'),
       toneOf: bestTone,
-      cell: (quote) => (
-        <>
-          <Text variant={priceStyle} ink={quote.outdated ? 'secondary' : 'text'}>
-            {format.won(quote.priceKrw)}
-          </Text>
-          {verdict(quote)}
-        </>
-      ),
+      cell: (quote) => <PriceCell quote={quote} appraisal={appraisalOf(quote)} highest={highest} />,
     },
   ];
 
@@ -126,32 +72,12 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     {
       label: t('comparison.term.extraCharges'),
       toneOf: ({ extraCharges }) => (extraCharges?.length === 0 ? undefined : 'warning'),
-      cell: ({ extraCharges }) =>
-        extraCharges?.length ? (
-          extraCharges.map((charge) => (
-            <Fact key={charge.kind} text={format.extraCharge(charge)} ink="warning" />
-          ))
-        ) : (
-          <Fact
-            text={format.extraCharges(extraCharges)}
-            ink={extraCharges ? 'success' : 'warning'}
-          />
-        ),
+      cell: (quote) => <ExtraChargesCell quote={quote} />,
     },
     ...wants.map(serviceRow),
     factRow(t('comparison.term.crew'), ({ crew }) => format.crew(crew)),
     factRow(t('comparison.term.trucks'), ({ trucks }) => format.trucks(trucks)),
-    {
-      label: t('comparison.term.note'),
-      cell: ({ note }) =>
-        note ? (
-          <View style={styles.note}>
-            <ClampedText text={note} lines={6} />
-          </View>
-        ) : (
-          <Fact text="–" />
-        ),
-    },
+    { label: t('comparison.term.note'), cell: (quote) => <NoteCell quote={quote} /> },
     {
       label: t('partners.rating'),
       cell: ({ partner }) => <RatingLine centred partner={partner} />,
@@ -162,7 +88,7 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
     factRow(t('partners.years'), ({ partner }) =>
       t('partners.yearCount', { count: partner.yearsActive }),
     ),
-    { label: t('partners.insurance'), cell: ({ partner }) => <Mark has={partner.insured} /> },
+    { label: t('partners.insurance'), cell: ({ partner }) => <TickCell has={partner.insured} /> },
     ...offered.map(serviceRow),
   ];
 
@@ -176,7 +102,11 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
           </Text>
         ) : (
           <TapGuard watch={quotes.indexOf(quote)}>
-            <ChooseButton quote={quote} isRecommended={isBest(quote)} onChoose={onChoose} />
+            <ChooseButton
+              quote={quote}
+              isRecommended={appraisalOf(quote)?.isBestDeal}
+              onChoose={onChoose}
+            />
           </TapGuard>
         )}
       </View>
@@ -199,7 +129,6 @@ export function ComparisonTable({ quotes, wants, onChoose }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  note: { maxWidth: '100%', paddingHorizontal: space.xs },
   action: {
     flexGrow: 1,
     alignSelf: 'stretch',

@@ -15,10 +15,12 @@ export function PriceGap({
   const { t } = useTranslation();
   const format = useFormat();
   if (gap === 0 && isBestDeal) return null;
+  // Beside the mark, a bare "lowest" would mean two different prices.
+  const above = isBestDeal ? 'comparison.gapOfBest' : 'comparison.gap';
   const caveat = missing.length > 0 ? 'comparison.lowestIncomplete' : 'comparison.lowestUncertain';
   return (
     <Text variant="tiny" ink={gap ? 'secondary' : 'warning'} align={align}>
-      {gap ? t('comparison.gap', { amount: format.won(gap) }) : t(caveat)}
+      {gap ? t(above, { amount: format.won(gap) }) : t(caveat)}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import type { Appraisal, ReceivedQuote, Service } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -11,6 +12,7 @@ import {
   Row,
   StatusChip,
   Text,
+  useIsLargeText,
 } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -32,6 +34,7 @@ type Props = {
 export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { crew, trucks, includes, note, outdated } = quote;
   const isBestDeal = appraisal?.isBestDeal;
   const gap = appraisal && !outdated && <PriceGap appraisal={appraisal} />;
@@ -40,7 +43,16 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
     trucks && format.trucks(trucks),
     format.services(includes),
   ];
-  const offer = <IconLine icon="people-outline" text={facts.filter(Boolean).join(' · ')} />;
+  const terms = (
+    <>
+      <ExtraChargesLine charges={quote.extraCharges} />
+      <MissingServicesLine wants={wants} includes={includes} />
+      <IconLine icon="cube-outline" text={facts.filter(Boolean).join(' · ')} />
+    </>
+  );
+  const choose = !outdated && (
+    <ChooseButton quote={quote} isRecommended={isBestDeal} onChoose={onChoose} />
+  );
 
   return (
     <Card dense gap="sm" testID="quote-card" accent={isBestDeal ? 'success' : undefined}>
@@ -53,23 +65,21 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
       <QuoteHeader quote={quote}>{!isBestDeal && gap}</QuoteHeader>
       <Divider />
       <Column gap="xs">
-        <ExtraChargesLine charges={quote.extraCharges} />
-        <MissingServicesLine wants={wants} includes={includes} />
-        {note ? offer : null}
-        <Row align="flex-start">
-          <Column grow>
+        {/* Choose shares its lines with the note, or with the terms where there is none. */}
+        {note ? terms : null}
+        <Row align="flex-end">
+          <Column grow gap="xs" style={styles.beside}>
             {note ? (
               <IconLine icon="chatbox-ellipses-outline">
                 <ClampedText text={note} lines={2} />
               </IconLine>
             ) : (
-              offer
+              terms
             )}
           </Column>
-          {!outdated && (
-            <ChooseButton quote={quote} isRecommended={isBestDeal} onChoose={onChoose} />
-          )}
+          {!isLargeText && choose}
         </Row>
+        {isLargeText && choose}
       </Column>
       {outdated && (
         <Unavailable label={t('terms.outdated')} reason={t('comparison.outdatedDetail')} />
@@ -81,9 +91,9 @@ export function QuoteCard({ quote, wants, appraisal, onChoose }: Props): ReactEl
 /** Why a quote cannot be chosen. */
 function Unavailable({ label, reason }: { label: string; reason: string }): ReactElement {
   return (
-    <Row>
+    <Row wrap>
       <StatusChip label={label} />
-      <Text grow variant="small" ink="secondary">
+      <Text variant="small" ink="secondary">
         {reason}
       </Text>
     </Row>
@@ -104,3 +114,5 @@ export function LostQuoteCard({ quote }: { quote: ReceivedQuote }): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ beside: { alignSelf: 'flex-start' } });

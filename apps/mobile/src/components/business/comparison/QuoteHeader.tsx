@@ -1,6 +1,7 @@
 import type { ReceivedQuote } from '@moving-quotes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
@@ -23,17 +24,22 @@ export function QuoteHeader({ quote, children }: Props): ReactElement {
   const { partner } = quote;
   return (
     <PartnerLink partner={partner}>
-      <Row align="flex-start">
-        <Row grow gap="none">
+      {/* A long name keeps the whole line, and the price takes the next. */}
+      <Row wrap style={styles.line}>
+        <Row gap="none" style={styles.part}>
           <Text variant="bodyStrong">{partnerName(partner, t)}</Text>
           {!partner.former && <Icon name="chevron-forward" size="small" ink="secondary" />}
         </Row>
-        <Text variant="figure" ink={quote.lossReason || quote.outdated ? 'secondary' : 'text'}>
+        <Text
+          style={styles.price}
+          variant="figure"
+          ink={quote.lossReason || quote.outdated ? 'secondary' : 'text'}
+        >
           {format.won(quote.priceKrw)}
         </Text>
       </Row>
       <Row wrap gap="none" justify="space-between">
-        <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
+        <Row wrap style={[styles.line, styles.part]}>
           <RatingLine partner={partner} />
           <TrustMarks partner={partner} />
         </Row>
@@ -42,3 +48,9 @@ export function QuoteHeader({ quote, children }: Props): ReactElement {
     </PartnerLink>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  price: { marginLeft: 'auto' },
+  part: { maxWidth: '100%' },
+});

@@ -33,7 +33,7 @@ export function PhoneActions({ phone, variant = 'primary', showsNumber }: Props)
   return (
     <Column gap="sm">
       {(mayLackDialer || showsNumber) && (
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text selectable variant="figure">
             {number}
           </Text>

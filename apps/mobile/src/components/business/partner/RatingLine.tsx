@@ -11,7 +11,11 @@ export function RatingLine({ partner: { ratingAvg, ratingCount }, centred }: Pro
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs" justify={centred ? 'center' : undefined} style={{ maxWidth: '100%' }}>
-      <Icon name={ratingCount ? 'star' : 'sparkles'} size="small" ink="warning" />
+      <Icon
+        name={ratingCount ? 'star' : 'star-outline'}
+        size="small"
+        ink={ratingCount ? 'star' : 'secondary'}
+      />
       <Text variant="figureSmall">{ratingCount ? ratingAvg.toFixed(1) : t('partners.new')}</Text>
       {ratingCount > 0 && (
         <Text variant="small" ink="secondary">

@@ -31,9 +31,7 @@ export function RequestCard({ request, onPress }: Props): ReactElement {
       <Row gap="md" align="flex-start">
         <IconTile icon={icon} tone={tone} />
         <Column grow gap="xs">
-          <Text variant="bodyStrong">
-            {format.region(request.origin)} → {format.region(request.destination)}
-          </Text>
+          <Text variant="bodyStrong">{format.route(request)}</Text>
           <Text variant="small">{format.slot(request)}</Text>
           <Text variant="small" ink="secondary">
             {facts.join(' · ')}

@@ -44,6 +44,8 @@ type Style = { icon: IconName; tone: Tone };
 const stageStyle: Partial<Record<Stage, Style>> = {
   suspended: { icon: 'warning', tone: 'danger' },
   unconfirmed: { icon: 'help-circle', tone: 'warning' },
+  completedEarly: { icon: 'help-circle', tone: 'warning' },
+  reviewable: { icon: 'star', tone: 'success' },
   today: { icon: 'today', tone: 'success' },
   tomorrow: { icon: 'today', tone: 'success' },
 };

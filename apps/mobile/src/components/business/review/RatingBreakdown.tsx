@@ -36,7 +36,7 @@ export function RatingBreakdown({ partner }: { partner: PublicPartner }): ReactE
                   {stars}
                 </Text>
                 <Column grow>
-                  <Meter share={count / ratingCount} label={label} ink="warning" />
+                  <Meter share={count / ratingCount} label={label} ink="star" />
                 </Column>
                 <Text aria-hidden variant="tiny" ink="secondary" align="right" style={styles.count}>
                   {count}

@@ -11,12 +11,7 @@ export function Stars({ stars }: { stars: number }): ReactElement {
   return (
     <Row accessible role="img" aria-label={t('reviews.stars', { count: stars })} gap="none">
       {STAR_COUNTS.map((count) => (
-        <Icon
-          key={count}
-          name={count <= stars ? 'star' : 'star-outline'}
-          size="small"
-          ink="warning"
-        />
+        <Icon key={count} name={count <= stars ? 'star' : 'star-outline'} size="small" ink="star" />
       ))}
     </Row>
   );
@@ -37,7 +32,7 @@ export function StarPicker({ stars, onChange }: PickerProps): ReactElement {
           onPress={() => onChange(count)}
           style={styles.star}
         >
-          <Icon name={count <= stars ? 'star' : 'star-outline'} size="huge" ink="warning" />
+          <Icon name={count <= stars ? 'star' : 'star-outline'} size="huge" ink="star" />
         </Tappable>
       ))}
     </Row>

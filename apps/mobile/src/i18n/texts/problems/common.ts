@@ -2,8 +2,8 @@ import { limits, type commonProblems } from '@moving-quotes/core';
 
 export const common: Record<keyof typeof commonProblems, string> = {
   required: '꼭 입력해 주세요.',
-  invalid: '올바르지 않은 값이에요.',
-  malformed_request: '요청을 읽지 못했어요.',
+  invalid: '입력한 내용을 다시 확인해 주세요.',
+  malformed_request: '처리하지 못했어요. 다시 시도해 주세요.',
   malformed_cursor: '목록을 이어서 불러오지 못했어요.',
   forbidden_character: '저장할 수 없는 문자가 들어 있어요.',
   name_too_long: `${limits.nameLength}자 이내로 입력해 주세요.`,
@@ -20,7 +20,7 @@ export const common: Record<keyof typeof commonProblems, string> = {
   too_many_applications: `인증 신청은 하루에 ${limits.applicationsPerDay}번까지 보낼 수 있어요.`,
   too_many_inquiries: `문의는 하루에 ${limits.inquiriesPerDay}건까지 보낼 수 있어요.`,
   too_many_reports: `후기 신고는 하루에 ${limits.reportsPerDay}건까지 할 수 있어요.`,
-  rate_limited: '요청이 너무 많아요. 1분 뒤에 다시 시도해 주세요.',
-  internal_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
+  rate_limited: '너무 자주 시도했어요. 1분 뒤에 다시 해 주세요.',
+  internal_error: '일시적인 오류가 생겼어요. 다시 시도해 주세요.',
   unavailable: '서비스를 잠시 이용할 수 없어요. 조금 뒤에 다시 시도해 주세요.',
 };
