@@ -119,3 +119,25 @@ test('only an approval can be revoked', async () => {
   await make.suspend(applicant);
   await expectVerdict(operator.attempt('revokePartner', ruling(applicant)), '409 not_approved');
 });
+
+test('customers see nothing that a revoked partner sends until it is approved', async () => {
+  const { partner, customer, request } = await make.matchedJob();
+  await operator.call('revokePartner', ruling(partner));
+  await operator.call('reinstatePartner', ruling(partner));
+  const changes = { businessName: '새이름', bizRegNo: uniqueRegistrationNumber() };
+  const reapplied = await resubmit(partner, changes);
+
+  const { businessName, bizRegNo } = partner.profile;
+  const shown = { businessName, bizRegNo, verified: false };
+  expect((await customer.call('listReceivedQuotes', { id: request.id })).items).toMatchObject([
+    { partner: shown },
+  ]);
+  expect(await customer.call('getPartner', { id: partner.id })).toMatchObject(shown);
+  expect(JSON.stringify(await partner.call('getRequest', { id: request.id }))).not.toContain(
+    customer.user.phone,
+  );
+
+  await make.approve(reapplied);
+  expect(await customer.call('getPartner', { id: partner.id })).toMatchObject(changes);
+  expect((await noticesOf(customer)).at(-1)).toBe('partnerReinstated');
+});

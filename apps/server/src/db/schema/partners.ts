@@ -52,7 +52,7 @@ export const isCurrent = sql`not superseded`;
 
 export const isInBusiness = sql`verification = 'approved' and deleted_at is null`;
 
-/** The profile in force: the approved one, or until a first approval the newest application. */
+/** The profile in force: the last one approved, or until a first approval the newest application. */
 export const partners = pgTable(
   'partners',
   {

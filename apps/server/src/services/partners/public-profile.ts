@@ -2,6 +2,7 @@ import { koreanDay, type PublicPartner } from '@moving-quotes/core';
 import { partners } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope } from '../context';
+import { wasEverApproved } from '../verification/standing';
 import { isoOrNull } from '../wire-time';
 import { ratingBreakdown } from './ratings';
 import { isPartner } from './records';
@@ -12,7 +13,7 @@ export async function getPublicProfile(scope: Scope, partnerId: string): Promise
   const partner = firstOrNotFound(
     await scope.db.select().from(partners).where(isPartner(partnerId)),
   );
-  if (partner.verifiedAt === null && !partner.suspension?.revoked) refuse('not_found');
+  if (!wasEverApproved(partner)) refuse('not_found');
   const { businessPhone, regions, moveTypes, checks, insuredUntil } = partner;
   return {
     ...summaryView(partner, koreanDay(scope.now())),

@@ -16,8 +16,8 @@ import { attachUploads } from '../uploads/storage';
 import { digestsOf, fingerprintsOf } from './fingerprints';
 import { recordStep } from './history';
 import { getOwnProfile } from './profiles';
-import {
-  approvedSubmissionId,
+import { wasEverApproved } from './standing';
+import { approvedSubmissionId,
   businessColumnsOf,
   currentSubmissions,
   supersede,
@@ -51,13 +51,13 @@ export async function submitApplication(
   await attachUploads(tx, partnerId, urls, (index) => `documents.${index}.url`);
   await countTowardsDailyLimit(tx, partnerId, 'application');
 
-  // An approved partner keeps the approved business fields until the new ones are approved too.
+  // Customers' quotes and bookings show this row, so approved details give way only to approved ones.
   const immediate = { vehicleType, moveTypes, regions, verification };
   const whole = { ...businessColumnsOf(application), ...immediate };
   await tx.db
     .insert(partners)
     .values({ userId: partnerId, ...whole })
-    .onConflictDoUpdate({ target: partners.userId, set: kind === 'change' ? immediate : whole });
+    .onConflictDoUpdate({ target: partners.userId, set: partner && wasEverApproved(partner) ? immediate : whole });
 
   const keep = kind === 'change' ? await approvedSubmissionId(tx, partnerId) : undefined;
   await supersede(tx, partnerId, { keep });

@@ -20,9 +20,10 @@ import { refuse, refuseIf } from '../../errors';
 import type { Transaction } from '../context';
 import { notify } from '../notices/notify';
 import { lockPartner, type PartnerRecord } from '../partners/records';
+import { resumeCommitments } from '../quotes/commitments';
 import { recordStep } from './history';
-import { listQueue } from './queue';
-import { businessColumnsOf, getSubmission, supersede } from './submissions';
+import { nextInQueue } from './queue';
+import { businessColumnsOf, getSubmission, supersede, type SubmissionRecord } from './submissions';
 import { statusAfter } from './transitions';
 
 interface Decision {
@@ -43,17 +44,17 @@ async function decide(
   tx: Transaction,
   submissionId: string,
   event: 'approve' | 'reject',
-): Promise<{ partner: PartnerRecord; application: Application; verification: VerificationStatus }> {
+): Promise<{ partner: PartnerRecord; submission: SubmissionRecord; verification: VerificationStatus }> {
   const partner = await lockPartner(tx, (await getSubmission(tx, submissionId)).partnerId);
-  const { status, application } = await getSubmission(tx, submissionId);
-  refuseIf(whyClosed[status]);
+  const submission = await getSubmission(tx, submissionId);
+  refuseIf(whyClosed[submission.status]);
 
   const verification = statusAfter(partner, event, 'operator');
   await tx.db
     .update(submissions)
     .set({ status: event === 'approve' ? 'approved' : 'rejected' })
     .where(eq(submissions.id, submissionId));
-  return { partner, application, verification };
+  return { partner, submission, verification };
 }
 
 async function checkNumberIsFree(
@@ -89,17 +90,15 @@ function insuranceAfter(
   return { insuredUntil, remindOn: insuredUntil && (insuranceNoticeDays(insuredUntil)[0] ?? null) };
 }
 
-async function outcome(tx: Transaction): Promise<DecisionOutcome> {
-  const { items } = await listQueue(tx);
-  return { nextSubmissionId: items[0]?.submissionId ?? null };
-}
+
 
 export async function approveSubmission(
   tx: Transaction,
   decision: Decision,
   ticks: ApprovalCheck[],
 ): Promise<DecisionOutcome> {
-  const { partner, application, verification } = await decide(tx, decision.submissionId, 'approve');
+  const { partner, submission, verification } = await decide(tx, decision.submissionId, 'approve');
+  const { application } = submission;
   const partnerId = partner.userId;
   await checkNumberIsFree(tx, partnerId, application.bizRegNo);
   await supersede(tx, partnerId, { keep: decision.submissionId });
@@ -117,12 +116,14 @@ export async function approveSubmission(
       checks,
     })
     .where(eq(partners.userId, partnerId));
+  // Jobs that a revocation put on hold go on.
+  if (partner.verifiedAt === null) await resumeCommitments(tx, partnerId);
 
   const logged = checks.filter((check) => ticks.includes(check));
   await recordStep(tx, verification, { ...decision, event: 'approve', partnerId, checks: logged });
   if (!insurance.insuredUntil && isInsured(partner.insuredUntil, koreanDay(tx.now())))
     await notify(tx, 'insuranceEnded', [partnerId]);
-  return outcome(tx);
+  return { nextSubmissionId: await nextInQueue(tx, submission) };
 }
 
 export async function rejectSubmission(
@@ -130,9 +131,9 @@ export async function rejectSubmission(
   decision: Decision,
   rejection: Rejection,
 ): Promise<DecisionOutcome> {
-  const { partner, verification } = await decide(tx, decision.submissionId, 'reject');
+  const { partner, submission, verification } = await decide(tx, decision.submissionId, 'reject');
   const partnerId = partner.userId;
   await tx.db.update(partners).set({ verification }).where(eq(partners.userId, partnerId));
   await recordStep(tx, verification, { ...decision, ...rejection, event: 'reject', partnerId });
-  return outcome(tx);
+  return { nextSubmissionId: await nextInQueue(tx, submission) };
 }
