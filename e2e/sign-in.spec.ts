@@ -1,6 +1,6 @@
 import { button } from './flows/quote';
 import { pickRole, signInByPhone } from './flows/sign-in';
-import { expect, expectAccessible, test, uniquePhone } from './support';
+import { expect, expectAccessible, expectUnavailable, test, uniquePhone } from './support';
 
 test.use({
   serverEnv: { BUSINESS_NAME: '주식회사 샘플', PRIVACY_URL: 'https://example.com/privacy' },
@@ -26,7 +26,7 @@ test('a new user signs up, and is kept out of the other roles', async ({ page })
   await expect(page.getByText('What brings you here?')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Partner' }).click();
-  await expect(button(page, 'Get started')).toBeDisabled();
+  await expectUnavailable(button(page, 'Get started'));
   await pickRole(page, 'Partner', '박도윤');
   await expect(button(page, 'Apply for verification')).toBeVisible();
 
@@ -55,7 +55,7 @@ test('an account with no consent on record is asked once', async ({ make, openAs
 
   await page.getByRole('checkbox', { name: 'Agree to all' }).click();
   await page.getByRole('checkbox', { name: 'I am 14 or older' }).click();
-  await expect(button(page, 'Agree and continue')).toBeDisabled();
+  await expectUnavailable(button(page, 'Agree and continue'));
   await expect(button(page, 'Delete my account')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'I am 14 or older' }).click();

@@ -128,10 +128,11 @@ test("a partner's record shows the approved documents, and its history opens eac
     profile: await partner.call('submitVerification', { body }),
   });
 
-  const page = await openAs(await make.operator(), `/operator/partners/${partner.id}`);
+  const page = await openAs(await make.operator(), `/operator/partners/${partner.id}`, noWorker);
   await expect(page.getByText('Approved documents')).toBeVisible();
   await expect(button(page, 'Vehicle registration')).toBeHidden();
 
+  await loseNextReply(page, '**/recheck');
   await button(page, 'Confirm still active').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Confirm still active' }).click();
   await expect(page.getByRole('listitem').last()).toContainText('Business rechecked');
@@ -154,7 +155,7 @@ test('the console counts its queues live, and its log names a deleted partner in
   await expect(queue).toContainText(String(verifications + 1));
 
   await leaver.call('deleteAccount');
-  await page.goto('/operator/decisions');
-  await expect(page.getByText('탈퇴한 사용자')).toBeVisible();
+  await page.getByRole('tab', { name: '처리 기록' }).click();
+  await expect(page.getByText('탈퇴한 사용자').first()).toBeVisible();
   await expect(page.getByRole('button', { name: '탈퇴한 사용자' })).toHaveCount(0);
 });

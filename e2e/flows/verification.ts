@@ -85,14 +85,16 @@ export const reviewOf = ({ submissionId }: { submissionId: string }) =>
 
 /** Opens the operator's queue, and gives the business's row in it. */
 export async function findInQueue(page: Page, businessName: string) {
-  await page.goto('/operator');
+  if (!page.url().endsWith('/operator')) await page.goto('/operator');
   const row = page.getByRole('button', { name: businessName });
   // The queue draws only the rows in view, and a new application is the last.
   await expect(async () => {
-    const waiting = page.getByRole('button', { name: /Waiting/ });
-    await waiting.last().scrollIntoViewIfNeeded({ timeout: 1000 });
-    await expect(row).toBeVisible({ timeout: 500 });
-  }).toPass();
+    await page
+      .getByRole('button', { name: /Waiting/ })
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await row.isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
   return row;
 }
 

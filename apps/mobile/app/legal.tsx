@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { QueryView, Screen } from '@/components/layout';
+import { MissingData, Screen } from '@/components/layout';
 import { Button, Card, Column, FactRow, Notice, Text, TitledGroup } from '@/components/ui';
 import { legalTexts, type DataUse, type LegalTexts } from '@/i18n/legalTexts';
 import { useFormat } from '@/i18n/useFormat';
@@ -92,9 +92,13 @@ export default function Legal(): ReactElement {
       </TitledGroup>
       <Paragraphs title={texts.rightsTitle} lines={texts.rights} />
       <DocumentLink label={texts.fullPolicy} url={query.data?.privacyUrl} />
-      <QueryView query={query}>
-        {({ business }) => <BusinessDetails business={business} texts={texts} />}
-      </QueryView>
+      {query.data ? (
+        <BusinessDetails business={query.data.business} texts={texts} />
+      ) : (
+        <TitledGroup title={texts.businessTitle}>
+          <MissingData query={query} />
+        </TitledGroup>
+      )}
     </Screen>
   );
 }

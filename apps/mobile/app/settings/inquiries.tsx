@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InquiryCard } from '@/components/business/support/InquiryCard';
+import { InquiryThread } from '@/components/business/support/InquiryThread';
 import { ListScreen } from '@/components/layout';
-import { Button, EmptyView, FormTextField, Notice } from '@/components/ui';
+import { Button, Card, EmptyView, FormTextField, Notice } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 import { useInquiryForm } from '@/hooks/support/useInquiryForm';
 import { useListInquiriesInfiniteQuery } from '@/store';
@@ -57,7 +57,11 @@ export default function Inquiries(): ReactElement {
       }
       query={query}
       keyOf={(inquiry) => inquiry.id}
-      renderItem={(inquiry) => <InquiryCard inquiry={inquiry} />}
+      renderItem={(inquiry) => (
+        <Card testID="inquiry">
+          <InquiryThread inquiry={inquiry} />
+        </Card>
+      )}
       empty={
         <EmptyView
           icon="chatbubbles-outline"

@@ -48,20 +48,20 @@ const en: LegalTexts = {
     },
     {
       title: 'Your moves',
-      what: 'Addresses with their map pins, floors, date, belongings, notes and photos. Your location is read only when you tap “Use my location”. Photos lose their location tags.',
-      who: 'Partners see the districts, floors, date and belongings. Verified ones also see the photos and notes, with contact details hidden, while the request is open. Only the partner you choose sees the street addresses, for as long as they see your number.',
-      howLong: `Street addresses, pins, notes and photos are erased within ${erasureDays} days of deleting your account. Districts, floors, dates, belongings and prices stay, without your name. A photo that you never use is erased after ${unattachedUploadDays} days.`,
+      what: 'Addresses with their map pins, floors, date, belongings, notes, photos and any reason for cancelling. Your location is read only when you tap “Use my location”. Photos lose their location tags.',
+      who: 'Partners see the districts, floors, parking, home size, date and belongings. Verified ones also see the photos and notes, with contact details hidden, while the request is open. Only the partner you choose sees the street addresses, for as long as they see your number. Each side of a booking reads the other’s reason for cancelling it.',
+      howLong: `Street addresses, pins, notes, photos and reasons are erased within ${erasureDays} days of deleting your account. Districts, floors, dates, belongings and prices stay, without your name. A photo that you never use is erased after ${unattachedUploadDays} days.`,
     },
     {
       title: 'A partner’s business',
       what: 'Business name, registration and permit numbers, representative, opening date, phone, vehicle, regions, documents and quotes.',
-      who: 'Signed-in users see the business name, registration number, phone, years in business, vehicle, regions, insurance and record. A quote goes to its customer. Only our staff see the documents and the representative’s name.',
-      howLong: `Names, numbers, documents and notes are erased within ${erasureDays} days of deleting the account. The rating, job count and any suspension stay without an end date, under a keyed hash of the registration number, for our staff to see if that number applies again.`,
+      who: 'Signed-in users see the business name, registration number, phone, years in business, vehicle, regions, insurance and record. A quote goes to its customer. Only our staff see the documents, the permit number and the representative’s name.',
+      howLong: `Names, numbers, documents and notes are erased within ${erasureDays} days of deleting the account. The dates of our decisions stay, without your name. The rating, job count and any suspension stay without an end date, under a keyed hash of the registration number, for our staff to see if that number applies again.`,
     },
     {
       title: 'Reviews',
       what: 'Your stars and text.',
-      who: 'Signed-in users, with only the first letter of your name and with phone numbers hidden.',
+      who: 'Signed-in users, with only the first letter of your name and with phone numbers hidden. Our staff see a reported or hidden review whole.',
       howLong: 'They stay after you delete your account, from “Former user”.',
     },
     {
@@ -109,7 +109,7 @@ const ko: LegalTexts = {
   rules: [
     `만 ${minimumAge}세 이상만 이용할 수 있어요. 앱 이용료는 없고, 이사 비용은 업체에 직접 내요.`,
     '사업자등록증과 운송 허가증을 확인한 업체만 견적을 보낼 수 있어요. 다만 이사 품질까지 보증하지는 않아요.',
-    '부적절한 후기는 숨길 수 있고, 문제가 접수되면 업체 이용을 정지하거나 이사를 취소할 수 있어요.',
+    '부적절한 후기는 숨길 수 있고, 문제가 접수되면 업체 활동을 정지하거나 이사를 취소할 수 있어요.',
   ],
   fullTerms: '이용약관 전문 보기',
   privacyTitle: '개인정보 수집·이용 및 제공',
@@ -125,20 +125,20 @@ const ko: LegalTexts = {
     },
     {
       title: '이사 정보',
-      what: '주소와 지도 위치, 층수, 날짜, 짐 목록, 메모, 사진. 현재 위치는 주소를 채우려고 버튼을 누를 때만 확인하고, 사진에 담긴 위치 정보는 지워요.',
-      who: '업체는 시·군·구, 층수, 날짜, 짐 목록을 봐요. 인증된 업체는 견적을 받는 동안 사진과 메모도 보는데, 메모 속 연락처는 가려져요. 상세 주소는 선택한 업체만 휴대폰 번호와 같은 기간 동안 볼 수 있어요.',
-      howLong: `상세 주소, 지도 위치, 메모, 사진은 탈퇴 후 ${erasureDays}일 안에 지워요. 시·군·구, 층수, 날짜, 짐 목록, 가격은 이름 없이 남아요. 올리고 쓰지 않은 사진은 ${unattachedUploadDays}일 뒤에 지워요.`,
+      what: '주소와 지도 위치, 층수, 날짜, 짐 목록, 메모, 사진, 취소 사유. 현재 위치는 주소를 채우려고 버튼을 누를 때만 확인하고, 사진에 담긴 위치 정보는 지워요.',
+      who: '업체는 시·군·구, 층수, 주차 여부, 평수, 날짜, 짐 목록을 봐요. 인증된 업체는 견적을 받는 동안 사진과 메모도 보는데, 메모 속 연락처는 가려져요. 상세 주소는 선택한 업체만 휴대폰 번호와 같은 기간 동안 볼 수 있어요. 확정된 예약의 취소 사유는 상대방에게 전달돼요.',
+      howLong: `상세 주소, 지도 위치, 메모, 사진, 취소 사유는 탈퇴 후 ${erasureDays}일 안에 지워요. 시·군·구, 층수, 날짜, 짐 목록, 가격은 이름 없이 남아요. 올리고 쓰지 않은 사진은 ${unattachedUploadDays}일 뒤에 지워요.`,
     },
     {
       title: '업체 정보',
       what: '상호, 사업자등록번호, 허가번호, 대표자명, 개업일, 전화번호, 차량, 서비스 지역, 증빙 서류, 보낸 견적.',
-      who: '상호, 사업자등록번호, 전화번호, 업력, 차량, 서비스 지역, 보험, 실적은 로그인한 회원이 볼 수 있어요. 견적은 요청한 고객에게 전달돼요. 증빙 서류와 대표자명은 운영자만 봐요.',
-      howLong: `이름, 번호, 서류, 메모는 탈퇴 후 ${erasureDays}일 안에 지워요. 평점, 완료 건수, 이용 정지 이력은 사업자등록번호를 되돌릴 수 없게 암호화한 값과 함께 기한 없이 보관하고, 같은 번호로 다시 신청하면 운영자가 확인해요.`,
+      who: '상호, 사업자등록번호, 전화번호, 업력, 차량, 서비스 지역, 보험, 실적은 로그인한 회원이 볼 수 있어요. 견적은 요청한 고객에게 전달돼요. 증빙 서류, 허가번호, 대표자명은 운영자만 봐요.',
+      howLong: `이름, 번호, 서류, 메모는 탈퇴 후 ${erasureDays}일 안에 지워요. 심사 결과와 날짜는 이름 없이 남아요. 평점, 완료 건수, 활동 정지 이력은 사업자등록번호를 되돌릴 수 없게 암호화한 값과 함께 기한 없이 보관하고, 같은 번호로 다시 신청하면 운영자가 확인해요.`,
     },
     {
       title: '후기',
       what: '별점과 후기 내용.',
-      who: '로그인한 회원이 볼 수 있어요. 이름은 첫 글자만 보이고, 전화번호는 가려져요.',
+      who: '로그인한 회원이 볼 수 있어요. 이름은 첫 글자만 보이고, 전화번호는 가려져요. 신고되거나 숨겨진 후기는 운영자가 원문을 봐요.',
       howLong: '탈퇴한 뒤에도 ‘탈퇴한 사용자’의 후기로 남아요.',
     },
     {

@@ -1,41 +1,21 @@
-import { MINUTE } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RoleTabs } from '@/components/layout';
-import { useGetQueueCountsQuery } from '@/store';
-
-// The socket tells of every change but one: an approval grows old with no event.
-const POLL = { pollingInterval: 10 * MINUTE };
+import { RoleTabs, useIsWide } from '@/components/layout';
+import { useSections } from '@/hooks/operator/sections';
 
 export default function OperatorTabs(): ReactElement {
   const { t } = useTranslation();
-  const counts = useGetQueueCountsQuery(undefined, POLL).data;
+  const isWide = useIsWide();
+  const sections = useSections();
+  const waitingInMore = sections.reduce((sum, { inMore, count }) => sum + (inMore ? count : 0), 0);
   return (
     <RoleTabs
       sideOnWide
       tabs={[
-        {
-          name: 'index',
-          label: t('tabs.queue'),
-          icon: 'shield-checkmark',
-          count: counts?.verifications,
-        },
-        {
-          name: 'rechecks',
-          label: t('operator.rechecks'),
-          icon: 'calendar',
-          count: counts?.rechecks,
-        },
-        { name: 'partners', label: t('tabs.partners'), icon: 'people' },
-        { name: 'reports', label: t('tabs.reports'), icon: 'flag', count: counts?.reports },
-        { name: 'deletions', label: t('tabs.deletions'), icon: 'trash', count: counts?.deletions },
-        {
-          name: 'inquiries',
-          label: t('tabs.inquiries'),
-          icon: 'chatbubbles',
-          count: counts?.inquiries,
-        },
+        ...sections.map(({ inMore, ...tab }) => ({ ...tab, hidden: inMore && !isWide })),
+        { name: 'settings', label: t('tabs.settings'), icon: 'settings', hidden: !isWide },
+        { name: 'more', label: t('tabs.more'), icon: 'grid', count: waitingInMore, hidden: isWide },
       ]}
     />
   );

@@ -2,9 +2,11 @@ import type { DeletionRequest } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Halves } from '@/components/business/operator/Halves';
 import { ListScreen } from '@/components/layout';
 import { ConfirmButton, Card, EmptyView, FactRow, ItemRow, Segments } from '@/components/ui';
 import { useWrite } from '@/hooks/forms/useWrite';
+import { useBackToMore } from '@/hooks/operator/sections';
 import { useFormat } from '@/i18n/useFormat';
 import { useFinishDeletionMutation, useListDeletionsInfiniteQuery } from '@/store';
 
@@ -17,27 +19,36 @@ function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement
   const { id, role, userId } = deletion;
   return (
     <Card testID={`deletion-${userId}`}>
-      <ItemRow
-        icon="person-remove"
-        tone="neutral"
-        title={t(role ? `terms.role.${role}` : 'terms.formerUser')}
-        detail={userId}
-      />
-      <FactRow label={t('support.deletion.requested')} value={format.date(deletion.requestedAt)} />
-      {deletion.status === 'pending' && (
-        <>
-          <FactRow label={t('support.deletion.due')} value={format.date(deletion.dueAt)} />
-          <ConfirmButton
-            compact
-            destructive
-            variant="secondary"
-            label={t('support.deletion.erase')}
-            question={t('support.deletion.question')}
-            message={t('support.deletion.detail')}
-            write={finish} onConfirm={() => finish.run({ id })}
+      <Halves
+        first={
+          <ItemRow
+            icon="person-remove"
+            tone="neutral"
+            title={t(role ? `terms.role.${role}` : 'terms.formerUser')}
+            detail={userId}
           />
-        </>
-      )}
+        }
+      >
+        <FactRow
+          label={t('support.deletion.requested')}
+          value={format.date(deletion.requestedAt)}
+        />
+        {deletion.status === 'pending' && (
+          <>
+            <FactRow label={t('support.deletion.due')} value={format.date(deletion.dueAt)} />
+            <ConfirmButton
+              compact
+              destructive
+              variant="secondary"
+              label={t('support.deletion.erase')}
+              question={t('support.deletion.question')}
+              message={t('support.deletion.detail')}
+              write={finish}
+              onConfirm={() => finish.run({ id })}
+            />
+          </>
+        )}
+      </Halves>
     </Card>
   );
 }
@@ -45,11 +56,13 @@ function DeletionCard({ deletion }: { deletion: DeletionRequest }): ReactElement
 export default function Deletions(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<DeletionRequest['status']>('pending');
+  const back = useBackToMore();
   const query = useListDeletionsInfiniteQuery({ query: { status } });
   return (
     <ListScreen
       wide
       title={t('tabs.deletions')}
+      back={back}
       pinned={
         <Segments
           label={t('tabs.deletions')}
@@ -60,7 +73,7 @@ export default function Deletions(): ReactElement {
       }
       query={query}
       keyOf={(deletion) => deletion.id}
-      renderItem={(deletion) => <DeletionCard key={deletion.id} deletion={deletion} />}
+      renderItem={(deletion) => <DeletionCard deletion={deletion} />}
       empty={<EmptyView icon="trash-outline" title={t('support.deletion.none')} />}
     />
   );

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openSubmission } from '@/components/business/operator/links';
 import { QueueCard } from '@/components/business/operator/QueueCard';
 import { ListScreen } from '@/components/layout';
-import { EmptyView, IconButton } from '@/components/ui';
+import { EmptyView } from '@/components/ui';
 import { useListVerificationQueueInfiniteQuery } from '@/store';
 
 export default function Queue(): ReactElement {
@@ -15,25 +13,9 @@ export default function Queue(): ReactElement {
     <ListScreen
       wide
       title={t('operator.queue')}
-      actions={
-        <>
-          <IconButton
-            icon="receipt-outline"
-            label={t('operator.log')}
-            onPress={() => router.push('/operator/decisions')}
-          />
-          <IconButton
-            icon="settings-outline"
-            label={t('tabs.settings')}
-            onPress={() => router.push('/settings')}
-          />
-        </>
-      }
       query={query}
       keyOf={(entry) => entry.submissionId}
-      renderItem={(entry) => (
-        <QueueCard entry={entry} onPress={() => openSubmission(entry.submissionId)} />
-      )}
+      renderItem={(entry) => <QueueCard entry={entry} />}
       empty={
         <EmptyView
           icon="checkmark-done"

@@ -2,12 +2,13 @@ import { inquirySchema, type Inquiry, type QueuedInquiry } from '@moving-quotes/
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InquiryCard } from '@/components/business/support/InquiryCard';
+import { Halves } from '@/components/business/operator/Halves';
+import { InquiryThread } from '@/components/business/support/InquiryThread';
 import { PersonRow } from '@/components/business/support/PersonRow';
 import { ReplyButton } from '@/components/business/support/ReplyButton';
 import { ReportedMoveDetails } from '@/components/business/support/ReportedMoveDetails';
 import { ListScreen } from '@/components/layout';
-import { Divider, EmptyView, Segments } from '@/components/ui';
+import { Card, Divider, EmptyView, Segments } from '@/components/ui';
 import { useListOpenInquiriesInfiniteQuery } from '@/store';
 
 const STATUSES = inquirySchema.shape.status.options;
@@ -15,16 +16,18 @@ const STATUSES = inquirySchema.shape.status.options;
 function QueuedInquiryCard({ inquiry }: { inquiry: QueuedInquiry }): ReactElement {
   const { t } = useTranslation();
   return (
-    <InquiryCard inquiry={inquiry}>
-      <PersonRow label={t('support.author')} person={inquiry.author} />
-      {inquiry.move && (
-        <>
-          <Divider />
-          <ReportedMoveDetails move={inquiry.move} />
-        </>
-      )}
-      {inquiry.status === 'open' && <ReplyButton inquiry={inquiry} />}
-    </InquiryCard>
+    <Card testID="inquiry">
+      <Halves first={<InquiryThread inquiry={inquiry} />}>
+        <PersonRow label={t('support.author')} person={inquiry.author} />
+        {inquiry.move && (
+          <>
+            <Divider />
+            <ReportedMoveDetails move={inquiry.move} />
+          </>
+        )}
+        {inquiry.status === 'open' && <ReplyButton inquiry={inquiry} />}
+      </Halves>
+    </Card>
   );
 }
 
@@ -46,7 +49,7 @@ export default function InquiryQueue(): ReactElement {
       }
       query={query}
       keyOf={(inquiry) => inquiry.id}
-      renderItem={(inquiry) => <QueuedInquiryCard key={inquiry.id} inquiry={inquiry} />}
+      renderItem={(inquiry) => <QueuedInquiryCard inquiry={inquiry} />}
       empty={<EmptyView icon="chatbubbles-outline" title={t(`support.queueEmpty.${status}`)} />}
     />
   );

@@ -5,15 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { RecheckCard } from '@/components/business/operator/RecheckCard';
 import { ListScreen } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
+import { useBackToMore } from '@/hooks/operator/sections';
 import { useListRechecksInfiniteQuery } from '@/store';
 
 export default function Rechecks(): ReactElement {
   const { t } = useTranslation();
+  const back = useBackToMore();
   const query = useListRechecksInfiniteQuery();
   return (
     <ListScreen
       wide
-      title={t('operator.rechecks')}
+      title={t('tabs.rechecks')}
+      back={back}
       query={query}
       keyOf={(partner) => partner.userId}
       renderItem={(partner) => <RecheckCard partner={partner} />}

@@ -6,6 +6,7 @@ import { HiddenReviewCard } from '@/components/business/support/HiddenReviewCard
 import { ReportCard } from '@/components/business/support/ReportCard';
 import { ListScreen } from '@/components/layout';
 import { EmptyView, Segments } from '@/components/ui';
+import { useBackToMore } from '@/hooks/operator/sections';
 import { useListHiddenReviewsInfiniteQuery, useListReviewReportsInfiniteQuery } from '@/store';
 
 const VIEWS = ['open', 'closed', 'hidden'] as const;
@@ -23,6 +24,7 @@ export default function Reports(): ReactElement {
   const frame = {
     wide: true,
     title: t('tabs.reports'),
+    back: useBackToMore(),
     pinned: (
       <Segments
         label={t('tabs.reports')}
@@ -38,13 +40,9 @@ export default function Reports(): ReactElement {
     <ListScreen
       {...frame}
       query={hidden}
-      renderItem={(item) => <HiddenReviewCard key={item.id} hidden={item} />}
+      renderItem={(item) => <HiddenReviewCard hidden={item} />}
     />
   ) : (
-    <ListScreen
-      {...frame}
-      query={reports}
-      renderItem={(item) => <ReportCard key={item.id} report={item} />}
-    />
+    <ListScreen {...frame} query={reports} renderItem={(item) => <ReportCard report={item} />} />
   );
 }

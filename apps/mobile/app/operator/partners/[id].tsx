@@ -39,21 +39,27 @@ function Sanctions({ partner }: { partner: PartnerDetail }): ReactElement {
 function Details({ partner }: { partner: PartnerDetail }): ReactElement {
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
-  const { approvedSubmission: approved, account, representativeName } = partner;
+  const { approvedSubmission: approved, account } = partner;
+  const shown = approved ?? partner.submission;
   const markOf = (target: IssueTarget): ReactNode =>
-    target === 'representativeName' && <AccountHolder {...{ account, representativeName }} />;
+    target === 'representativeName' && (
+      <AccountHolder account={account} representativeName={shown.representativeName} />
+    );
   return (
     <>
       <PartnerHeader partner={partner} />
       <Column gap="sm">
-        <BusinessFacts business={partner} markOf={markOf} />
-        <HometaxButton bizRegNo={partner.bizRegNo} />
-        {partner.verification === 'approved' && <RecheckButton partner={partner} />}
+        <BusinessFacts business={shown} markOf={markOf} />
+        <HometaxButton bizRegNo={shown.bizRegNo} />
+        {/* A new date closes the dialog, also when the reply to its call was lost. */}
+        {partner.verification === 'approved' && (
+          <RecheckButton key={partner.verifiedAt} partner={partner} />
+        )}
       </Column>
       <ServiceFacts offering={partner} regions={regions.data?.items} />
       <DocumentFacts
         title={t(approved ? 'verification.approvedDocuments' : 'operator.sentDocuments')}
-        documents={(approved ?? partner.submission).documents}
+        documents={shown.documents}
       />
       <History profile={partner} onOpen={openSubmission} />
     </>

@@ -1,4 +1,4 @@
-import { approvalSchema, type ApprovalCheck, type SubmissionReview } from '@moving-quotes/core';
+import type { ApprovalCheck, SubmissionReview } from '@moving-quotes/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalChecks } from '@/components/business/operator/ApprovalChecks';
 import { ChangeMark } from '@/components/business/operator/ChangeMark';
 import { ClosedNotice } from '@/components/business/operator/ClosedNotice';
+import { CountChip } from '@/components/business/operator/CountChip';
+import { DecisionBar } from '@/components/business/operator/DecisionBar';
 import { DocumentSheets } from '@/components/business/operator/DocumentSheets';
 import { openPartner, openSubmission } from '@/components/business/operator/links';
 import { RejectSheet } from '@/components/business/operator/RejectSheet';
@@ -14,9 +16,9 @@ import { TypedFields } from '@/components/business/operator/TypedFields';
 import { ServiceFacts } from '@/components/business/verification/Facts';
 import { History } from '@/components/business/verification/History';
 import { MissingData, Screen, shownData, SplitScreen, useIsWide } from '@/components/layout';
-import { Button, FieldMessage, IconButton, Row } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import { useDecision } from '@/hooks/verification/useDecision';
-import { useGetSubmissionReviewQuery, useListRegionsQuery } from '@/store';
+import { useGetQueueCountsQuery, useGetSubmissionReviewQuery, useListRegionsQuery } from '@/store';
 import { showToast } from '@/utils/toast';
 
 const QUEUE = '/operator';
@@ -25,13 +27,13 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const regions = useListRegionsQuery();
+  const waiting = useGetQueueCountsQuery().data?.verifications;
   const { submission, partner } = review;
   const name = submission.businessName;
   const isOpen = submission.status === 'pending' && partner.verification !== 'suspended';
 
   const [checks, setChecks] = useState<ApprovalCheck[]>([]);
   const [rejecting, setRejecting] = useState(false);
-  const mayApprove = approvalSchema.safeParse({ checks }).success;
   const decision = useDecision(review, (verdict, nextId) => {
     setRejecting(false);
     showToast({ tone: 'success', message: t(`operator.decision.${verdict}`, { name }) });
@@ -39,38 +41,32 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
     else router.dismissTo(QUEUE);
   });
 
-  const decisionButtons = (
-    <>
-      {!mayApprove && <FieldMessage hint={t('operator.tickToApprove')} />}
-      <Row>
-        <Button
-          grow
-          needsNetwork
-          variant="secondary"
-          label={t('operator.reject')}
-          disabled={decision.approval.busy}
-          onPress={() => setRejecting(true)}
-        />
-        <Button
-          grow
-          label={t('operator.approve')}
-          disabled={!mayApprove}
-          write={decision.approval}
-          onPress={() => decision.approve(checks)}
-        />
-      </Row>
-    </>
+  const checklist = (
+    <ApprovalChecks inline={isWide} review={review} checks={checks} onChange={setChecks} />
   );
   const frame = {
     title: t('operator.review'),
     back: QUEUE,
-    footer: isOpen ? decisionButtons : <ClosedNotice review={review} />,
-    actions: (
-      <IconButton
-        icon="person-circle-outline"
-        label={t('operator.partner')}
-        onPress={() => openPartner(partner.userId)}
+    footer: isOpen ? (
+      <DecisionBar
+        checks={checks}
+        checklist={isWide && checklist}
+        approval={decision.approval}
+        onApprove={() => decision.approve(checks)}
+        onReject={() => setRejecting(true)}
       />
+    ) : (
+      <ClosedNotice review={review} />
+    ),
+    actions: (
+      <>
+        {isWide && <CountChip count={waiting} />}
+        <IconButton
+          icon="person-circle-outline"
+          label={t('operator.partner')}
+          onPress={() => openPartner(partner.userId)}
+        />
+      </>
     ),
   } as const;
 
@@ -80,7 +76,7 @@ function Review({ review }: { review: SubmissionReview }): ReactElement {
       <ReviewFlags review={review} />
       <TypedFields review={review} />
       {!isWide && documents}
-      {isOpen && <ApprovalChecks review={review} checks={checks} onChange={setChecks} />}
+      {!isWide && isOpen && checklist}
       <ServiceFacts
         offering={submission}
         regions={regions.data?.items}

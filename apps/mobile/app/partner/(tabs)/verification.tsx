@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PushOffer } from '@/components/business/settings/PushOffer';
+import { EditButton } from '@/components/business/verification/EditButton';
 import {
   BusinessFacts,
   DocumentFacts,
@@ -22,6 +23,7 @@ import { QueryView, Screen, shownData } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { useWrite } from '@/hooks/forms/useWrite';
 import { usePushOffer } from '@/hooks/notices/usePush';
+import type { ApplicationStep } from '@/hooks/verification/applicationForm';
 import { useGetVerificationQuery, useListRegionsQuery, useWithdrawChangeMutation } from '@/store';
 
 const NEXT_STEP = {
@@ -35,6 +37,10 @@ const NEXT_STEP = {
   suspended: { action: 'contact', href: '/settings/inquiries' },
 } as const satisfies Record<DisplayStatus | 'none', { action: string; href: Href }>;
 
+function openEditor(step: ApplicationStep): void {
+  router.push(step === 'service' ? '/partner/service' : `/partner/apply?step=${step}`);
+}
+
 function Details({ profile }: { profile: PartnerProfile }): ReactElement {
   const { t } = useTranslation();
   const regions = useListRegionsQuery();
@@ -45,18 +51,8 @@ function Details({ profile }: { profile: PartnerProfile }): ReactElement {
     lostReply: { isDone: () => !hasChange },
   });
 
-  const editButton = (part: 'business' | 'service' | 'documents'): ReactElement | false =>
-    profile.verification !== 'suspended' && (
-      <Button
-        compact
-        variant="plain"
-        label={t('common.edit')}
-        accessibilityLabel={t('verification.edit', { name: t(`verification.step.${part}.name`) })}
-        onPress={() =>
-          router.push(part === 'service' ? '/partner/service' : `/partner/apply?step=${part}`)
-        }
-      />
-    );
+  const editButton = (step: ApplicationStep): ReactElement | false =>
+    profile.verification !== 'suspended' && <EditButton step={step} onEdit={openEditor} />;
 
   return (
     <>

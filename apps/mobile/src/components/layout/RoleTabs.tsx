@@ -1,11 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@/components/ui';
-import { sizes, typeScale, usePalette } from '@/design-system';
+import { Icon, Row, StatusChip, Text, type IconName } from '@/components/ui';
+import { sizes, space, typeScale, usePalette } from '@/design-system';
 
 import { AboveTabBarContext } from './Frame';
 import { useIsWide } from './SplitScreen';
@@ -19,6 +19,8 @@ type Tab = {
   icon: Filled;
   /** How many items wait there. */
   count?: number;
+  /** Reached from another screen, and left out of the bar. */
+  hidden?: boolean;
 };
 
 type Props = {
@@ -30,9 +32,37 @@ type Props = {
 const SIDE_WIDTH = 200;
 const MOST_SHOWN = 99;
 
-function badgeOf(count = 0): string | undefined {
+export function badgeOf(count = 0): string | undefined {
   if (count === 0) return undefined;
   return count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count);
+}
+
+type LabelProps = Pick<Tab, 'label' | 'count'> & { focused: boolean };
+
+function SideLabel({ label, count, focused }: LabelProps): ReactElement {
+  const badge = badgeOf(count);
+  return (
+    <Row grow style={styles.besideIcon}>
+      <Text grow variant="smallStrong" ink={focused ? 'brand' : 'secondary'}>
+        {label}
+      </Text>
+      {badge && <StatusChip tone="danger" label={badge} />}
+    </Row>
+  );
+}
+
+/** It grows with the text size until it fills its tab. */
+function BottomLabel({ label, focused }: LabelProps): ReactElement {
+  return (
+    <Text
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      variant="tinyStrong"
+      ink={focused ? 'brand' : 'secondary'}
+    >
+      {label}
+    </Text>
+  );
 }
 
 export function RoleTabs({ tabs, sideOnWide }: Props): ReactElement {
@@ -41,6 +71,7 @@ export function RoleTabs({ tabs, sideOnWide }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const atSide = useIsWide() && sideOnWide;
+  const Label = atSide ? SideLabel : BottomLabel;
   const labelGrowth = typeScale.tinyStrong.lineHeight * Math.max(0, fontScale - 1);
   return (
     <AboveTabBarContext value={!atSide}>
@@ -49,25 +80,24 @@ export function RoleTabs({ tabs, sideOnWide }: Props): ReactElement {
           headerShown: false,
           tabBarHideOnKeyboard: !atSide,
           tabBarPosition: atSide ? 'left' : 'bottom',
-          tabBarAllowFontScaling: true,
-          tabBarActiveTintColor: palette.brand,
-          tabBarInactiveTintColor: palette.secondary,
+          tabBarLabelPosition: atSide ? 'beside-icon' : 'below-icon',
           tabBarActiveBackgroundColor: atSide ? palette.brandTint : undefined,
-          tabBarLabelStyle: { ...typeScale[atSide ? 'smallStrong' : 'tinyStrong'], fontWeight: 'normal' },
-          tabBarBadgeStyle: { color: palette.onBrand },
+          tabBarBadgeStyle: [styles.badge, { color: palette.onBrand }],
           tabBarStyle: atSide
             ? { minWidth: SIDE_WIDTH * fontScale }
             : { height: sizes.tabBar + labelGrowth + insets.bottom },
         }}
       >
-        {tabs.map(({ name, label, icon, count }) => (
+        {tabs.map(({ name, label, icon, count, hidden }) => (
           <Tabs.Screen
             key={name}
             name={name}
             options={{
               title: label,
-              tabBarBadge: badgeOf(count),
- tabBarAccessibilityLabel: count ? t('common.waiting', { name: label, count }) : label,
+              href: hidden ? null : undefined,
+              tabBarBadge: atSide ? undefined : badgeOf(count),
+              tabBarLabel: ({ focused }) => <Label label={label} count={count} focused={focused} />,
+              tabBarAccessibilityLabel: count ? t('common.waiting', { name: label, count }) : label,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}
@@ -82,3 +112,9 @@ export function RoleTabs({ tabs, sideOnWide }: Props): ReactElement {
     </AboveTabBarContext>
   );
 }
+
+const styles = StyleSheet.create({
+  besideIcon: { minHeight: sizes.icon.huge, marginStart: space.sm },
+  // It grows away from the icon, which a longer count would otherwise cover.
+  badge: { start: '65%', end: 'auto', fontFamily: typeScale.tinyStrong.fontFamily },
+});

@@ -15,8 +15,8 @@ export function useIsWide(): boolean {
 
 type Props = FrameProps & { side: ReactNode; children: ReactNode };
 
-/** Two panes that scroll apart, so that one can be read against the other. The footer ends the side pane. */
-export function SplitScreen({ side, footer, children, ...frame }: Props): ReactElement {
+/** Two panes that scroll apart, so that one can be read against the other. */
+export function SplitScreen({ side, children, ...frame }: Props): ReactElement {
   const borderColor = usePalette().line;
   const pane = (content: ReactNode): ReactElement => (
     <ScrollView tabIndex={0}>
@@ -29,12 +29,7 @@ export function SplitScreen({ side, footer, children, ...frame }: Props): ReactE
     <Frame wide {...frame}>
       <Row grow gap="none" align="stretch" style={centredColumn(true)}>
         <Column grow>{pane(children)}</Column>
-        <View style={[styles.side, { borderColor }]}>
-          {pane(side)}
-          <Column gap="sm" padding="lg" style={[styles.footer, { borderColor }]}>
-            {footer}
-          </Column>
-        </View>
+        <View style={[styles.side, { borderColor }]}>{pane(side)}</View>
       </Row>
     </Frame>
   );
@@ -42,5 +37,4 @@ export function SplitScreen({ side, footer, children, ...frame }: Props): ReactE
 
 const styles = StyleSheet.create({
   side: { width: SIDE_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
-  footer: { borderTopWidth: StyleSheet.hairlineWidth },
 });

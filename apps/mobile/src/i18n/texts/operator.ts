@@ -7,6 +7,7 @@ export const operator = bilingual({
     emptyQueueDetail: 'New applicants show here as soon as they apply.',
     kind: { first: 'New', resubmission: 'Resubmitted', change: 'Change of details' },
     waiting: 'Waiting {{time}}',
+    count: '{{total}} waiting',
 
     review: 'Review application',
     enlarge: 'Enlarge: {{name}}',
@@ -28,16 +29,17 @@ export const operator = bilingual({
     otherHolder: 'Account name differs',
     hometax: 'Copy number and open Hometax',
     notCopied: 'The number could not be copied. Type it in on Hometax.',
-    policyChecked: 'Checked before. The badge stays without this tick.',
+    policyChecked: 'This policy was checked before. The badge stays without its tick.',
     numberFlagged: 'This number belonged to an account that was deleted while suspended.',
     policyExpired: 'The insurance policy has expired, so it cannot earn “Insured”.',
     checklist: 'Checks',
     howToCheck: {
-      registration_matches: 'Name, number, representative and opening date.',
+      registration_matches: 'Compare the name, number, representative and opening date.',
       business_active: 'Look the number up on Hometax.',
-      permit_matches: 'Issued to this business, not borrowed.',
-      insurance_valid: 'Optional. Earns “Insured” until it expires.',
+      permit_matches: 'Check that the permit was issued to this business.',
+      insurance_valid: 'Insurance is optional. It earns “Insured” until it expires.',
     },
+    allChecked: 'Everything is checked.',
     tickToApprove: 'Tick the three required checks to approve.',
     approve: 'Approve',
     reject: 'Reject',
@@ -54,7 +56,7 @@ export const operator = bilingual({
     toQueue: 'Back to the queue',
 
     search: 'Search partners',
-    searchExample: 'Business name or registration number',
+    searchExample: 'Name or registration number',
     status: 'Status',
     all: 'All',
     noPartners: 'No partners yet',
@@ -97,7 +99,6 @@ export const operator = bilingual({
       done: 'The approval was revoked.',
     },
 
-    rechecks: 'Rechecks',
     noRechecks: 'Nothing to recheck',
     noRechecksDetail:
       'Approvals over a year old, and insurance within {{days}} days of its end, show here.',
@@ -109,7 +110,6 @@ export const operator = bilingual({
       done: 'Rechecked: {{name}}',
     },
 
-    log: 'Decision log',
     emptyLog: 'No decisions yet',
     emptyLogDetail: 'Approvals, rejections and suspensions are kept here with who, when and why.',
   },
@@ -119,6 +119,7 @@ export const operator = bilingual({
     emptyQueueDetail: '새 신청이 들어오면 바로 여기에 보여요.',
     kind: { first: '신규', resubmission: '재신청', change: '정보 변경' },
     waiting: '{{time}} 대기',
+    count: '{{total}}건 대기',
 
     review: '신청 심사',
     enlarge: '{{name}} 크게 보기',
@@ -148,8 +149,9 @@ export const operator = bilingual({
       registration_matches: '상호, 등록번호, 대표자, 개업일을 대조해요.',
       business_active: '홈택스에서 휴·폐업 여부를 조회해요.',
       permit_matches: '이 사업자 명의의 허가증인지 확인해요.',
-      insurance_valid: '선택 항목이에요. 만료일까지 배지가 붙어요.',
+      insurance_valid: '보험은 선택 항목이에요. 체크하면 만료일까지 배지가 붙어요.',
     },
+    allChecked: '모든 항목을 확인했어요.',
     tickToApprove: '필수 3개 항목을 확인하면 승인할 수 있어요.',
     approve: '승인',
     reject: '반려',
@@ -207,7 +209,6 @@ export const operator = bilingual({
       done: '인증을 취소했어요.',
     },
 
-    rechecks: '재확인',
     noRechecks: '재확인할 업체가 없어요',
     noRechecksDetail:
       '확인한 지 1년이 지났거나 보험이 {{days}}일 안에 끝나는 업체가 여기에 보여요.',
@@ -219,7 +220,6 @@ export const operator = bilingual({
       done: '{{name}} 재확인을 마쳤어요.',
     },
 
-    log: '처리 기록',
     emptyLog: '아직 처리 기록이 없어요',
     emptyLogDetail: '승인, 반려, 정지 내역이 처리자, 시각, 사유와 함께 남아요.',
   },

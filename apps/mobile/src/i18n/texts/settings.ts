@@ -26,7 +26,7 @@ export const settings = bilingual({
     delete: 'Delete my account',
     deleteQuestion: 'Delete your account?',
     deleteDetail:
-      'Open and matched moves are cancelled and quotes are withdrawn at once. Your personal data is erased within 30 days. Reviews stay, from “Former user”. This cannot be undone.',
+      'Open and matched moves are cancelled and quotes are withdrawn at once. Your personal data is erased within {{days}} days. Reviews stay, from “Former user”. This cannot be undone.',
     deleted: 'Your account was deleted.',
   },
   ko: {
@@ -54,7 +54,7 @@ export const settings = bilingual({
     delete: '회원 탈퇴',
     deleteQuestion: '정말 탈퇴할까요?',
     deleteDetail:
-      '진행 중인 이사와 보낸 견적은 바로 취소돼요. 개인정보는 30일 안에 지워지고, 후기는 ‘탈퇴한 사용자’의 글로 남아요. 되돌릴 수 없어요.',
+      '진행 중인 이사와 보낸 견적은 바로 취소돼요. 개인정보는 {{days}}일 안에 지워지고, 후기는 ‘탈퇴한 사용자’의 글로 남아요. 되돌릴 수 없어요.',
     deleted: '탈퇴했어요. 그동안 이용해 주셔서 감사해요.',
   },
 });

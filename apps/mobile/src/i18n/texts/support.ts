@@ -43,7 +43,7 @@ export const support = bilingual({
       pending: 'Pending',
       done: 'Erased',
       requested: 'Requested',
-      due: 'Erased automatically on',
+      due: 'Erasure due',
       erase: 'Erase now',
       question: 'Erase this account’s data now?',
       detail: 'Its name, addresses, notes, photos and documents are erased for good.',

@@ -13,6 +13,9 @@ export const tabs = bilingual({
     reports: 'Reports',
     deletions: 'Deletions',
     inquiries: 'Inquiries',
+    rechecks: 'Rechecks',
+    decisions: 'Decision log',
+    more: 'More',
   },
   ko: {
     home: '홈',
@@ -26,5 +29,8 @@ export const tabs = bilingual({
     reports: '신고',
     deletions: '탈퇴',
     inquiries: '문의',
+    rechecks: '재확인',
+    decisions: '처리 기록',
+    more: '더보기',
   },
 });

@@ -173,7 +173,7 @@ export const verification = bilingual({
       service: {
         name: '서비스 정보',
         title: '어떤 이사를 맡으시나요?',
-        detail: '출발지나 도착지가 내 지역인 요청을 보여 드려요.',
+        detail: '출발지나 도착지가 서비스 지역 안에 있는 요청을 보여 드려요.',
       },
       documents: {
         name: '서류',
@@ -217,7 +217,7 @@ export const verification = bilingual({
     photoOrPdf: '사진·PDF',
     add: '{{name}} 올리기',
     replaceLabel: '다시 올리기',
-    replace: '{{name}} 바꾸기',
+    replace: '{{name}} 다시 올리기',
     expiry: '보험 만료일',
     expires: '{{date}} 만료',
     policyExpired: '이미 만료된 보험이라 ‘보험 가입’ 배지를 받을 수 없어요.',
@@ -234,7 +234,7 @@ export const verification = bilingual({
     incomplete: '앞 단계에 빠진 내용이 있어요. 심사 요청을 누르면 그 단계로 안내해 드려요.',
     nothingNew: '지난번에 보낸 내용에서 바뀐 곳이 없어요.',
     keepsQuoting: '심사 중에도 지금 승인된 정보로 계속 견적을 보낼 수 있어요.',
-    replacesPending: '다시 보내면 대기 중인 신청을 대신하고, 심사 순서는 맨 뒤가 돼요.',
+    replacesPending: '다시 보내면 먼저 보낸 신청은 취소되고, 심사 순서가 맨 뒤로 밀려요.',
     discard: '수정 내용 지우기',
     discardQuestion: '수정한 내용을 지울까요?',
     discardDetail: '지난번에 보낸 내용은 그대로 남아요.',
@@ -252,7 +252,7 @@ export const verification = bilingual({
     status: {
       pending: {
         title: '서류를 확인하고 있어요',
-        detail: '접수된 순서대로 심사해요. 기다리는 동안 내 지역의 요청을 미리 볼 수 있어요.',
+        detail: '접수된 순서대로 심사해요. 기다리는 동안 서비스 지역의 요청을 미리 볼 수 있어요.',
       },
       approved: {
         title: '인증을 마쳤어요',
@@ -313,7 +313,7 @@ export const verification = bilingual({
       action: '갱신한 증권 올리기',
       title: '갱신한 증권을 올려 주세요',
       detail: '다른 서류는 다시 내지 않아도 돼요. 심사 중에도 견적은 계속 보낼 수 있어요.',
-      joinsPending: '심사를 기다리는 변경 신청과 합쳐지고, 심사 순서는 맨 뒤가 돼요.',
+      joinsPending: '심사를 기다리는 변경 신청과 합쳐지고, 심사 순서가 맨 뒤로 밀려요.',
     },
   },
 });

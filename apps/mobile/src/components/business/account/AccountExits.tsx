@@ -1,3 +1,4 @@
+import { limits } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +22,7 @@ export function AccountExits(): ReactElement {
           variant="plainDanger"
           label={t('settings.delete')}
           question={t('settings.deleteQuestion')}
-          message={t('settings.deleteDetail')}
+          message={t('settings.deleteDetail', { days: limits.erasureDays })}
           write={deletion}
           onConfirm={() => deletion.run()}
         />

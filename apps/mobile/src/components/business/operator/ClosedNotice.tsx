@@ -7,51 +7,47 @@ import { Button, Notice } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { whenAndWho } from '../verification/describe';
+import { Halves } from './Halves';
 
-/** Why a submission can no longer be decided, and the way on. */
-export function ClosedNotice({ review }: { review: SubmissionReview }): ReactElement {
+type Props = { review: SubmissionReview };
+
+function WhyClosed({ review: { submission, partner } }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { submission, partner } = review;
-
-  if (submission.status === 'replaced') {
-    return (
-      <>
-        <Notice tone="warning" message={t('problems.submission_replaced')} />
-        <Button
-          label={t('operator.openNewest')}
-          onPress={() => router.replace(`/operator/verifications/${partner.submissionId}`)}
-        />
-      </>
-    );
-  }
+  const { status } = submission;
+  if (status === 'pending') return <Notice tone="warning" message={t('operator.onHold')} />;
+  if (status === 'replaced' || status === 'withdrawn')
+    return <Notice tone="warning" message={t(`problems.submission_${status}`)} />;
 
   const decision = partner.history.find(
     ({ event, submissionId }) =>
       (event === 'approve' || event === 'reject') && submissionId === submission.submissionId,
   );
   return (
-    <>
-      {decision ? (
-        <Notice
-          title={t('operator.decided', {
-            status: t(`terms.submissionStatus.${submission.status}`),
-          })}
-          message={whenAndWho(decision, format)}
+    <Notice
+      title={t('operator.decided', { status: t(`terms.submissionStatus.${status}`) })}
+      message={decision && whenAndWho(decision, format)}
+    />
+  );
+}
+
+/** Why a submission can no longer be decided, and the way on. */
+export function ClosedNotice({ review }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Halves first={<WhyClosed review={review} />}>
+      {review.submission.status === 'replaced' ? (
+        <Button
+          label={t('operator.openNewest')}
+          onPress={() => router.replace(`/operator/verifications/${review.partner.submissionId}`)}
         />
       ) : (
-        <Notice
-          tone="warning"
-          message={t(
-            submission.status === 'withdrawn' ? 'problems.submission_withdrawn' : 'operator.onHold',
-          )}
+        <Button
+          variant="secondary"
+          label={t('operator.toQueue')}
+          onPress={() => router.dismissTo('/operator')}
         />
       )}
-      <Button
-        variant="secondary"
-        label={t('operator.toQueue')}
-        onPress={() => router.dismissTo('/operator')}
-      />
-    </>
+    </Halves>
   );
 }

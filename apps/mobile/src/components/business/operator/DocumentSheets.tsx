@@ -6,24 +6,19 @@ import {
 } from '@moving-quotes/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  Column,
-  IconButton,
-  Notice,
-  PhotoViewer,
-  Row,
-  Text,
-  TitledGroup,
-  ZoomablePhoto,
-} from '@/components/ui';
+import { Column, IconButton, Notice, PhotoViewer, Row, Text, ZoomablePhoto } from '@/components/ui';
 import { PhotoPreview } from '@/components/ui/PhotoPreview';
 import { corners, usePalette } from '@/design-system';
 
 import { InsuranceChip } from '../verification/InsuranceChip';
 import { ChangeMark } from './ChangeMark';
 import { SharedMark } from './SharedMark';
+
+/** What a desk's window keeps for its bars, a document's heading and the top of the next one. */
+const ROOM_AROUND = 290;
+const LEAST_HEIGHT = 360;
 
 type SheetProps = {
   document: PartnerDocument;
@@ -40,33 +35,35 @@ function DocumentSheet({ document, place, mark, zoomInPlace }: SheetProps): Reac
   const { kind, url, expiresOn } = document;
   const name = t(`terms.target.${kind}`);
   const enlarge = t('operator.enlarge', { name });
-  const frame = [styles.frame, { backgroundColor: palette.muted, borderColor: palette.line }];
+  const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height - ROOM_AROUND);
+  const frame = [
+    styles.frame,
+    zoomInPlace ? { height } : styles.preview,
+    { backgroundColor: palette.muted, borderColor: palette.line },
+  ];
 
   return (
-    <Column testID={`document-${kind}`}>
-      <TitledGroup
-        title={name}
-        action={
-          <>
-            <Text variant="figureSmall" ink="secondary">
-              {place}
-            </Text>
-            <IconButton icon="expand-outline" label={enlarge} onPress={() => setViewing(true)} />
-          </>
-        }
-      >
-        <Row wrap>
+    <Column gap="sm" testID={`document-${kind}`}>
+      <Row>
+        <Row wrap grow>
+          <Text role="heading" aria-level={2} variant="heading">
+            {name}
+          </Text>
           {mark}
           {expiresOn && <InsuranceChip until={expiresOn} />}
         </Row>
-        <View style={frame}>
-          {zoomInPlace ? (
-            <ZoomablePhoto url={url} label={name} />
-          ) : (
-            <PhotoPreview url={url} label={name} />
-          )}
-        </View>
-      </TitledGroup>
+        <Text variant="figureSmall" ink="secondary">
+          {place}
+        </Text>
+        <IconButton icon="expand-outline" label={enlarge} onPress={() => setViewing(true)} />
+      </Row>
+      <View style={frame}>
+        {zoomInPlace ? (
+          <ZoomablePhoto url={url} label={name} />
+        ) : (
+          <PhotoPreview url={url} label={name} />
+        )}
+      </View>
       {viewing && <PhotoViewer url={url} label={name} onClose={() => setViewing(false)} />}
     </Column>
   );
@@ -105,5 +102,6 @@ export function DocumentSheets({ review, zoomInPlace }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 8 / 7, overflow: 'hidden', borderWidth: 1, borderRadius: corners.card },
+  preview: { aspectRatio: 8 / 7 },
+  frame: { overflow: 'hidden', borderWidth: 1, borderRadius: corners.card },
 });

@@ -1,10 +1,12 @@
-import { DAY, formatRegistrationNumber, type QueueEntry } from '@moving-quotes/core';
+import { formatRegistrationNumber, type QueueEntry } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '@/components/layout';
 import { Card, Icon, ItemRow, Row, StatusChip, type IconName } from '@/components/ui';
-import { useNow } from '@/contexts/clock';
-import { useFormat } from '@/i18n/useFormat';
+
+import { openSubmission } from './links';
+import { WaitingChip } from './WaitingChip';
 
 const ICONS: Record<QueueEntry['kind'], IconName> = {
   first: 'document-text',
@@ -12,35 +14,29 @@ const ICONS: Record<QueueEntry['kind'], IconName> = {
   change: 'create',
 };
 
-export function WaitingChip({ since }: { since: string }): ReactElement {
+export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const waited = useNow() - Date.parse(since);
-  return (
-    <StatusChip
-      icon="time-outline"
-      tone={waited >= DAY ? 'warning' : 'neutral'}
-      label={t('operator.waiting', { time: format.duration(waited) })}
-    />
+  const isWide = useIsWide();
+  const chips = (
+    <Row wrap>
+      <StatusChip tone="brand" label={t(`operator.kind.${entry.kind}`)} />
+      <WaitingChip since={entry.submittedAt} />
+    </Row>
   );
-}
-
-type Props = { entry: QueueEntry; onPress: () => void };
-
-export function QueueCard({ entry, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Card gap="sm" onPress={onPress}>
+    <Card gap="sm" dense={isWide} onPress={() => openSubmission(entry.submissionId)}>
       <ItemRow
         icon={ICONS[entry.kind]}
         title={entry.businessName}
         detail={formatRegistrationNumber(entry.bizRegNo)}
-        trailing={<Icon name="chevron-forward" ink="secondary" />}
+        trailing={
+          <>
+            {isWide && chips}
+            <Icon name="chevron-forward" ink="secondary" />
+          </>
+        }
       />
-      <Row wrap>
-        <StatusChip tone="brand" label={t(`operator.kind.${entry.kind}`)} />
-        <WaitingChip since={entry.submittedAt} />
-      </Row>
+      {!isWide && chips}
     </Card>
   );
 }

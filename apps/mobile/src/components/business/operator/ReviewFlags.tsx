@@ -9,7 +9,7 @@ import { groundsText, targetsText } from '../verification/describe';
 import { VerificationChip } from '../verification/VerificationChip';
 import { trackRecordText } from './describe';
 import { DuplicateCard } from './DuplicateCard';
-import { WaitingChip } from './QueueCard';
+import { WaitingChip } from './WaitingChip';
 
 /** Who is applying, and whatever should make the operator look twice. */
 export function ReviewFlags({ review }: { review: SubmissionReview }): ReactElement {

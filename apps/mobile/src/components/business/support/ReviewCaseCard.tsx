@@ -1,10 +1,12 @@
 import type { ReviewCase } from '@moving-quotes/core';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ItemRow, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
+
+import { Halves } from '../operator/Halves';
+import { openPartner } from '../operator/links';
 
 type Props = { item: ReviewCase; testID: string; children: ReactNode };
 
@@ -14,8 +16,8 @@ export function ReviewCaseCard({ item, testID, children }: Props): ReactElement 
   const format = useFormat();
   const { review, businessName, partnerDeleted } = item;
   const author = review.authorDeleted ? t('terms.formerUser') : review.authorName;
-  return (
-    <Card testID={testID}>
+  const summary = (
+    <>
       <ItemRow
         icon={review.hidden ? 'eye-off' : 'star'}
         tone={review.hidden ? 'neutral' : 'warning'}
@@ -25,14 +27,14 @@ export function ReviewCaseCard({ item, testID, children }: Props): ReactElement 
           author,
           format.date(review.createdAt),
         ].join(' · ')}
-        onPress={
-          partnerDeleted
-            ? undefined
-            : (): void => router.push(`/operator/partners/${review.partnerId}`)
-        }
+        onPress={partnerDeleted ? undefined : (): void => openPartner(review.partnerId)}
       />
       <Text selectable>{review.text}</Text>
-      {children}
+    </>
+  );
+  return (
+    <Card testID={testID}>
+      <Halves first={summary}>{children}</Halves>
     </Card>
   );
 }

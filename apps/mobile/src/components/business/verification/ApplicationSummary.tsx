@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldMessage, Notice, StatusChip } from '@/components/ui';
+import { FieldMessage, Notice, StatusChip } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
 import {
   applicationFormSchema,
@@ -12,6 +12,7 @@ import {
 } from '@/hooks/verification/applicationForm';
 import type { Edits } from '@/hooks/verification/useEdits';
 
+import { EditButton } from './EditButton';
 import { BusinessFacts, DocumentFacts, ServiceFacts } from './Facts';
 import type { FaultOf } from './FieldGroup';
 
@@ -49,31 +50,26 @@ export function ApplicationSummary({
       )
     );
   }
-  const editButton = (step: ApplicationStep): ReactElement => (
-    <Button
-      compact
-      variant="plain"
-      label={t('common.edit')}
-      accessibilityLabel={t('verification.edit', { name: t(`verification.step.${step}.name`) })}
-      onPress={() => onEdit(step)}
-    />
-  );
 
   return (
     <>
-      <BusinessFacts business={application} markOf={markOf} action={editButton('business')} />
+      <BusinessFacts
+        business={application}
+        markOf={markOf}
+        action={<EditButton step="business" onEdit={onEdit} />}
+      />
       {steps.includes('service') && (
         <ServiceFacts
           offering={application}
           regions={regions}
           markOf={markOf}
-          action={editButton('service')}
+          action={<EditButton step="service" onEdit={onEdit} />}
         />
       )}
       <DocumentFacts
         documents={application.documents}
         markOf={markOf}
-        action={editButton('documents')}
+        action={<EditButton step="documents" onEdit={onEdit} />}
       />
     </>
   );

@@ -92,7 +92,7 @@ export const verification = bilingual({
     target: {
       businessName: '상호',
       bizRegNo: '사업자등록번호',
-      representativeName: '대표자 이름',
+      representativeName: '대표자명',
       openedOn: '개업일',
       businessPhone: '상담 전화번호',
       permitNo: '허가번호',

@@ -7,6 +7,7 @@ import { groundsText, whenAndWho } from '@/components/business/verification/desc
 import { eventStyle } from '@/components/business/verification/statusStyle';
 import { ListScreen } from '@/components/layout';
 import { Card, EmptyView, ItemRow, Text } from '@/components/ui';
+import { useBackToMore } from '@/hooks/operator/sections';
 import { useFormat } from '@/i18n/useFormat';
 import { useListDecisionsInfiniteQuery } from '@/store';
 
@@ -31,12 +32,13 @@ function DecisionCard({ decision }: { decision: LoggedDecision }): ReactElement 
 
 export default function DecisionLog(): ReactElement {
   const { t } = useTranslation();
+  const back = useBackToMore();
   const query = useListDecisionsInfiniteQuery();
   return (
     <ListScreen
       wide
-      title={t('operator.log')}
-      back="/operator"
+      title={t('tabs.decisions')}
+      back={back}
       query={query}
       keyOf={(decision) => decision.id}
       renderItem={(decision) => <DecisionCard decision={decision} />}
