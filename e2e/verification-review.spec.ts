@@ -10,7 +10,14 @@ import {
   verificationStatus,
   tickRequiredChecks,
 } from './flows/verification';
-import { expect, expectAccessible, expectUnavailable, test } from './support';
+import {
+  beforeNextWrite,
+  expect,
+  expectAccessible,
+  expectUnavailable,
+  noWorker,
+  test,
+} from './support';
 
 test('approving with insurance takes 6 taps from the queue, and opens the next', async ({
   make,
@@ -85,7 +92,7 @@ test('an operator is told when the application is replaced, or another decides f
   openAs,
 }) => {
   const partner = await make.applicant();
-  const page = await openAs(await make.operator(), reviewOf(partner.profile));
+  const page = await openAs(await make.operator(), reviewOf(partner.profile), noWorker);
   await tickRequiredChecks(page);
 
   const body = await make.application(partner);
@@ -96,10 +103,7 @@ test('an operator is told when the application is replaced, or another decides f
   await expectUnavailable(button(page, 'Approve'));
 
   await tickRequiredChecks(page);
-  await page.route('**/approve', async (route) => {
-    await make.reject({ ...partner, profile });
-    await route.continue();
-  });
+  await beforeNextWrite(page, '**/approve', () => make.reject({ ...partner, profile }));
   await button(page, 'Approve').click();
   await expect(page.getByText('Another operator has already decided')).toBeVisible();
   await expect(page.getByText('Already decided: Rejected')).toBeVisible();

@@ -16,7 +16,7 @@ import {
   verificationStatus,
   uploadDocument,
 } from './flows/verification';
-import { expect, expectAccessible, pickPhoto, test } from './support';
+import { expect, expectAccessible, noWorker, pickPhoto, test } from './support';
 
 test('a partner applies, is told of each mistake, and keeps the draft over a reload', async ({
   make,
@@ -131,7 +131,7 @@ test('a faulty field reopens its step, and stays marked until it is edited', asy
 
 test('a refused upload keeps the draft and can be retried', async ({ make, openAs }) => {
   const partner = await make.reject(await make.applicant());
-  const page = await openAs(partner, '/partner/apply');
+  const page = await openAs(partner, '/partner/apply', noWorker);
   const slot = page.getByTestId('slot-transport_permit');
   await page.route(
     '**/uploads',
@@ -150,7 +150,7 @@ test('a refused upload keeps the draft and can be retried', async ({ make, openA
 });
 
 test('a document that the server no longer holds is named', async ({ make, openAs }) => {
-  const page = await openAs(await make.reject(await make.applicant()), '/partner/apply');
+  const page = await openAs(await make.reject(await make.applicant()), '/partner/apply', noWorker);
   await page.route('**/uploads', (route) =>
     route.fulfill({ json: { url: `/uploads/${randomUUID()}` } }),
   );

@@ -82,6 +82,8 @@ export function RoleTabs({ tabs, sideOnWide }: Props): ReactElement {
           tabBarPosition: atSide ? 'left' : 'bottom',
           tabBarLabelPosition: atSide ? 'beside-icon' : 'below-icon',
           tabBarActiveBackgroundColor: atSide ? palette.brandTint : undefined,
+          // Only the badge heeds this, and its height is fixed.
+          tabBarAllowFontScaling: false,
           tabBarBadgeStyle: [styles.badge, { color: palette.onBrand }],
           tabBarStyle: atSide
             ? { minWidth: SIDE_WIDTH * fontScale }

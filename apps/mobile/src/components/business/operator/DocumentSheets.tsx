@@ -17,7 +17,7 @@ import { ChangeMark } from './ChangeMark';
 import { SharedMark } from './SharedMark';
 
 /** What a desk's window keeps for its bars, a document's heading and the top of the next one. */
-const ROOM_AROUND = 290;
+const ROOM_AROUND = 312;
 const LEAST_HEIGHT = 360;
 
 type SheetProps = {

@@ -2,7 +2,7 @@ import { formatRegistrationNumber, type PartnerRow } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemRow } from '@/components/ui';
+import { Column, ItemRow, Row, useIsLargeText } from '@/components/ui';
 
 import { statusStyle } from '../verification/statusStyle';
 import { VerificationChip } from '../verification/VerificationChip';
@@ -15,13 +15,18 @@ export function PartnerItem({ partner }: { partner: PartnerRow }): ReactElement 
     formatRegistrationNumber(partner.bizRegNo),
     name && t('operator.pendingName', { name }),
   ];
+  const isLargeText = useIsLargeText();
+  const chip = <VerificationChip status={verification} revoked={partner.revoked} />;
   return (
-    <ItemRow
-      {...statusStyle[verification]}
-      title={partner.businessName}
-      detail={details.filter(Boolean).join('\n')}
-      trailing={<VerificationChip status={verification} revoked={partner.revoked} />}
-      onPress={() => openPartner(partner.userId)}
-    />
+    <Column gap="none">
+      <ItemRow
+        {...statusStyle[verification]}
+        title={partner.businessName}
+        detail={details.filter(Boolean).join('\n')}
+        trailing={!isLargeText && chip}
+        onPress={() => openPartner(partner.userId)}
+      />
+      {isLargeText && <Row>{chip}</Row>}
+    </Column>
   );
 }

@@ -14,6 +14,7 @@ import {
   Row,
   StatusChip,
   Text,
+  useIsLargeText,
 } from '@/components/ui';
 import type { Uploads } from '@/hooks/uploads/useUploads';
 import type { ApplicationValues } from '@/hooks/verification/applicationForm';
@@ -47,6 +48,8 @@ export function DocumentSlot({
   const { control } = useFormContext<ApplicationValues>();
   const { field, fieldState } = useController({ control, name: `${kind}.url` });
   const name = t(`terms.target.${kind}`);
+  const isLargeText = useIsLargeText();
+  const Line = isLargeText ? Column : Row;
   const [sending] = uploads.pending;
   const error = fault ?? problemText(fieldState.error?.message);
 
@@ -83,9 +86,9 @@ export function DocumentSlot({
           message={t('verification.sameFile')}
         />
       )}
-      <Row gap="lg" align="flex-start">
+      <Line gap="lg" align="flex-start">
         {tile()}
-        <Column grow gap="sm" align="flex-start">
+        <Column grow={!isLargeText} gap="sm" align="flex-start">
           <Text variant="small" ink="secondary">
             {t(`verification.howTo.${kind}`)}
           </Text>
@@ -100,7 +103,7 @@ export function DocumentSlot({
             />
           )}
         </Column>
-      </Row>
+      </Line>
       <UploadPrompts uploads={uploads} />
       {field.value !== '' && children}
     </Card>
