@@ -1,4 +1,4 @@
-import type { Day, Instant, MoveType } from '@moving-quotes/core';
+import { quoteStatusesWhere, type Day, type Instant, type MoveType } from '@moving-quotes/core';
 import { and, between, getTableColumns, not, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { hiddenArg, listArg, prepared } from '../../db/hot-statements';
@@ -6,7 +6,7 @@ import { packed, packedIfJoined } from '../../db/packed';
 import { PAGE_LIMIT } from '../../db/paging';
 import { provinceIn, quotes, requests } from '../../db/schema';
 import { ownQuote, type QuoteRecord } from '../quotes/view';
-import { servesDistrictIn, takesQuotes } from '../sql-rules';
+import { oneOf, servesDistrictIn, takesQuotes } from '../sql-rules';
 import { isBookedThatDay } from './partner-view';
 
 /** All that a page reads afresh. The rest of a listing changes only with its revision. */
@@ -33,7 +33,8 @@ export type FeedArgs = {
 const { id, revision, quoteCount, originRegion: origin, destinationRegion: destination } = requests;
 const partnerId = hiddenArg('partnerId', quotes.partnerId);
 const isServed = (end: Column): SQL => servesDistrictIn(listArg('regions', end), end);
-const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${quotes.status} <> 'withdrawn')`;
+// `offset 0` keeps this a probe for each row, and not a read of the partner's whole history.
+const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${oneOf(quotes.status, quoteStatusesWhere(({ listed }) => listed))} offset 0)`;
 
 const isOnOffer = and(
   takesQuotes(hiddenArg('now', requests.lapsesAt)),
