@@ -17,7 +17,9 @@ async function rulesBroken(file: string, code: string) {
 
 /** An import, as a file in `folder` would write it, of some real module in `target`. */
 function importOf(target: string, folder: string) {
-  const name = readdirSync(path.join(ROOT, target)).find((file) => /\.tsx?$/.test(file));
+  const name = readdirSync(path.join(ROOT, target), { recursive: true, encoding: 'utf8' }).find(
+    (file) => /\.tsx?$/.test(file),
+  );
   const file = path.join(target, name!.replace(/\.tsx?$/, ''));
   const isAliased = folder.startsWith(app) && target.startsWith(app);
   return `import '${isAliased ? file.replace(app, '@') : path.relative(folder, file)}';`;

@@ -109,7 +109,7 @@ export const requestProgressSchema = z.object({
     .object({
       fields: z.array(requestFieldSchema),
       moveDate: replyDaySchema,
-      items: z.array(itemCountSchema),
+      items: z.array(itemCountSchema.extend({ size: z.enum(itemSizeIds).nullish() })),
     })
     .optional(),
   /** For the chosen partner, until `contactClosesAt`. */

@@ -128,7 +128,7 @@ export const requestEdits = pgTable(
     revision: integer().notNull(),
     fields: jsonb().$type<RequestField[]>().notNull(),
     moveDate: date().notNull(),
-    items: jsonb().$type<Pick<NewItem, 'catalogId' | 'qty'>[]>().notNull(),
+    items: jsonb().$type<Omit<NewItem, 'note'>[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.requestId, table.revision] })],
 );

@@ -87,7 +87,7 @@ export async function editRequest(
       .update(requests)
       .set({ ...details, revision: revision + 1, quoteDeadline: deadline, lapsesAt: deadline })
       .where(eq(requests.id, id));
-    const items = move.items.map(({ catalogId, qty }) => ({ catalogId, qty }));
+    const items = move.items.map(({ note, ...item }) => item);
     await tx.db.insert(requestEdits).values({ requestId: id, revision, fields, moveDate, items });
     await tellBidders(tx, request);
     return getCustomerRequest(tx, customerId, id);
