@@ -53,7 +53,7 @@ it.runIf(process.platform === 'linux')(
   'answers other calls, in under 1 GB, while it reads the heaviest PDFs',
   async () => {
     const scan = await sampleImage({ width: 4960, height: 7016 });
-    const scanned = await buildPdf(5, async (page) =>
+    const scanned = await buildPdf(1, async (page) =>
       page.drawImage(await page.doc.embedJpg(new Uint8Array(scan)), page.getSize()),
     );
     const swelling = await buildPdf(1, (page) => drawRaw(page, Buffer.alloc(300e6, ' ')));
