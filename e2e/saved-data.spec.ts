@@ -6,6 +6,7 @@ import path from 'node:path';
 import { builders } from '../apps/server/test/support/builders';
 import { startServer } from '../apps/server/test/support/server-process';
 import { button } from './flows/quote';
+import { DESKTOP } from './flows/verification';
 import { addresses, expect, expectAccessible, noWorker, test } from './support';
 
 const NAME = '남궁하늘';
@@ -193,7 +194,10 @@ test("an operator's lists show new items as they arrive, and on returning to the
 }) => {
   const { customer, partner, request } = await make.completedJob();
   const ask = (body: string) => customer.call('createInquiry', { body: { body } });
-  const page = await openAs(await make.operator(), '/operator/inquiries', noWorker);
+  const page = await openAs(await make.operator(), '/operator/inquiries', {
+    ...noWorker,
+    ...DESKTOP,
+  });
   await page.waitForLoadState('networkidle');
   await ask('화면을 보는 중에 온 문의예요.');
   await expect(shown(page, '화면을 보는 중에 온 문의예요.')).toBeVisible();

@@ -1,4 +1,7 @@
+import { lazy, Suspense, type ReactElement } from 'react';
 import routeFiles from 'route-files';
+
+import { Column, Spinner } from '@/components/ui';
 
 type Routes = ReturnType<typeof require.context>;
 
@@ -17,10 +20,27 @@ export async function fetchLaterRoutes(): Promise<Routes> {
   return all;
 }
 
-/** A route that is at hand is given at once, since React holds a promised one back for 300 ms. */
+/** Stands in for a route whose script has not come yet. The router itself would show a blank page. */
+function pendingRoute(file: string): { default: () => ReactElement } {
+  const Route = lazy(async () => (await fetchLaterRoutes())(file));
+  const waiting = (
+    <Column grow justify="center">
+      <Spinner />
+    </Column>
+  );
+  return {
+    default: () => (
+      <Suspense fallback={waiting}>
+        <Route />
+      </Suspense>
+    ),
+  };
+}
+
+/** A route that is at hand is given as it is, since React holds a lazy one back for 300 ms. */
 function load(file: string): unknown {
   if (first.keys().includes(file)) return first(file);
-  return all ? all(file) : fetchLaterRoutes().then((later) => later(file));
+  return all ? all(file) : pendingRoute(file);
 }
 
 /** The web's routes, in place of the router's own list, which makes a script of each. */
