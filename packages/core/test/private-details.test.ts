@@ -75,6 +75,8 @@ const HIDDEN: Record<PrivateKind, string[]> = {
     '«101-1203호»',
     '«샘플아파트 101동» 앞에 주차',
     '아파트 «101-1203»',
+    '래미안 «103-1502»예요',
+    '호수는 «502»입니다',
     '«Unit 1203», 12th floor',
   ],
   doorCode: [
@@ -91,6 +93,8 @@ const HIDDEN: Record<PrivateKind, string[]> = {
     '비번은 «#0909#» 이구요',
     '1층에서 «1203#4821» 누르세요',
     '«*4821#» 누르면 열려요',
+    'ㅂㅂ «0412»',
+    '1층 출입문 열쇠 누르고 «2580»',
     'Door code is «4821»',
   ],
   messenger: [
@@ -103,6 +107,10 @@ const HIDDEN: Record<PrivateKind, string[]> = {
     '텔레그램 «@sample_move»',
     '«@sample_move» 디엠',
     '카톡 «ｓａｍｐｌｅ７７»',
+    'ㅋㅌ «sample123» 으로 연락주세요',
+    'ㅋㅌㅇㅇㄷ «samplemove»',
+    '궁금한건 카톡으로 물어보세요 «sample_2»',
+    '까톡 아디 «sample77»',
     'KakaoTalk: «samplemove»',
     'my kakao id is «samplemove».',
   ],
@@ -112,6 +120,8 @@ const HIDDEN: Record<PrivateKind, string[]> = {
     '«sample ＠ example.com»',
     '«sample 골뱅이 example 닷 com»',
     '«sample골뱅이네이버닷컴»',
+    '«sample77 앳 네이버 점 컴» 으로 견적서 보내주세요',
+    '네이버 메일 «sample_81» 입니다',
     '«sample at example dot com»',
     '«01012345678@example.com»',
   ],
@@ -149,6 +159,11 @@ const HARMLESS = [
   '냉동 200, 계단 이동 2',
   '역삼동 3층에서 목동 12층으로',
   '우체국 5호 박스 10개, 100호 캔버스, 2호선 근처',
+  '그림 50호 2점, 100호 1점',
+  '폭 100-1200, 길이 850-1205',
+  '소파는 ㄱ자 2800*1600 ㅋㅋ 커요',
+  '카톡 PC로만 봐서 답 느려요',
+  '메일로 PDF 견적서 주세요',
   '현관 폭 900',
   '현관 1200 2100',
   '현관문 1000x2100',
@@ -253,10 +268,20 @@ test('a detail is found among any other sentences', () => {
 });
 
 // Patterns that backtrack without bound would take minutes here, and time the test out.
-test.each(['0', '공일공 ', '010에', '가', 'a', 'a.', 'a@', '비번 1', 'www..', '\u0301', '1 '])(
-  'a long run of %j is read to its end',
-  (run) => {
-    const note = `${run.repeat(50_000 / run.length)} 끝. sample@example.com`;
-    expect(found(note).at(-1)).toEqual(['mail', 'sample@example.com']);
-  },
-);
+test.each([
+  '0',
+  '공일공 ',
+  '010에',
+  '가',
+  'a',
+  'a.',
+  'a@',
+  '비번 1',
+  'www..',
+  '\u0301',
+  '1 ',
+  'ㅋㅌ',
+])('a long run of %j is read to its end', (run) => {
+  const note = `${run.repeat(50_000 / run.length)} 끝. sample@example.com`;
+  expect(found(note).at(-1)).toEqual(['mail', 'sample@example.com']);
+});

@@ -18,7 +18,8 @@ const DIGITS = new Map(
   DIGIT_ROWS.flatMap((row) => [...row].map((glyph, value) => [glyph, String(value)] as const)),
 );
 
-const PLAIN = /^[!-~가-힣]$/;
+/** Lone consonants stay for shorthand such as `ㅋㅌ`, but `ㅇ` is a zero. */
+const PLAIN = /^[!-~가-힣ㄱ-ㅆㅈ-ㅎ]$/;
 const MARKS = /[\u0300-\u036f\u20d0-\u20ff\ufe00-\ufe0f]/g;
 const FOREIGN = /[^!-~가-힣]+/g;
 
@@ -31,8 +32,8 @@ function foldCharacter(character: string): string {
 }
 
 /**
- * Reduces text to lower-case ASCII, whole Hangul syllables and single spaces, with `·` for anything
- * else. Patterns then meet one spelling of a digit or a letter, however it was typed.
+ * Reduces text to lower-case ASCII, Hangul and single spaces, with `·` for anything else.
+ * Patterns then meet one spelling of a digit or a letter, however it was typed.
  */
 export function fold(typed: string): Folded {
   const characters: string[] = [];

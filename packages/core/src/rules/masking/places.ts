@@ -18,7 +18,7 @@ const BUILDING = String.raw`[가-힣a-z\d]{1,12}(?:아파트|빌라|오피스텔
 // In `역삼1동` the digit belongs to the district's name.
 const BLOCK = String.raw`(?:(?<!\d)\d{1,4}(?<![가-힣]\d)|(?<![a-z])[a-z]|(?<![가-힣])[가나다라마]) ?동`;
 // Parcel boxes, canvases and subway lines are numbered with 호 too.
-const HO = ' ?호(?!선|차|기|텔|스|환| ?(?:박스|상자|캔버스|그림|액자))';
+const HO = ' ?호(?!선|차|기|텔|스|환| ?(?:박스|상자|캔버스|그림|액자|\\d ?점))';
 const DOOR = [
   String.raw`${BLOCK} ?(?:b|지하 ?)?\d{1,4}${HO}`,
   String.raw`${BLOCK} ?b?\d{3,4}${NO_MEASURE}`,
@@ -29,10 +29,12 @@ const DOOR = [
 export const places = [
   pattern('unit', `(?:${BUILDING})?(?:${DOOR})`),
   pattern('unit', String.raw`(?<![a-z])(?:unit|apt|room|suite)\.? ?#?\d{3,4}${NO_MEASURE}`),
+  pattern('unit', String.raw`(호[수실]${TIE})b?\d{3,4}${NO_MEASURE}`),
   pattern('street', `${ROAD}(?:${SIDE_ROAD}(?: ?${HOUSE})?| ?(?:지하 ?(?=\\d\\d))?${HOUSE})`),
   pattern('street', `(?:${DISTRICT}) ?(?:산 ?)?${HOUSE}|(?<!\\d)${NUMBER} ?번지`),
   pattern('street', `(?:(?<!\\d)${NUMBER},? )?${ROMAN_ROAD}(?:,? ${HOUSE})?`),
-  // `101-1203` could be a range, except right after an address.
+  // `101-1203` could be a range, except right after an address or where neither end is round.
+  pattern('unit', String.raw`(?<![\w-])[1-9](?:0[1-9]|1\d)-\d{1,2}0[1-9]${NO_MEASURE}`),
   pattern('unit', String.raw`(${CLAIMED},? |아파트 ?)\d{1,3}-\d{3,4}${NO_MEASURE}`),
 ];
 
@@ -40,7 +42,7 @@ export const places = [
 const KEY = '(?:[#*]|샵|별표?|우물 ?정|종|열쇠|호출)';
 const PRESSES = `(?!이사일)${DIGIT}(?:[ -]?(?:${KEY} ?)?(?:\\d|(?<![\\d#*] ?)${DIGIT})){3,15}`;
 const CODE = `(?:${KEY} ?){0,2}${PRESSES}${NO_MEASURE}(?:[#*]| ?${KEY}(?![가-힣]))?`;
-const PASSWORD = '비번|비밀 ?번호|패스워드|암호|(?:현관|출입|도어[락록]|키) ?(?:번호|코드)';
+const PASSWORD = '비번|ㅂㅂ|비밀 ?번호|패스워드|암호|(?:현관|출입|도어[락록]|키) ?(?:번호|코드)';
 const ENGLISH_PASSWORD = '(?<![a-z])(?:pass(?:word|code)|pw|pin|(?:door|gate|entry|entrance) code)';
 
 export const doorCodes = [
@@ -49,6 +51,7 @@ export const doorCodes = [
     'doorCode',
     String.raw`((?:${PASSWORD})[^\d\n.${CLAIMED}]{0,10}?)[#*]?[a-z]{0,8}\d{4,12}${NO_MEASURE}[#*]?`,
   ),
+  pattern('doorCode', `(${KEY} ?(?:버튼 ?)?누르(?:시?고|신 ?[뒤후]) ?)${CODE}`),
   // A door also has a width and a height.
   pattern(
     'doorCode',
