@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import { quoteCard } from './flows/comparison';
+import { expectStored } from './flows/drafts';
 import { button, noExtras, priceField } from './flows/quote';
 import { startSmallMove } from './flows/request';
 import {
+  beforeNextWrite,
   expect,
   expectAccessible,
   expectUnavailable,
+  failNextWrite,
   loseNextReply,
   noWorker,
   test,
@@ -36,7 +39,7 @@ test('a request is edited under three quotes: one is confirmed, one repriced, on
 
   const page = await openAs(customer);
   await startSmallMove(page);
-  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('small');
+  await expectStored(page, 'small');
   await page.goto(`/customer/requests/${id}/edit`);
   await expectUnavailable(button(page, 'No changes yet'));
   await addItem(page, 'Sofa');
@@ -45,11 +48,13 @@ test('a request is edited under three quotes: one is confirmed, one repriced, on
   await button(page, 'Save changes').click();
   await expect(page).toHaveURL(`/customer/requests/${id}`);
 
-  const first = await openAs(confirming, `/partner/requests/${id}`);
-  await expect(first.getByTestId('move-changes')).toContainText('Sofa 0 → 1');
+  const first = await openAs(confirming, `/partner/requests/${id}`, noWorker);
+  await expect(first.getByTestId('move-changes')).toContainText('Sofa: 1 added');
   await expect(first.getByTestId('move-changes')).toBeInViewport();
   await expectAccessible(first);
+  await loseNextReply(first, '**/quotes/*');
   await button(first, 'Confirm ₩250,000').click();
+  await expect(first.getByTestId('toast')).toContainText('can choose your quote again');
   await expect(first.getByTestId('own-quote')).toContainText('Submitted');
 
   const second = await openAs(repricing, `/partner/requests/${id}`);
@@ -82,20 +87,20 @@ test('an edit is sent only when it changes something, knowingly, and once', asyn
   await addItem(page, 'Sofa');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await failNextWrite(page, `**/requests/${id}`);
+  await button(page, 'Save changes').click();
+  await expect(button(page, 'Retry')).toBeVisible();
   await button(page, 'Edit: Belongings').click();
   await button(page, 'Remove one: Sofa').click();
   await button(page, 'Done').click();
   await expectUnavailable(button(page, 'No changes yet'));
 
   await addItem(page, 'Chair');
-  await page.route(`**/requests/${id}`, async (route) => {
-    if (route.request().method() === 'PATCH')
-      await customer.call('editRequest', { id, body: make.requestBody({ timeSlot: 'pm' }) });
-    await route.continue();
-  });
+  await beforeNextWrite(page, `**/requests/${id}`, () =>
+    customer.call('editRequest', { id, body: make.requestBody({ timeSlot: 'pm' }) }),
+  );
   await button(page, 'Save changes').click();
   await expect(page.getByText('edited on another device')).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
   await button(page, 'Use the latest').click();
   await expect(page.getByText(/Afternoon/).filter({ visible: true })).toBeVisible();
 
@@ -108,4 +113,22 @@ test('an edit is sent only when it changes something, knowingly, and once', asyn
     timeSlot: 'pm',
     items: [{}, {}, {}, { catalogId: 'chair' }],
   });
+});
+
+test('each request keeps its own unsaved edit', async ({ make, openAs }) => {
+  const customer = await make.customer();
+  const [first, second] = [await make.openRequest(customer), await make.openRequest(customer)];
+  const page = await openAs(customer, `/customer/requests/${first.id}/edit`);
+  await addItem(page, 'Sofa');
+  await expectStored(page, 'sofa');
+  await page.goto(`/customer/requests/${second.id}/edit`);
+  await addItem(page, 'Chair');
+  await expectStored(page, 'chair');
+
+  await page.goto(`/customer/requests/${first.id}/edit`);
+  await button(page, 'Save changes').click();
+
+  await expect(page).toHaveURL(`/customer/requests/${first.id}`);
+  const { items } = await customer.call('getRequest', { id: first.id });
+  expect(items).toMatchObject([{}, {}, {}, { catalogId: 'sofa' }]);
 });

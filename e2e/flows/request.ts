@@ -70,7 +70,7 @@ export async function reachBelongings(page: Page, move: Move = {}) {
 }
 
 /** From Home to the Review step. */
-export async function reachReview(page: Page, move: Move = {}) {
+async function reachReview(page: Page, move: Move = {}) {
   const { items = ['Bed', 'Fridge', 'Box'], wants = [], photo = false } = move;
   await reachBelongings(page, move);
   for (const item of items) await button(page, `Add ${item}`).click();

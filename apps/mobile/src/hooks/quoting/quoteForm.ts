@@ -81,8 +81,14 @@ export function rebased(typed: QuoteValues, before: QuoteValues, after: QuoteVal
   return { ...after, ...Object.fromEntries(changed.map((name) => [name, typed[name]])) };
 }
 
+export function isChoosable(quote: Quote | undefined): boolean {
+  return quote?.status === 'submitted' && !quote.outdated;
+}
+
 /** Whether the customer sees these very terms. */
 export function standsAt(quote: Quote | undefined, terms: QuoteTerms | undefined): boolean {
-  const isLive = quote?.status === 'submitted' && !quote.outdated;
-  return isLive && isSame(quoteTermsSchema.parse(quote), quoteTermsSchema.safeParse(terms).data);
+  return (
+    isChoosable(quote) &&
+    isSame(quoteTermsSchema.parse(quote), quoteTermsSchema.safeParse(terms).data)
+  );
 }

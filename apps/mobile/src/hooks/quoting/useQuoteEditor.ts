@@ -26,6 +26,8 @@ type QuoteEditor = {
   markMoveSeen: () => void;
   /** Why the last call was refused, while the newer record is still on its way. */
   refusal?: ErrorCode;
+  /** A new quote whose other answers are remembered. */
+  needsOnlyPrice: boolean;
   send: () => void;
   write: WriteStatus;
 };
@@ -91,6 +93,7 @@ export function useQuoteEditor(
     isMoveUnseen: seenRevision !== requestRevision,
     markMoveSeen: () => setSeenRevision(requestRevision),
     refusal: refused?.revisions === revisions ? refused.code : undefined,
+    needsOnlyPrice: !myQuote && usual.extraCharges !== null,
     send: () => void form.handleSubmit(write.run)(),
     write,
   };

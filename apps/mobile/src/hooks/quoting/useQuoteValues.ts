@@ -15,11 +15,16 @@ import {
 } from './quoteForm';
 
 const UNSENT = {
-  name: 'quote',
+  name: 'unsentQuotes',
   version: 1,
-  /** `basis` names the request, and the revision of the quote, that the values were typed over. */
-  schema: z.object({ basis: z.string(), values: quoteValuesSchema }),
+  /** Newest first. `revision` is that of the quote, if any, that the values were typed over. */
+  schema: z.array(
+    z.object({ requestId: z.string(), revision: z.number().optional(), values: quoteValuesSchema }),
+  ),
 };
+
+/** Forms that are never sent must not pile up on the device. */
+const MOST_KEPT = 10;
 
 export type QuoteForm = UseFormReturn<QuoteValues, unknown, QuoteTerms>;
 
@@ -28,26 +33,34 @@ export function useQuoteValues(
   request: MoveRequest,
   usual: UsualTerms,
 ): { form: QuoteForm; forget: () => void } {
-  const { draft, save, discard } = useDraft(UNSENT);
-  const basis = `${request.id}/${request.myQuote?.revision ?? ''}`;
+  const { draft, save } = useDraft(UNSENT);
+  const { id: requestId } = request;
+  const revision = request.myQuote?.revision;
   const starting = startingValues(request, usual);
-  const form = useSchemaForm(quoteFormSchema, {
-    defaultValues: draft?.basis === basis ? draft.values : starting,
-  });
+  const unsent = draft?.find((kept) => kept.requestId === requestId && kept.revision === revision);
+  const form = useSchemaForm(quoteFormSchema, { defaultValues: unsent?.values ?? starting });
 
-  const typedOver = useRef({ basis, starting });
+  function keep(values?: QuoteValues): void {
+    save((all = []) => {
+      const others = all.filter((kept) => kept.requestId !== requestId);
+      return values ? [{ requestId, revision, values }, ...others].slice(0, MOST_KEPT) : others;
+    });
+  }
+
+  const typedOver = useRef({ revision, starting });
   const follow = useEffectEvent(() => {
-    if (typedOver.current.basis === basis) return;
+    if (typedOver.current.revision === revision) return;
     form.reset(rebased(form.getValues(), typedOver.current.starting, starting));
-    typedOver.current = { basis, starting };
+    typedOver.current = { revision, starting };
   });
+  const onChange = useEffectEvent(keep);
   useEffect(() => {
     follow();
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => save({ basis, values }),
+      callback: ({ values }) => onChange(values),
     });
-  }, [basis, form, save]);
+  }, [revision, form]);
 
-  return { form, forget: discard };
+  return { form, forget: () => keep() };
 }

@@ -38,9 +38,13 @@ export function requestFrom(draft: MoveDraft): NewRequest | undefined {
   }).data;
 }
 
-/** Equal for two drafts that describe the same move. */
+/** Equal for two bodies that describe the same move, whatever else they carry. */
+export function bodyOf(move: unknown): string {
+  return JSON.stringify(newRequestSchema.safeParse(move).data ?? null);
+}
+
 export function bodyOfDraft(draft: MoveDraft): string {
-  return JSON.stringify(requestFrom(draft) ?? null);
+  return bodyOf(requestFrom(draft));
 }
 
 export function bodyOfRequest(request: MoveRequest): string {
@@ -49,7 +53,7 @@ export function bodyOfRequest(request: MoveRequest): string {
 
 /** What marks a draft as an edit of this request, at the revision that it now has. */
 export function editOf(request: MoveRequest): MoveDraft['editOf'] {
-  return { id: request.id, revision: request.revision, body: bodyOfRequest(request) };
+  return { revision: request.revision, body: bodyOfRequest(request) };
 }
 
 /** The request that one of the draft's unanswered posts made after all. */

@@ -49,8 +49,8 @@ export const moveDraftSchema = z.object({
   homeSize: z.string().default(''),
   /** The request that this draft was filled in from. */
   repostOf: z.string().optional(),
-  /** The request that this draft changes, and what it held at that revision. */
-  editOf: z.object({ id: z.string(), revision: z.number(), body: z.string() }).optional(),
+  /** The revision of the request that this draft changes, and what it held. */
+  editOf: z.object({ revision: z.number(), body: z.string() }).optional(),
   /** The bodies that got no answer. They share one Idempotency-Key, so at most one was taken. */
   sent: z
     .object({

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useDraft, type DraftKind } from '../forms/useDraft';
 import { blankDraft, moveDraftSchema, type MoveDraft } from './moveDraft';
 
@@ -7,7 +9,6 @@ const NEW: DraftKind<MoveDraft> = {
   schema: moveDraftSchema,
   blank: blankDraft,
 };
-const KINDS = { new: NEW, edit: { ...NEW, name: 'moveEdit' } };
 
 export type MoveDraftStore = {
   /** Its uploads go by this name. */
@@ -20,11 +21,15 @@ export type MoveDraftStore = {
   discard: () => void;
 };
 
-/** A new move, or the changes to an open one. Each is saved on the device at every change. */
-export function useMoveDraft(kind: keyof typeof KINDS = 'new'): MoveDraftStore {
-  const { draft, save, discard } = useDraft(KINDS[kind]);
+/** The new move, or the changes to the request `editedId`. Each is saved at every change. */
+export function useMoveDraft(editedId?: string): MoveDraftStore {
+  const kind = useMemo(
+    () => (editedId ? { ...NEW, name: `moveEdit:${editedId}` } : NEW),
+    [editedId],
+  );
+  const { draft, save, discard } = useDraft(kind);
   return {
-    name: KINDS[kind].name,
+    name: kind.name,
     draft: draft ?? blankDraft,
     isStarted: draft !== undefined,
     edit: (changes) =>

@@ -23,9 +23,9 @@ export function usePostMove(store: MoveDraftStore): {
 } {
   const { t } = useTranslation();
   const { draft, edit, discard } = store;
-  const edits = useMoveDraft('edit');
   const listed = useRecentRequests();
   const posted = findPosted(draft, listed);
+  const edits = useMoveDraft(posted?.id);
 
   function open({ id }: MoveRequest): void {
     router.dismissTo('/customer');

@@ -8,7 +8,7 @@ import { showToast } from '@/utils/toast';
 
 import { useWrite } from '../forms/useWrite';
 import { usePendingUploads, type PendingUpload } from '../uploads/usePendingUploads';
-import { bodyOfDraft, bodyOfRequest, editOf, requestFrom } from './moveBody';
+import { bodyOf, bodyOfDraft, bodyOfRequest, editOf, requestFrom } from './moveBody';
 import { draftFrom, type MoveDraft } from './moveDraft';
 import { pathOfStep, type Step } from './moveSteps';
 import { noteRefusal } from './refusal';
@@ -30,15 +30,13 @@ export type RequestEdit = {
 
 export function useRequestEdit(request: MoveRequest): RequestEdit {
   const { t } = useTranslation();
-  const store = useMoveDraft('edit');
   const { id, revision } = request;
+  const store = useMoveDraft(id);
   const begunAt = store.draft.editOf;
   const current = bodyOfRequest(request);
   const wanted = bodyOfDraft(store.draft);
   const pending = usePendingUploads(store.name);
-  // One edit is kept at a time, so the stored one may be another request's.
-  const isOwn = begunAt?.id === id;
-  const isChanged = isOwn && wanted !== begunAt.body && wanted !== current;
+  const isChanged = begunAt !== undefined && wanted !== begunAt.body && wanted !== current;
   const draft = isChanged ? store.draft : { ...draftFrom(request), editOf: editOf(request) };
 
   function leave(): void {
@@ -53,7 +51,11 @@ export function useRequestEdit(request: MoveRequest): RequestEdit {
 
   const write = useWrite(useEditRequestMutation(), {
     onDone,
-    lostReply: { isDone: () => wanted === current, onDone },
+    lostReply: {
+      // A customer who has changed more since is not done, whatever became of that call.
+      isDone: ({ body }) => bodyOf(body) === current && wanted === current,
+      onDone,
+    },
     onFailed(failure) {
       const step = noteRefusal(store, failure);
       if (step) router.push(pathOfStep(step, id));
@@ -64,14 +66,13 @@ export function useRequestEdit(request: MoveRequest): RequestEdit {
   return {
     draft,
     isChanged,
-    pending: isOwn ? pending : [],
+    pending,
     conflict:
       draft.editOf?.revision === revision
         ? undefined
         : { keepMine: () => store.edit({ editOf: editOf(request) }), takeTheirs: store.discard },
     openStep(step): void {
       write.dismiss();
-      if (!isOwn) store.discard();
       store.replace(draft);
       router.push(pathOfStep(step, id));
     },

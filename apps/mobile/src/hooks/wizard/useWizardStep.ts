@@ -30,7 +30,7 @@ export type WizardStep = MoveDraftStore & {
 /** Each step is a route of its own, so every way of going back leads to the one before. */
 export function useWizardStep(step: Step): WizardStep {
   const { edit: editedId } = useLocalSearchParams<{ edit?: string }>();
-  const store = useMoveDraft(editedId ? 'edit' : 'new');
+  const store = useMoveDraft(editedId);
   const now = useNow();
   const { draft } = store;
   const position = steps.indexOf(step);
@@ -39,7 +39,7 @@ export function useWizardStep(step: Step): WizardStep {
 
   // Judged on arrival only: sending empties the draft while the steps are still closing.
   const [detour] = useState(() => {
-    if (editedId) return draft.editOf?.id === editedId && step !== 'review' ? undefined : review;
+    if (editedId) return store.isStarted && step !== 'review' ? undefined : review;
     const unfinished = firstUnfinishedStep(draft, now);
     return steps.indexOf(unfinished) < position ? pathOfStep(unfinished) : undefined;
   });

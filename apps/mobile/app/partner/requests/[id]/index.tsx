@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { CompleteButton } from '@/components/business/quoting/CompleteButton';
-import { ConfirmQuoteButton } from '@/components/business/quoting/ConfirmQuoteButton';
+import { ConfirmOrReprice } from '@/components/business/quoting/ConfirmOrReprice';
 import { CustomerContact } from '@/components/business/quoting/CustomerContact';
+import { DayHeading } from '@/components/business/quoting/DayHeading';
 import { GateNotice } from '@/components/business/quoting/GateNotice';
 import { JobActions } from '@/components/business/quoting/JobActions';
 import { MoveChanges } from '@/components/business/quoting/MoveChanges';
@@ -16,24 +17,28 @@ import { WithdrawButton } from '@/components/business/quoting/WithdrawButton';
 import { Countdown } from '@/components/business/request/Countdown';
 import { MoveSummary } from '@/components/business/request/MoveSummary';
 import { QueryView, Screen, shownData } from '@/components/layout';
-import { Button, Notice, Row, Text } from '@/components/ui';
+import { Button, Notice, Row, TapGuard, Text } from '@/components/ui';
 import { useNow } from '@/contexts/clock';
-import { useWithdrawQuote } from '@/hooks/quoting/useQuoteWrites';
+import { useConfirmQuote, useWithdrawQuote } from '@/hooks/quoting/useQuoteWrites';
 import { useGetRequestQuery, useGetVerificationQuery } from '@/store';
 
 function useMainAction(request: MoveRequest | undefined): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
+  const confirmation = useConfirmQuote(request);
   if (!request) return null;
   const { id, actions, myQuote } = request;
   const openForm = (): void => router.push(`/partner/requests/${id}/quote`);
 
   if (myQuote && actions.includes('confirmQuote')) {
     return (
-      <Row align="stretch">
-        <Button needsNetwork variant="secondary" label={t('quotes.reprice')} onPress={openForm} />
-        <ConfirmQuoteButton quote={myQuote} requestRevision={request.revision} />
-      </Row>
+      <TapGuard watch={request.revision}>
+        <ConfirmOrReprice
+          priceKrw={myQuote.priceKrw}
+          confirmation={confirmation}
+          onReprice={openForm}
+        />
+      </TapGuard>
     );
   }
   if (actions.includes('quote'))
@@ -49,6 +54,7 @@ function Details({ request }: { request: MoveRequest }): ReactElement {
   const { myQuote, actions, quoteCount } = request;
   const withdrawal = useWithdrawQuote(myQuote);
   const isOpen = request.status === 'open';
+  const isChosen = myQuote?.id === request.chosenQuoteId;
   const mayWithdraw = actions.includes('withdrawQuote');
   return (
     <>
@@ -65,12 +71,13 @@ function Details({ request }: { request: MoveRequest }): ReactElement {
         <Notice tone="warning" message={t('problems.move_not_served')} />
       )}
       <SameDayNotice request={request} />
+      {isChosen && request.status === 'matched' && <DayHeading day={request.moveDate} />}
       <CustomerContact customer={request.customer} />
       {myQuote && <OwnQuote quote={myQuote} request={request} />}
       <MoveSummary move={request} />
       {isOpen && <Notice icon="lock-closed" message={t('quotes.masked')} />}
       {mayWithdraw && myQuote?.outdated && <WithdrawButton {...withdrawal} />}
-      {myQuote?.id === request.chosenQuoteId && <JobActions request={request} />}
+      {isChosen && <JobActions request={request} />}
     </>
   );
 }

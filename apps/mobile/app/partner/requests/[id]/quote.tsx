@@ -21,7 +21,7 @@ export default function QuoteForm(): ReactElement {
   if (request && profile)
     return <QuoteEditor request={request} vehicleType={profile.vehicleType} back={back} />;
   return (
-    <Screen title={t('quotes.yours')} back={back}>
+    <Screen title={t('quotes.formTitle')} back={back}>
       <MissingData query={request ? verification : query} />
     </Screen>
   );

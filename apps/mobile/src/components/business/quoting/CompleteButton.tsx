@@ -15,14 +15,13 @@ export function CompleteButton({ request }: { request: MoveRequest }): ReactElem
   const isEarly = isBeforeMove(moveDate, useNow());
   const { write, send } = useCompleteJob(id);
   const day = format.day(moveDate);
-  const route = `${format.region(request.origin)} → ${format.region(request.destination)}`;
   return (
     <ConfirmButton
       compact={isEarly}
       variant={isEarly ? 'plain' : 'primary'}
       label={t('quotes.complete')}
       question={t('quotes.completeQuestion')}
-      message={`${route}\n${[day, customer?.displayName].filter(Boolean).join(' · ')}`}
+      message={`${format.route(request)}\n${[day, customer?.displayName].filter(Boolean).join(' · ')}`}
       write={write}
       onConfirm={send}
     >

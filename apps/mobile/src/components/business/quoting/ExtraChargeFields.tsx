@@ -55,7 +55,7 @@ export function ExtraChargeFields({ form }: { form: QuoteForm }): ReactElement {
           form={form}
           name={`extraCharges.${index}.priceKrw`}
           label={t('quotes.chargeAmount', { name: t(`terms.extraCharge.${kind}`) })}
-          placeholder="20000"
+          example={20_000}
         />
       ))}
     </TitledGroup>

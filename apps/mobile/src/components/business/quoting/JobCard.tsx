@@ -2,7 +2,7 @@ import type { Job } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption, Card, Column, Divider, IconTile, Row, Tappable, Text } from '@/components/ui';
+import { Card, Column, Divider, IconTile, Row, Tappable, Text } from '@/components/ui';
 import { tones } from '@/design-system';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -18,27 +18,31 @@ export function JobCard({ job, onPress }: { job: Job; onPress: () => void }): Re
   const { request } = job;
   const { label, tone, icon } = quoteStanding(job, request, t);
   const customer = request.status === 'matched' ? request.customer : undefined;
+  const loss = lossText(job, request, t);
   const slot = t(`terms.timeSlot.${request.timeSlot}`);
 
   return (
     <Card testID={`job-${request.id}`} accent={customer && 'success'}>
       <Tappable onPress={() => onPress()}>
         <Column>
-          <Row gap="md">
+          <Row gap="md" align="flex-start">
             <IconTile icon={icon} tone={tone} />
-            <Caption variant="bodyStrong" ink={tones[tone].ink} title={label} detail={slot} />
-            <Text variant="figure">{format.won(job.priceKrw)}</Text>
+            <Column grow gap="none">
+              <Row wrap gap="xs" justify="space-between">
+                <Text variant="bodyStrong" ink={tones[tone].ink}>
+                  {label}
+                </Text>
+                <Text variant="figure">{format.won(job.priceKrw)}</Text>
+              </Row>
+              <Text variant="small">{customer ? slot : `${slot} · ${format.route(request)}`}</Text>
+              {loss ? (
+                <Text variant="small" ink="secondary">
+                  {loss}
+                </Text>
+              ) : null}
+            </Column>
           </Row>
-          {customer ? (
-            <RouteLines request={request} />
-          ) : (
-            <Row>
-              <Caption
-                title={`${format.region(request.origin)} → ${format.region(request.destination)}`}
-                detail={lossText(job, request, t)}
-              />
-            </Row>
-          )}
+          {customer && <RouteLines request={request} />}
         </Column>
       </Tappable>
       {customer && (

@@ -1,11 +1,10 @@
-import { itemCount, type MoveRequest, type RequestField } from '@moving-quotes/core';
+import type { MoveRequest, RequestField } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FactRow, Text } from '@/components/ui';
+import { itemChanges, type ItemChange } from '@/hooks/quoting/itemChanges';
 import { useFormat } from '@/i18n/useFormat';
-
-type Changes = NonNullable<MoveRequest['changesSinceQuote']>;
 
 /** What the customer has changed since the mover's quote, each part as it now stands. */
 export function MoveChanges({ request }: { request: MoveRequest }): ReactElement | null {
@@ -14,14 +13,11 @@ export function MoveChanges({ request }: { request: MoveRequest }): ReactElement
   const before = request.changesSinceQuote;
   if (!before) return null;
 
-  function itemChanges(earlier: Changes['items']): string[] {
-    const ids = new Set([...request.items, ...earlier].map((item) => item.catalogId));
-    return [...ids].flatMap((id) => {
-      const [was, is] = [earlier, request.items].map((items) =>
-        itemCount(items.filter((item) => item.catalogId === id)),
-      );
-      return was === is ? [] : `${format.item(id)} ${was} → ${is}`;
-    });
+  function describe({ catalogId, was, now, newSizes }: ItemChange): string {
+    const name = [format.item(catalogId), ...newSizes.map(format.size)].join(' · ');
+    if (was === now) return t('quotes.changes.resized', { name });
+    if (now === 0) return t('quotes.changes.dropped', { name });
+    return t(was === 0 ? 'quotes.changes.added' : 'quotes.changes.recounted', { name, was, now });
   }
 
   const { origin, destination, wants, homeSizePyeong } = request;
@@ -31,7 +27,9 @@ export function MoveChanges({ request }: { request: MoveRequest }): ReactElement
     destination: `${format.region(destination)}\n${format.access(destination)}`,
     moveDate: `${format.day(before.moveDate)} → ${format.day(request.moveDate)}`,
     timeSlot: t(`terms.timeSlot.${request.timeSlot}`),
-    items: itemChanges(before.items).join('\n') || t('quotes.changes.itemDetails'),
+    items:
+      itemChanges(before.items, request.items).map(describe).join('\n') ||
+      t('quotes.changes.itemDetails'),
     photoUrls: t('quotes.changes.photoCount', { count: request.photoUrls.length }),
     wants: wants.length > 0 ? format.services(wants) : undefined,
     note: request.note ?? undefined,

@@ -1,4 +1,4 @@
-import { priceInWords, readPrice } from '@moving-quotes/core';
+import { groupDigits, priceInWords, readPrice } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +13,15 @@ type Props = {
   form: QuoteForm;
   name: 'priceKrw' | `extraCharges.${number}.priceKrw`;
   label: string;
-  placeholder: string;
+  /** An amount to show while the field is empty. */
+  example: number;
+  autoFocus?: boolean;
   /** Shown until there is an amount to echo. */
   hint?: string;
 };
 
 /** An amount in won, echoed in words. A number pad has no 만, so the field has a key for it. */
-export function PriceField({ form, name, hint, ...field }: Props): ReactElement {
+export function PriceField({ form, name, example, hint, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
@@ -31,6 +33,7 @@ export function PriceField({ form, name, hint, ...field }: Props): ReactElement 
       control={form.control}
       name={name}
       inputMode="numeric"
+      placeholder={t('quotes.example', { amount: groupDigits(example) })}
       hint={
         price
           ? t('quotes.priceEcho', { words: priceInWords(price), price: format.won(price) })

@@ -1,4 +1,4 @@
-import type { MoveRequest, Quote, VehicleType } from '@moving-quotes/core';
+import { itemCount, type MoveRequest, type Quote, type VehicleType } from '@moving-quotes/core';
 import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +37,12 @@ export function QuoteEditor({ request, vehicleType, back }: Props): ReactElement
   const { form, liveQuote, savedMeanwhile, refusal } = editor;
   const [showsMove, setShowsMove] = useState(false);
 
+  const facts = [
+    format.day(request.moveDate),
+    t('requests.items', { count: itemCount(request.items) }),
+    format.distance(request),
+  ];
+
   function closeMove(): void {
     editor.markMoveSeen();
     setShowsMove(false);
@@ -61,16 +67,16 @@ export function QuoteEditor({ request, vehicleType, back }: Props): ReactElement
   );
 
   return (
-    <Screen title={t('quotes.yours')} back={back} footer={footer}>
+    <Screen title={t('quotes.formTitle')} back={back} footer={footer}>
       <ItemRow
         icon="cube"
-        title={`${format.region(request.origin)} → ${format.region(request.destination)}`}
-        detail={`${format.day(request.moveDate)} · ${format.distance(request)}`}
+        title={format.route(request)}
+        detail={facts.join(' · ')}
         onPress={() => setShowsMove(true)}
       />
       <SameDayNotice request={request} />
       <MoveChanges request={request} />
-      <QuoteFields form={form} wants={request.wants} />
+      <QuoteFields form={form} wants={request.wants} focusesPrice={editor.needsOnlyPrice} />
       {liveQuote && <WithdrawButton {...withdrawal} />}
       <Sheet
         visible={showsMove}

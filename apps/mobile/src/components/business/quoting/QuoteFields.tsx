@@ -11,7 +11,9 @@ import { CrewFields } from './CrewFields';
 import { ExtraChargeFields } from './ExtraChargeFields';
 import { PriceField } from './PriceField';
 
-export function QuoteFields({ form, wants }: { form: QuoteForm; wants: Service[] }): ReactElement {
+type Props = { form: QuoteForm; wants: Service[]; focusesPrice: boolean };
+
+export function QuoteFields({ form, wants, focusesPrice }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { control } = form;
@@ -27,7 +29,8 @@ export function QuoteFields({ form, wants }: { form: QuoteForm; wants: Service[]
         form={form}
         name="priceKrw"
         label={t('quotes.price')}
-        placeholder="250000"
+        example={250_000}
+        autoFocus={focusesPrice}
         hint={t('quotes.priceHint')}
       />
       <ExtraChargeFields form={form} />

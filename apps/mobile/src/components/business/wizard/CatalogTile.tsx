@@ -1,7 +1,7 @@
 import { limits } from '@moving-quotes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
 import { corners, sizes, space, usePalette } from '@/design-system';
@@ -12,16 +12,21 @@ import { CatalogIcon } from '../request/CatalogIcon';
 
 type Props = { item: Line; onChange: (item: Line) => void };
 
-/** A quarter of the catalog's width. Each tap adds one. */
+/** What the longest name needs, with its share of the screen's margins. */
+const LEAST_WIDTH = 80;
+
+/** Four to a row, or fewer where text is large. Each tap adds one. */
 export function CatalogTile({ item, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const name = useFormat().item(item.catalogId);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(4, Math.max(2, Math.floor(width / fontScale / LEAST_WIDTH)));
   const colors = item.qty
     ? { borderColor: palette.brand, backgroundColor: palette.brandTint }
     : { borderColor: palette.line, backgroundColor: palette.surface };
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
       <Tappable
         aria-label={t('wizard.addItem', { name })}
         disabled={item.qty >= limits.itemQuantity}
@@ -45,7 +50,7 @@ export function CatalogTile({ item, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%', padding: space.xs },
+  cell: { padding: space.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -2,7 +2,15 @@ import { catalog, limits } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption, ChoiceChip, Column, IconButton, QuantityStepper, Row } from '@/components/ui';
+import {
+  Caption,
+  ChoiceChip,
+  Column,
+  IconButton,
+  QuantityStepper,
+  Row,
+  Text,
+} from '@/components/ui';
 import type { Line } from '@/hooks/wizard/moveDraft';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -18,7 +26,6 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
   const { sizes } = catalog[item.catalogId];
   const [hasNoteField, setHasNoteField] = useState(item.note !== '');
   const noteLabel = t('wizard.note', { name });
-  const sizeHint = sizes && t(item.qty > 1 ? 'wizard.largestSize' : 'wizard.sizeHint');
 
   return (
     <Column gap="sm">
@@ -26,7 +33,7 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
         <Caption
           variant="bodyStrong"
           title={name}
-          detail={item.qty >= limits.itemQuantity ? t('problems.quantity_range') : sizeHint}
+          detail={item.qty >= limits.itemQuantity ? t('problems.quantity_range') : undefined}
         />
         {!hasNoteField && (
           <IconButton
@@ -44,17 +51,22 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
         />
       </Row>
       {sizes && (
-        <Row wrap role="radiogroup" aria-label={t('wizard.size', { name })}>
-          {sizes.map((size) => (
-            <ChoiceChip
-              key={size}
-              role="radio"
-              label={format.size(size)}
-              selected={item.size === size}
-              onPress={() => onChange({ ...item, size: item.size === size ? undefined : size })}
-            />
-          ))}
-        </Row>
+        <>
+          <Text variant="small" ink="secondary">
+            {t(item.qty > 1 ? 'wizard.largestSize' : 'wizard.sizeHint')}
+          </Text>
+          <Row wrap role="radiogroup" aria-label={t('wizard.size', { name })}>
+            {sizes.map((size) => (
+              <ChoiceChip
+                key={size}
+                role="radio"
+                label={format.size(size)}
+                selected={item.size === size}
+                onPress={() => onChange({ ...item, size: item.size === size ? undefined : size })}
+              />
+            ))}
+          </Row>
+        </>
       )}
       {hasNoteField && (
         <NoteField

@@ -57,7 +57,7 @@ export function RequestEditor({ request }: { request: MoveRequest }): ReactEleme
           <Conflict {...conflict} />
         ) : (
           <TapGuard watch={quoteCount}>
-            {quoteCount > 0 && (
+            {isChanged && quoteCount > 0 && (
               <Notice tone="warning" message={t('wizard.edit.outdates', { count: quoteCount })} />
             )}
             <PendingPhotosNotice pending={pending} />

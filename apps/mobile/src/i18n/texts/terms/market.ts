@@ -113,9 +113,9 @@ export const market = bilingual({
       lost: '미선택',
     },
     lossReason: {
-      other_chosen: '고객이 다른 업체를 선택했어요.',
+      other_chosen: '다른 견적으로 예약이 확정됐어요.',
       request_cancelled: '요청이 취소됐어요.',
-      request_expired: '고객이 기간 안에 업체를 고르지 않았어요.',
+      request_expired: '예약 없이 요청이 마감됐어요.',
     },
     cancelReason: {
       customer: '고객이 이사를 취소했어요.',
