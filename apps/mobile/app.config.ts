@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Moving Quotes',
   slug: 'moving-quotes',
   scheme: 'movingquotes',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',

@@ -161,7 +161,7 @@ async function choose() {
   await tap(DISTRICT);
   await see(/250,000/);
   await tap(t('comparison.chooseNamed', { name: BUSINESS }));
-  await tap(t('comparison.choose'));
+  await tap(t('comparison.confirmChoice'));
   await see(t('terms.requestStatus.matched'));
 }
 
@@ -180,7 +180,8 @@ test('apply, approve, request, quote and choose, on one phone', async () => {
   await signIn(phones.operator);
   await approve();
   await tap(t('common.back'));
-  await tap(t('tabs.settings'));
+  await openTab(t('tabs.more'));
+  await tap(startingWith(t('tabs.settings')));
   await tap(t('settings.signOut'));
 
   await signUp('customer', phones.customer, '김하늘');

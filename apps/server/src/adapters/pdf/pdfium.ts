@@ -82,7 +82,9 @@ export async function startPdfium(): Promise<Pdfium> {
         return grow(bytes);
       };
       const env = { ...imports.env, emscripten_resize_heap };
-      void WebAssembly.instantiate(module, { ...imports, env }).then(receive);
+      void WebAssembly.instantiate(module, { ...imports, env }).then((instance) =>
+        receive(instance as never),
+      );
       return {};
     },
   });
