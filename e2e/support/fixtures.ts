@@ -33,7 +33,7 @@ interface TestFixtures {
   pageErrors: string[];
 }
 
-/** The server as it was built, which starts several times faster than its source. */
+/** The server as it was built, which starts without compiling its source. */
 export const startBuiltServer = (env: Record<string, string>) =>
   startServer({ command: BUNDLED_CLI, env });
 

@@ -103,7 +103,7 @@ export const comparison = bilingual({
     unoffered_one: '1 service that no quote includes',
     unoffered_other: '{{count}} services that no quote includes',
     gap: '{{amount}} above the lowest',
-    gapOfBest: '{{amount}} above the lowest quote',
+    gapOfBest: '{{amount}} above the lowest',
     leavesOut: 'Not included: {{services}}',
     mayCostMore: 'You may pay more on moving day',
     compare: 'Compare',
@@ -185,7 +185,7 @@ export const comparison = bilingual({
       },
       completedEarly: {
         title: '업체가 이사를 완료 처리했어요',
-        detail: '이사 예정일은 {{day}}이에요. 아직 이사 전이라면 후기를 쓰기 전에 알려 주세요.',
+        detail: '{{day}} 예정인 이사예요. 아직 이사 전이라면 후기를 쓰기 전에 알려 주세요.',
       },
       suspended: {
         title: '업체 이용이 정지됐어요',

@@ -1,7 +1,7 @@
 import type { ReceivedQuote } from '@moving-quotes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
@@ -31,19 +31,19 @@ export function QuoteHeader({ quote, children }: Props): ReactElement {
           {!partner.former && <Icon name="chevron-forward" size="small" ink="secondary" />}
         </Row>
         <Text
-          style={styles.price}
+          style={styles.atEnd}
           variant="figure"
           ink={quote.lossReason || quote.outdated ? 'secondary' : 'text'}
         >
           {format.won(quote.priceKrw)}
         </Text>
       </Row>
-      <Row wrap gap="none" justify="space-between">
+      <Row wrap gap="none">
         <Row wrap style={[styles.line, styles.part]}>
           <RatingLine partner={partner} />
           <TrustMarks partner={partner} />
         </Row>
-        {children}
+        <View style={styles.atEnd}>{children}</View>
       </Row>
     </PartnerLink>
   );
@@ -51,6 +51,6 @@ export function QuoteHeader({ quote, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  price: { marginLeft: 'auto' },
+  atEnd: { maxWidth: '100%', marginLeft: 'auto' },
   part: { maxWidth: '100%' },
 });
