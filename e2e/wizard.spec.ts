@@ -304,9 +304,11 @@ test('Home explains the cap, and a cancelled request can be posted again', async
   await customer.call('cancelRequest', { id: earlier.id });
   await startSmallMove(page);
   await expect(heading(page, 'Addresses')).toBeVisible();
+  await expectStored(page, 'flexible');
   await page.goto(`/customer/new?from=${earlier.id}`);
   await page.getByRole('dialog').getByRole('button', { name: 'Replace' }).click();
   await expect(page).toHaveURL('/customer/new/review');
+  await expectStored(page, 'repostOf');
   // The same link again carries on with that draft, and asks nothing.
   await page.goto(`/customer/new?from=${earlier.id}`);
   await expect(page).toHaveURL('/customer/new/review');

@@ -108,6 +108,7 @@ export const quotes = bilingual({
     complete: 'Mark completed',
     completeQuestion: 'Is this move finished?',
     completeDetail: 'The customer can then review you. You cannot undo this.',
+    notYet: 'Not yet',
     completed: 'The move is marked completed.',
     early: 'This move is not until {{day}}',
     earlyDetail:
@@ -246,6 +247,7 @@ export const quotes = bilingual({
     complete: '이사 완료하기',
     completeQuestion: '이사를 마치셨나요?',
     completeDetail: '완료하면 고객이 후기를 남길 수 있고, 되돌릴 수 없어요.',
+    notYet: '아직이에요',
     completed: '이사를 완료했어요. 수고하셨어요.',
     early: '{{day}}에 예정된 이사예요',
     earlyDetail:

@@ -22,6 +22,7 @@ export function CompleteButton({ request }: { request: MoveRequest }): ReactElem
       label={t('quotes.complete')}
       question={t('quotes.completeQuestion')}
       message={`${format.route(request)}\n${[day, customer?.displayName].filter(Boolean).join(' · ')}`}
+      cancelLabel={t('quotes.notYet')}
       write={write}
       onConfirm={send}
     >

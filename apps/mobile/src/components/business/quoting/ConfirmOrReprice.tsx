@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '@/components/ui';
+import { Button, Column, Row, useIsLargeText } from '@/components/ui';
 import type { Action } from '@/hooks/quoting/useJobWrites';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -12,10 +12,18 @@ export function ConfirmOrReprice({ priceKrw, confirmation, onReprice }: Props): 
   const { t } = useTranslation();
   const price = useFormat().won(priceKrw);
   const { write, send } = confirmation;
+  // Side by side, large text would break the price over two lines.
+  const isStacked = useIsLargeText();
+  const Stack = isStacked ? Column : Row;
   return (
-    <Row align="stretch">
+    <Stack gap="sm" align="stretch">
       <Button needsNetwork variant="secondary" label={t('quotes.reprice')} onPress={onReprice} />
-      <Button grow label={t('quotes.confirm', { price })} write={write} onPress={send} />
-    </Row>
+      <Button
+        grow={!isStacked}
+        label={t('quotes.confirm', { price })}
+        write={write}
+        onPress={send}
+      />
+    </Stack>
   );
 }

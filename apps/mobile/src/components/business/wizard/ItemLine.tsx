@@ -1,16 +1,9 @@
 import { catalog, limits } from '@moving-quotes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import {
-  Caption,
-  ChoiceChip,
-  Column,
-  IconButton,
-  QuantityStepper,
-  Row,
-  Text,
-} from '@/components/ui';
+import { ChoiceChip, Column, IconButton, QuantityStepper, Row, Text } from '@/components/ui';
 import type { Line } from '@/hooks/wizard/moveDraft';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -29,27 +22,30 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
 
   return (
     <Column gap="sm">
-      <Row>
-        <Caption
-          variant="bodyStrong"
-          title={name}
-          detail={item.qty >= limits.itemQuantity ? t('problems.quantity_range') : undefined}
-        />
-        {!hasNoteField && (
-          <IconButton
-            icon="create-outline"
-            ink="secondary"
-            label={noteLabel}
-            onPress={() => setHasNoteField(true)}
+      <Row wrap>
+        <Text variant="bodyStrong">{name}</Text>
+        <Row style={styles.controls}>
+          {!hasNoteField && (
+            <IconButton
+              icon="create-outline"
+              ink="secondary"
+              label={noteLabel}
+              onPress={() => setHasNoteField(true)}
+            />
+          )}
+          <QuantityStepper
+            name={name}
+            value={item.qty}
+            max={limits.itemQuantity}
+            onChange={(qty) => onChange({ ...item, qty })}
           />
-        )}
-        <QuantityStepper
-          name={name}
-          value={item.qty}
-          max={limits.itemQuantity}
-          onChange={(qty) => onChange({ ...item, qty })}
-        />
+        </Row>
       </Row>
+      {item.qty >= limits.itemQuantity && (
+        <Text variant="small" ink="secondary">
+          {t('problems.quantity_range')}
+        </Text>
+      )}
       {sizes && (
         <>
           <Text variant="small" ink="secondary">
@@ -80,3 +76,5 @@ export function ItemLine({ item, onChange }: Props): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ controls: { marginLeft: 'auto' } });
