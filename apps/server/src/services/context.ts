@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 import type { Instant } from '@moving-quotes/core';
 import type { Logger } from 'pino';
 import type { Database, Db } from '../db/database';
@@ -37,8 +37,8 @@ export function createContext(parts: {
   now: () => Instant;
 }): Context {
   const { database, settings, log, hashKey, now } = parts;
-  const hash = (text: string): string =>
-    createHmac('sha256', hashKey).update(text).digest('base64url');
+  const key = createSecretKey(hashKey, 'utf8');
+  const hash = (text: string): string => createHmac('sha256', key).update(text).digest('base64url');
   const listeners: EventListener[] = [];
   const raise = (event: DomainEvent): void => listeners.forEach((listener) => listener(event));
 

@@ -27,6 +27,7 @@ export function quoteView(
 ): Quote {
   const lapsed =
     request.status === 'expired' && nextState(quoteLifecycle, quote.status, 'lose', 'system');
+  const createdAt = iso(quote.createdAt);
   return {
     id: quote.id,
     requestId: quote.requestId,
@@ -41,7 +42,7 @@ export function quoteView(
     status: lapsed || quote.status,
     lossReason: lapsed ? 'request_expired' : quote.lossReason,
     revision: quote.revision,
-    createdAt: iso(quote.createdAt),
-    updatedAt: iso(quote.updatedAt),
+    createdAt,
+    updatedAt: quote.updatedAt === quote.createdAt ? createdAt : iso(quote.updatedAt),
   };
 }

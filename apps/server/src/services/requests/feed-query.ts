@@ -2,18 +2,18 @@ import { quoteStatusesWhere, type Day, type Instant, type MoveType } from '@movi
 import { and, between, getTableColumns, not, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { hiddenArg, listArg, prepared } from '../../db/hot-statements';
-import { packed, packedIfJoined } from '../../db/packed';
+import { packedRows } from '../../db/packed';
 import { PAGE_LIMIT } from '../../db/paging';
 import { provinceIn, quotes, requests } from '../../db/schema';
 import { ownQuote, type QuoteRecord } from '../quotes/view';
 import { oneOf, servesDistrictIn, takesQuotes } from '../sql-rules';
-import { isBookedThatDay } from './partner-view';
+import { bookedJobsOf } from './partner-view';
 
 /** All that a page reads afresh. The rest of a listing changes only with its revision. */
-export interface FeedRow {
-  live: { id: string; revision: number; quoteCount: number };
-  quote: QuoteRecord | null;
-  bookedThatDay: boolean;
+export interface LivePage {
+  rows: { id: string; revision: number; quoteCount: number }[];
+  ownQuotes: QuoteRecord[];
+  bookings: { moveDate: Day }[];
 }
 
 export type FeedArgs = {
@@ -34,7 +34,10 @@ const { id, revision, quoteCount, originRegion: origin, destinationRegion: desti
 const partnerId = hiddenArg('partnerId', quotes.partnerId);
 const isServed = (end: Column): SQL => servesDistrictIn(listArg('regions', end), end);
 // `offset 0` keeps this a probe for each row, and not a read of the partner's whole history.
-const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${oneOf(quotes.status, quoteStatusesWhere(({ listed }) => listed))} offset 0)`;
+const isUnquoted = sql`not exists (select from ${quotes} where ${ownQuote(partnerId)} and ${oneOf(
+  quotes.status,
+  quoteStatusesWhere(({ listed }) => listed),
+)} offset 0)`;
 
 const isOnOffer = and(
   takesQuotes(hiddenArg('now', requests.lapsesAt)),
@@ -56,30 +59,34 @@ const unestimated = (filter: SQL | undefined): SQL => sql`case when ${filter} th
 /** The next page of each served region at one end of the move, read in order from an index. */
 function servedAt(end: Column, condition: SQL | undefined): SQL[] {
   const pagesOf = (codes: SQL, region: Column | SQL): SQL => sql`
-    select page.* from unnest(${codes}) as code, lateral (
-      select id, revision, quote_count, move_date, quote_deadline, seq from ${requests}
+    select found.* from unnest(${codes}) as code, lateral (
+      select id, revision, quote_count, quote_deadline, seq from ${requests}
       where status = 'open' and ${region} = code and ${isAfterCursor}
         and ${unestimated(and(condition, isOnOffer))} ${soonestFirst}
-    ) as page`;
+    ) as found`;
   return [
     pagesOf(listArg('districts', end), end),
     pagesOf(listArg('provinces', end), provinceIn(end)),
   ];
 }
 
-type Statement = (db: Db) => { execute(args: FeedArgs): Promise<FeedRow[]> };
+type Statement = (db: Db) => { execute(args: FeedArgs): Promise<LivePage[]> };
 
 function pageOf(name: string, pages: SQL[]): Statement {
+  const page = sql`page as ${requests}`;
   return prepared((db) =>
     db
+      .with(db.$with('page', {}).as(sql`${sql.join(pages, sql` union all `)} ${soonestFirst}`))
       .select({
-        live: packed({ id, revision, quoteCount }),
-        quote: packedIfJoined(quotes.id, getTableColumns(quotes)),
-        bookedThatDay: isBookedThatDay(partnerId),
+        rows: packedRows({ id, revision, quoteCount }, sql`${page} order by quote_deadline, seq`),
+        // As a lateral probe, or the planner may read the partner's whole history.
+        ownQuotes: packedRows(
+          getTableColumns(quotes),
+          sql`${page}, lateral (select * from ${quotes} where ${ownQuote(partnerId)} offset 0) as ${quotes}`,
+        ),
+        bookings: packedRows({ moveDate: requests.moveDate }, bookedJobsOf(partnerId)),
       })
-      .from(sql`(${sql.join(pages, sql` union all `)} ${soonestFirst}) as ${requests}`)
-      .leftJoin(quotes, ownQuote(partnerId))
-      .orderBy(requests.quoteDeadline, requests.seq)
+      .from(sql`(select) as once`)
       .prepare(name),
   );
 }

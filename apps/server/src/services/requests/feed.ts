@@ -8,27 +8,36 @@ import {
 } from '@moving-quotes/core';
 import { z } from 'zod';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { firstOrNotFound } from '../../errors';
 import { partnerAccess, requireFeedAccess } from '../access';
 import type { Caller } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { encodePage, type Encoded } from '../encoded';
 import type { Bidder } from '../partners/records';
-import { feedTiers, type FeedRow } from './feed-query';
-import { listingsOf, type CachedListing } from './listing-cache';
+import { feedTiers, type LivePage } from './feed-query';
+import { loadListings, type CachedListing } from './listing-cache';
 import { partnerProgress } from './progress';
 
 const BOTH_ENDS = 2;
 const progressSchema = z.compile(requestProgressSchema);
 
+/** A request in the feed, with the page that it was read in. */
+interface Entry {
+  row: LivePage['rows'][number];
+  page: LivePage;
+  ends: number;
+}
+
 /** The parts of one request's JSON. Access is decided afresh; only the listing's text is reused. */
 function encodeRequest(
   partner: Bidder,
-  row: FeedRow,
+  { row, page }: Entry,
   listing: CachedListing,
   now: Instant,
 ): Buffer[] {
-  const request = { ...listing.state, quoteCount: row.live.quoteCount };
-  const { quote, bookedThatDay } = row;
+  const request = { ...listing.state, quoteCount: row.quoteCount };
+  const quote = page.ownQuotes.find(({ requestId }) => requestId === row.id) ?? null;
+  const bookedThatDay = page.bookings.some(({ moveDate }) => moveDate === request.moveDate);
   const access = partnerAccess(partner, { request, quote, customerLeft: false }, now);
   if (access !== 'outline' && access !== 'listing') return [];
   const progress = progressSchema.parse(
@@ -68,30 +77,26 @@ export async function listFeed(
     now,
   };
 
-  const rows: { row: FeedRow; ends: number }[] = [];
+  const entries: Entry[] = [];
   for (const [index, select] of feedTiers[hideQuoted ? 'unquoted' : 'all'].entries()) {
     const ends = BOTH_ENDS - index;
-    if (ends > firstTier || rows.length >= PAGE_LIMIT) continue;
+    if (ends > firstTier || entries.length >= PAGE_LIMIT) continue;
     const after =
       ends === firstTier && deadline > now ? { deadline, seq } : { deadline: now, seq: 0 };
-    for (const row of await select(scope.db).execute({ ...args, ...after }))
-      rows.push({ row, ends });
+    const page = firstOrNotFound(await select(scope.db).execute({ ...args, ...after }));
+    for (const row of page.rows.slice(0, PAGE_LIMIT - entries.length))
+      entries.push({ row, page, ends });
   }
 
-  const shown = rows.slice(0, PAGE_LIMIT);
-  const listings = await listingsOf(
+  const listingOf = await loadListings(
     scope,
-    shown.map(({ row }) => row.live),
+    entries.map(({ row }) => row),
   );
-  const entries = shown.flatMap(({ row, ends }) => {
-    const listing = listings.get(row.live.id);
-    return listing ? { row, ends, listing } : [];
-  });
   return encodePage(
     toPage(
       entries,
-      ({ ends, listing }) => [ends, ...listing.sortKey],
-      ({ row, listing }) => encodeRequest(partner, row, listing, now),
+      ({ row, ends }) => [ends, ...listingOf(row.id).sortKey],
+      (entry) => encodeRequest(partner, entry, listingOf(entry.row.id), now),
     ),
   );
 }

@@ -2,6 +2,7 @@ import { listingSchema } from '@moving-quotes/core';
 import { inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { requests } from '../../db/schema';
+import { refuse } from '../../errors';
 import type { Scope } from '../context';
 import { listingView } from './listing';
 import { stateColumns, type RequestRecord, type RequestState } from './state';
@@ -34,11 +35,11 @@ function render(request: RequestRecord): CachedListing {
   };
 }
 
-/** The listings of these revisions, by id. One that has just been edited comes in its new revision. */
-export async function listingsOf(
+/** Gives a lookup by id. One that has just been edited comes in its new revision. */
+export async function loadListings(
   { db }: Scope,
   wanted: { id: string; revision: number }[],
-): Promise<Map<string, CachedListing>> {
+): Promise<(id: string) => CachedListing> {
   const listings = new Map<string, CachedListing>();
   const missingIds: string[] = [];
   for (const { id, revision } of wanted) {
@@ -46,11 +47,14 @@ export async function listingsOf(
     if (listing?.state.revision === revision) listings.set(id, listing);
     else missingIds.push(id);
   }
-  if (missingIds.length === 0) return listings;
-  for (const request of await db.select().from(requests).where(inArray(requests.id, missingIds))) {
+  const missing =
+    missingIds.length > 0
+      ? await db.select().from(requests).where(inArray(requests.id, missingIds))
+      : [];
+  for (const request of missing) {
     const listing = render(request);
     cache.set(request.id, listing);
     listings.set(request.id, listing);
   }
-  return listings;
+  return (id) => listings.get(id) ?? refuse('not_found');
 }

@@ -7,6 +7,7 @@ import type { Caller } from '../accounts/sessions';
 import type { Scope } from '../context';
 import type { Bidder } from '../partners/records';
 import { ownQuote, type QuoteRecord } from '../quotes/view';
+import { oneOf } from '../sql-rules';
 import { iso } from '../wire-time';
 import { listingView } from './listing';
 import { outcomeView, partnerProgress } from './progress';
@@ -26,10 +27,15 @@ export const customerColumns = {
   deletedAt: users.deletedAt,
 };
 
+/** A partner's matched jobs, as SQL from after `from` on. */
+export function bookedJobsOf(partnerId: string | SQL): SQL {
+  return sql`${requests} where ${eq(requests.chosenPartnerId, partnerId)} and ${oneOf(requests.status, ['matched'])}`;
+}
+
 /** Whether the partner has another job on a request's date. */
-export function isBookedThatDay(partnerId: string | SQL): SQL<boolean> {
-  return sql`exists (select from ${requests} as job where job.chosen_partner_id = ${partnerId}
-    and job.status = 'matched' and job.move_date = ${requests.moveDate} and job.id <> ${requests.id})`;
+export function isBookedThatDay(partnerId: string): SQL<boolean> {
+  return sql`exists (select from (select id, move_date from ${bookedJobsOf(partnerId)}) as job
+    where job.move_date = ${requests.moveDate} and job.id <> ${requests.id})`;
 }
 
 export function partnerView(partner: Bidder, row: Row, now: Instant): MoveRequest {
