@@ -10,7 +10,7 @@ import * as Reanimated from 'react-native-reanimated';
 import { RowList } from '@/components/layout/RowList';
 import { Motion } from '@/components/ui/Motion';
 import { TableScroller } from '@/components/ui/TableScroller';
-import { animations } from '@/design-system';
+import { motions } from '@/design-system';
 import { fonts } from '@/design-system/fonts';
 import { watchConnection } from '@/services/connection';
 import { shell } from '@/services/shell';
@@ -84,7 +84,7 @@ test('RowList: a long list draws only the rows in view, and a new first row amon
 });
 
 test.each([
-  [false, expect.objectContaining({ animationName: animations.slideUp.keyframes })],
+  [false, expect.objectContaining({ animationName: motions.slideUp.keyframes })],
   [true, false],
 ])('Motion: plays unless the user wants less motion (%s)', (isReduced, playing) => {
   jest.mocked(Reanimated.useReducedMotion).mockReturnValue(isReduced);

@@ -76,22 +76,7 @@ CREATE TABLE "daily_usage" (
 DROP INDEX "partners_name";--> statement-breakpoint
 DROP INDEX "submissions_number";--> statement-breakpoint
 DROP INDEX "requests_matched";--> statement-breakpoint
-/* 
-    Unfortunately in current drizzle-kit version we can't automatically get name for primary key.
-    We are working on making it available!
-
-    Meanwhile you can:
-        1. Check pk name in your database, by running
-            SELECT constraint_name FROM information_schema.table_constraints
-            WHERE table_schema = 'public'
-                AND table_name = 'sign_in_codes'
-                AND constraint_type = 'PRIMARY KEY';
-        2. Uncomment code below and paste pk name manually
-        
-    Hope to release this update as soon as possible
-*/
-
--- ALTER TABLE "sign_in_codes" DROP CONSTRAINT "<constraint_name>";--> statement-breakpoint
+ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
 ALTER TABLE "inquiries" ADD COLUMN "request_id" uuid;--> statement-breakpoint
 ALTER TABLE "sent_codes" ADD COLUMN "id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sent_codes" ADD COLUMN "code_hash" text;--> statement-breakpoint
@@ -140,7 +125,6 @@ CREATE INDEX "requests_irregular" ON "requests" USING btree ("chosen_partner_id"
 CREATE INDEX "review_reports_order" ON "review_reports" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "reviews_hidden" ON "reviews" USING btree ("seq") WHERE hiding is not null;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" DROP COLUMN "locked_until";--> statement-breakpoint
-ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
 UPDATE "requests" SET "completed_early" = true WHERE "completed_at" < ("move_date"::timestamp AT TIME ZONE 'UTC') - interval '9 hours';--> statement-breakpoint
 UPDATE "requests" SET "on_hold" = true, "lapses_at" = "lapses_at" - interval '24 hours' FROM "partners" WHERE "partners"."user_id" = "chosen_partner_id" AND "status" = 'matched' AND "verification" = 'suspended';--> statement-breakpoint
 -- A partner's current submissions are the newest, and the newest approved one.

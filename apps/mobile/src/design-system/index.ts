@@ -1,4 +1,4 @@
-export { animations, type Animation } from './animations';
+export { motions, type Animation } from './motions';
 export { corners } from './corners';
 export { fonts } from './fonts';
 export { opacity } from './opacity';

@@ -5,7 +5,7 @@ import { Provider } from 'react-redux';
 import { shell } from '@/services/shell';
 
 import { AppearanceProvider } from './AppearanceProvider';
-import { booting, hasBooted, store } from './boot';
+import { booting, hasBooted, appStore } from './boot';
 import { ServerProvider } from './ServerProvider';
 
 void SplashScreen.preventAutoHideAsync();
@@ -26,7 +26,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
 
   if (!ready) return null;
   return (
-    <Provider store={store}>
+    <Provider store={appStore}>
       <AppearanceProvider>
         <ServerProvider>{children}</ServerProvider>
       </AppearanceProvider>

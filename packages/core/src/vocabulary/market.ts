@@ -2,7 +2,6 @@ export const moveTypes = ['small', 'home'] as const;
 export type MoveType = (typeof moveTypes)[number];
 
 export const timeSlots = ['am', 'pm', 'flexible'] as const;
-export type TimeSlot = (typeof timeSlots)[number];
 
 export const vehicleTypes = ['1t', '2.5t', '5t', 'other'] as const;
 export type VehicleType = (typeof vehicleTypes)[number];
@@ -21,7 +20,6 @@ export type Service = (typeof services)[number];
 
 /** Whether a truck can park at an address. */
 export const truckAccesses = ['yes', 'no', 'unknown'] as const;
-export type TruckAccess = (typeof truckAccesses)[number];
 
 export const extraChargeKinds = [
   'stairs',

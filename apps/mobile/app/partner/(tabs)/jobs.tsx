@@ -1,4 +1,4 @@
-import { jobGroups, type Job, type JobGroup } from '@moving-quotes/core';
+import { jobGroups, lapseEvents, quoteTraits, type Job, type JobGroup } from '@moving-quotes/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useListJobsInfiniteQuery } from '@/store';
 const TABS = ['all', ...jobGroups] as const;
 
 function hasEnded({ status, request }: Job): boolean {
-  return status !== 'submitted' && !(status === 'won' && request.status === 'matched');
+  return !quoteTraits[status].binding || lapseEvents[request.status] === null;
 }
 
 /** Jobs under way come soonest first, and then those that have ended, so a day can come twice. */

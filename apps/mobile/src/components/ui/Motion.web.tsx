@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { animations, type Animation } from '@/design-system';
+import { motions, type Animation } from '@/design-system';
 
 import type { MotionProps } from './Motion';
 
@@ -12,7 +12,7 @@ export function Motion({ animation, style, ...rest }: MotionProps): ReactElement
 }
 
 function css(animation: Animation): ViewStyle {
-  const { keyframes, timing } = animations[animation];
+  const { keyframes, timing } = motions[animation];
   // React Native's style type lacks the animation properties of react-native-web.
   return { animationKeyframes: [keyframes], ...timing } as unknown as ViewStyle;
 }

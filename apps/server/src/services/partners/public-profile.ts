@@ -2,7 +2,7 @@ import { koreanDay, type PublicPartner } from '@moving-quotes/core';
 import { partners } from '../../db/schema';
 import { firstOrNotFound, refuse } from '../../errors';
 import type { Scope } from '../context';
-import { wasEverApproved } from '../verification/standing';
+import { wasEverApproved } from '../verification/past-approval';
 import { isoOrNull } from '../wire-time';
 import { ratingBreakdown } from './ratings';
 import { isPartner } from './records';

@@ -16,8 +16,9 @@ import { attachUploads } from '../uploads/storage';
 import { digestsOf, fingerprintsOf } from './fingerprints';
 import { recordStep } from './history';
 import { getOwnProfile } from './profiles';
-import { wasEverApproved } from './standing';
-import { approvedSubmissionId,
+import { wasEverApproved } from './past-approval';
+import {
+  approvedSubmissionId,
   businessColumnsOf,
   currentSubmissions,
   supersede,
@@ -57,7 +58,10 @@ export async function submitApplication(
   await tx.db
     .insert(partners)
     .values({ userId: partnerId, ...whole })
-    .onConflictDoUpdate({ target: partners.userId, set: partner && wasEverApproved(partner) ? immediate : whole });
+    .onConflictDoUpdate({
+      target: partners.userId,
+      set: partner && wasEverApproved(partner) ? immediate : whole,
+    });
 
   const keep = kind === 'change' ? await approvedSubmissionId(tx, partnerId) : undefined;
   await supersede(tx, partnerId, { keep });

@@ -6,7 +6,7 @@ import { Card, Divider, Row, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 
 import { Countdown } from '../request/Countdown';
-import { quoteStanding } from './quoteStanding';
+import { quoteStyle } from './quoteStyle';
 import { RouteLines } from './RouteLines';
 
 type Props = { request: MoveRequest; onPress: () => void };
@@ -35,7 +35,7 @@ export function FeedCard({ request, onPress }: Props): ReactElement {
       <Row wrap justify="space-between">
         {myQuote ? (
           <Row>
-            <StatusChip {...quoteStanding(myQuote, request, t)} />
+            <StatusChip {...quoteStyle(myQuote, request, t)} />
             <Text variant="figureSmall">{format.won(myQuote.priceKrw)}</Text>
           </Row>
         ) : (

@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n/useFormat';
 
 import { PhoneActions } from '../contact/PhoneActions';
 import { CompleteButton } from './CompleteButton';
-import { lossText, quoteStanding } from './quoteStanding';
+import { lossText, quoteStyle } from './quoteStyle';
 import { RouteLines } from './RouteLines';
 
 /** One of a mover's quotes. A booked job also holds what its day needs: the streets and the phone. */
@@ -16,7 +16,7 @@ export function JobCard({ job, onPress }: { job: Job; onPress: () => void }): Re
   const { t } = useTranslation();
   const format = useFormat();
   const { request } = job;
-  const { label, tone, icon } = quoteStanding(job, request, t);
+  const { label, tone, icon } = quoteStyle(job, request, t);
   const customer = request.status === 'matched' ? request.customer : undefined;
   const loss = lossText(job, request, t);
   const slot = t(`terms.timeSlot.${request.timeSlot}`);

@@ -6,7 +6,7 @@ import { Card, Divider, Row, StatusChip, Text, TitledGroup } from '@/components/
 import { useFormat } from '@/i18n/useFormat';
 
 import { QuoteTermRows } from '../comparison/QuoteTermRows';
-import { lossText, quoteStanding } from './quoteStanding';
+import { lossText, quoteStyle } from './quoteStyle';
 
 export function OwnQuote({ quote, request }: { quote: Quote; request: MoveRequest }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function OwnQuote({ quote, request }: { quote: Quote; request: MoveReques
     <TitledGroup title={t('quotes.yours')}>
       <Card gap="sm" testID="own-quote">
         <Row wrap justify="space-between">
-          <StatusChip {...quoteStanding(quote, request, t)} />
+          <StatusChip {...quoteStyle(quote, request, t)} />
           <Text variant="figureLarge">{format.won(quote.priceKrw)}</Text>
         </Row>
         {loss ? <Text>{loss}</Text> : null}

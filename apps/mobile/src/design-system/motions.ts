@@ -1,5 +1,5 @@
 /** CSS animations, which both Reanimated and browsers play. */
-export const animations = {
+export const motions = {
   pulse: {
     keyframes: { from: { opacity: 1 }, to: { opacity: 0.45 } },
     timing: {
@@ -17,4 +17,4 @@ export const animations = {
   },
 } as const;
 
-export type Animation = keyof typeof animations;
+export type Animation = keyof typeof motions;

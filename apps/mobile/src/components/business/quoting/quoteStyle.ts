@@ -6,10 +6,10 @@ import type { Tone } from '@/design-system';
 
 import { requestStyle } from '../request/requestStyle';
 
-type Standing = { label: string; tone: Tone; icon: IconName };
+type QuoteStyle = { label: string; tone: Tone; icon: IconName };
 
 /** Where a mover's own quote stands. One that was chosen reads as its job does. */
-export function quoteStanding(quote: Quote, request: MoveRequest, t: TFunction): Standing {
+export function quoteStyle(quote: Quote, request: MoveRequest, t: TFunction): QuoteStyle {
   if (quote.id === request.chosenQuoteId)
     return { ...requestStyle[request.status], label: t(`terms.requestStatus.${request.status}`) };
   const label = t(`terms.quoteStatus.${quote.status}`);

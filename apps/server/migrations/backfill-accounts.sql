@@ -1,1 +1,0 @@
-ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";
