@@ -1,4 +1,13 @@
-import { createContext, use, useEffect, useState, type Dispatch, type SetStateAction, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -54,7 +63,9 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactElem
           onPress={isGuarded || holders > 0 ? Keyboard.dismiss : onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         />
-        <View style={[styles.fill, styles.passThrough, style]}><HoldOpenContext value={setHolders}>{children}</HoldOpenContext></View>
+        <View style={[styles.fill, styles.passThrough, style]}>
+          <HoldOpenContext value={setHolders}>{children}</HoldOpenContext>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -40,7 +40,7 @@ export function Sheet({
   return (
     <Overlay label={title} onDismiss={onClose} style={styles.atBottom}>
       <Motion
- animation="slideUp"
+        animation="slideUp"
         style={[
           styles.sheet,
           tall && styles.tall,

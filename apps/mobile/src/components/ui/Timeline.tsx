@@ -54,7 +54,11 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): Re
         return (
           <Row key={index} role="listitem" gap="md" align="stretch">
             <Column gap="none" align="center">
-              <Icon name={markOf(entry)} size="large" ink={upcoming ? 'secondary' : tones[tone].ink} />
+              <Icon
+                name={markOf(entry)}
+                size="large"
+                ink={upcoming ? 'secondary' : tones[tone].ink}
+              />
               {continues && <View style={[styles.thread, { backgroundColor: palette.line }]} />}
             </Column>
             {onPress ? (

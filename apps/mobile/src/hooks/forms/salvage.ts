@@ -22,7 +22,10 @@ export function salvage<Value>(
     if (key === undefined) return false;
     const name = path.join('.');
     const above = path.slice(0, -1);
-    const parent = (above.length > 0 ? get(root, above.join('.')) : root) as Record<string, unknown>;
+    const parent = (above.length > 0 ? get(root, above.join('.')) : root) as Record<
+      string,
+      unknown
+    >;
     const isPresent = parent[key] !== undefined;
     const fallback = blanked.has(name) ? undefined : get({ value: blank }, name);
 

@@ -30,7 +30,8 @@ type Draft<Value> = {
 function open<Value>(kind: DraftKind<Value>, saved: SavedDraft | undefined): Salvaged<Value> {
   if (!saved) return { value: undefined, isWhole: true };
   const { version, schema, blank, migrate } = kind;
-  const value = migrate && saved.version !== version ? migrate(saved.value, saved.version) : saved.value;
+  const value =
+    migrate && saved.version !== version ? migrate(saved.value, saved.version) : saved.value;
   return salvage(schema, value, blank);
 }
 
@@ -47,7 +48,9 @@ export function useDraft<Value extends object>(kind: DraftKind<Value>): Draft<Va
       dispatch((_, getState) => {
         const { name, version } = kind;
         const value =
-          typeof next === 'function' ? next(open(kind, getState().drafts.byName[name]).value) : next;
+          typeof next === 'function'
+            ? next(open(kind, getState().drafts.byName[name]).value)
+            : next;
         // The store freezes what it is given, and a form goes on changing its own values.
         dispatch(
           draftChanged({ ownerId, name, draft: { version, value: structuredClone(value) } }),
@@ -62,7 +65,10 @@ export function useDraft<Value extends object>(kind: DraftKind<Value>): Draft<Va
 
   useEffect(() => {
     if (isWhole) return;
-    showToast({ tone: 'warning', message: t(draft ? 'common.draftPartlyLost' : 'common.draftLost') });
+    showToast({
+      tone: 'warning',
+      message: t(draft ? 'common.draftPartlyLost' : 'common.draftLost'),
+    });
     if (draft) save(draft);
     else discard();
   }, [isWhole, draft, save, discard, t]);

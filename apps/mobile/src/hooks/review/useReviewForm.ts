@@ -14,9 +14,18 @@ const draftSchema = z.object({ requestId: z.string(), stars: z.number(), text: z
 type ReviewForm = { control: Control<NewReview>; post: () => void; write: WriteStatus };
 
 /** A review of one move, kept as a draft on the device until it is posted. */
-export function useReviewForm(requestId: string, isPosted: boolean, onPosted: () => void): ReviewForm {
+export function useReviewForm(
+  requestId: string,
+  isPosted: boolean,
+  onPosted: () => void,
+): ReviewForm {
   const kind = useMemo(
-    () => ({ name: `review:${requestId}`, version: 1, schema: draftSchema, blank: { requestId, stars: 0, text: '' } }),
+    () => ({
+      name: `review:${requestId}`,
+      version: 1,
+      schema: draftSchema,
+      blank: { requestId, stars: 0, text: '' },
+    }),
     [requestId],
   );
   const { form, clear } = useDraftForm(newReviewSchema, kind);

@@ -44,7 +44,11 @@ async function decide(
   tx: Transaction,
   submissionId: string,
   event: 'approve' | 'reject',
-): Promise<{ partner: PartnerRecord; submission: SubmissionRecord; verification: VerificationStatus }> {
+): Promise<{
+  partner: PartnerRecord;
+  submission: SubmissionRecord;
+  verification: VerificationStatus;
+}> {
   const partner = await lockPartner(tx, (await getSubmission(tx, submissionId)).partnerId);
   const submission = await getSubmission(tx, submissionId);
   refuseIf(whyClosed[submission.status]);
@@ -89,8 +93,6 @@ function insuranceAfter(
   if (insuredUntil === partner.insuredUntil) return { insuredUntil, remindOn: partner.remindOn };
   return { insuredUntil, remindOn: insuredUntil && (insuranceNoticeDays(insuredUntil)[0] ?? null) };
 }
-
-
 
 export async function approveSubmission(
   tx: Transaction,

@@ -26,9 +26,17 @@ export function listQueue({ db }: Scope, cursor?: string): Promise<Page<QueueEnt
 }
 
 /** The one after this, so that an application which was passed over does not keep coming back. */
-export async function nextInQueue({ db }: Scope, { seq }: SubmissionRecord): Promise<string | null> {
+export async function nextInQueue(
+  { db }: Scope,
+  { seq }: SubmissionRecord,
+): Promise<string | null> {
   const firstOf = async (which?: SQL): Promise<string | undefined> => {
-    const [first] = await db.select({ id: submissions.id }).from(submissions).where(and(isQueued, which)).orderBy(submissions.seq).limit(1);
+    const [first] = await db
+      .select({ id: submissions.id })
+      .from(submissions)
+      .where(and(isQueued, which))
+      .orderBy(submissions.seq)
+      .limit(1);
     return first?.id;
   };
   return (await firstOf(gt(submissions.seq, seq))) ?? (await firstOf()) ?? null;
