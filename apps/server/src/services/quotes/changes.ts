@@ -16,23 +16,40 @@ import { firstOrNotFound, refuse } from '../../errors';
 import { requireOwnQuote } from '../access';
 import type { Transaction } from '../context';
 import { countTowardsDailyLimit } from '../daily-limits';
-import { notify } from '../notices/notify';
+import { notifyEach } from '../notices/notify';
 import { lockBidder, requireApproved } from '../partners/records';
 import { lockRequest, type RequestState } from '../requests/state';
 import { advanceQuotes } from './lifecycle';
 import { findQuote, isOutdated, quoteView, type QuoteRecord } from './view';
 
+/** Tells the customers of changed quotes, which belong to the given requests. */
 async function announce(
   tx: Transaction,
   kind: NoticeKind,
-  quote: QuoteRecord,
-  request: RequestState,
-): Promise<Quote> {
-  const { id: quoteId, requestId, partnerId, status } = quote;
-  const { customerId } = request;
-  tx.raise({ type: 'quoteChanged', quoteId, requestId, partnerId, status, customerId });
-  await notify(tx, kind, [customerId], requestId);
-  return quoteView(quote, request);
+  changed: QuoteRecord[],
+  ofRequests: RequestState[],
+): Promise<Quote[]> {
+  const pairs = changed.map((quote) => ({
+    quote,
+    request: firstOrNotFound(ofRequests.filter(({ id }) => id === quote.requestId)),
+  }));
+  for (const { quote, request } of pairs) {
+    const { id: quoteId, requestId, partnerId, status } = quote;
+    tx.raise({
+      type: 'quoteChanged',
+      quoteId,
+      requestId,
+      partnerId,
+      status,
+      customerId: request.customerId,
+    });
+  }
+  await notifyEach(
+    tx,
+    kind,
+    pairs.map(({ request }) => ({ userIds: [request.customerId], requestId: request.id })),
+  );
+  return pairs.map(({ quote, request }) => quoteView(quote, request));
 }
 
 /** Withdraws a partner's live quotes from locked, open requests, which frees their places. */
@@ -59,12 +76,7 @@ export async function withdrawQuotes(
         withdrawn.map(({ requestId }) => requestId),
       ),
     );
-  const views = [];
-  for (const quote of withdrawn) {
-    const request = firstOrNotFound(open.filter(({ id }) => id === quote.requestId));
-    views.push(await announce(tx, 'quoteWithdrawn', quote, request));
-  }
-  return views;
+  return announce(tx, 'quoteWithdrawn', withdrawn, open);
 }
 
 /** The order in which services or charges were ticked is no part of the terms. */
@@ -111,8 +123,8 @@ export async function updateQuote(
     revision: quote.revision + 1,
     ...(confirms && { requestRevision: request.revision }),
   };
-  const edited = firstOrNotFound(
-    await advanceQuotes(tx, eq(quotes.id, id), 'edit', 'partner', changes),
+  const edited = await advanceQuotes(tx, eq(quotes.id, id), 'edit', 'partner', changes);
+  return firstOrNotFound(
+    await announce(tx, isSame ? 'quoteConfirmed' : 'quoteChanged', edited, [request]),
   );
-  return announce(tx, isSame ? 'quoteConfirmed' : 'quoteChanged', edited, request);
 }
