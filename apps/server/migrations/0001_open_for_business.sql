@@ -120,6 +120,7 @@ CREATE INDEX "partners_to_remind" ON "partners" USING btree ("remind_on") WHERE 
 CREATE INDEX "submissions_fingerprints" ON "submissions" USING gin ("fingerprints") WHERE not superseded;--> statement-breakpoint
 CREATE INDEX "submissions_name" ON "submissions" USING gin (string_to_array(replace(lower(normalize((application ->> 'businessName'), nfkc)), ' ', ''), null));--> statement-breakpoint
 CREATE INDEX "submissions_number_runs" ON "submissions" USING gin ((array[substr((application ->> 'bizRegNo'), 1, 3), substr((application ->> 'bizRegNo'), 2, 3), substr((application ->> 'bizRegNo'), 3, 3), substr((application ->> 'bizRegNo'), 4, 3), substr((application ->> 'bizRegNo'), 5, 3), substr((application ->> 'bizRegNo'), 6, 3), substr((application ->> 'bizRegNo'), 7, 3), substr((application ->> 'bizRegNo'), 8, 3)]));--> statement-breakpoint
+CREATE INDEX "quotes_live" ON "quotes" USING btree ("partner_id") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "requests_booked" ON "requests" USING btree ("chosen_partner_id","move_date") WHERE status = 'matched';--> statement-breakpoint
 CREATE INDEX "requests_irregular" ON "requests" USING btree ("chosen_partner_id") WHERE completed_early or cancel_note is not null or cancel_reason = 'partner_backed_out';--> statement-breakpoint
 CREATE INDEX "review_reports_order" ON "review_reports" USING btree ("seq");--> statement-breakpoint

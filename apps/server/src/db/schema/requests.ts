@@ -164,5 +164,8 @@ export const quotes = pgTable(
       .on(table.requestId)
       .where(sql`status = 'won'`),
     index('quotes_partner').on(table.partnerId, table.seq),
+    index('quotes_live')
+      .on(table.partnerId)
+      .where(sql`status = 'submitted'`),
   ],
 );

@@ -49,11 +49,11 @@ export async function markReadThrough({ db }: Scope, userId: string, id: string)
 /** Erases the notices that have passed their age, a bounded number in one run. */
 export async function eraseOldNotices({ db, now }: Scope): Promise<void> {
   const old = db
-    .select({ id: notices.id })
+    .select({ place: sql`ctid` })
     .from(notices)
     .where(lte(notices.createdAt, now() - limits.noticeDays * DAY))
     .orderBy(notices.createdAt)
     .limit(ERASED_PER_RUN)
     .for('update', { skipLocked: true });
-  await db.delete(notices).where(sql`${notices.id} = any(array(${old}))`);
+  await db.delete(notices).where(sql`ctid = any(array(${old}))`);
 }

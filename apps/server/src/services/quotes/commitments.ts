@@ -1,29 +1,22 @@
-import { quoteStatusesWhere } from '@moving-quotes/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { quotes, requests } from '../../db/schema';
 import type { Transaction } from '../context';
 import { notify } from '../notices/notify';
 import { holdJob, releaseJob } from '../requests/holds';
 import { advanceRequest } from '../requests/lifecycle';
+import { bookedJobsOf } from '../requests/partner-view';
 import { lockLiveRequests, type RequestState } from '../requests/state';
 import { oneOf } from '../sql-rules';
 import { withdrawQuotes } from './changes';
+import { quoteTransition } from './lifecycle';
 
 /** Withdraws a locked partner's live quotes, and returns their matched jobs, locked. */
 async function withdrawFromMarket(tx: Transaction, partnerId: string): Promise<RequestState[]> {
-  const committed = tx.db
-    .select({ id: quotes.requestId })
-    .from(quotes)
-    .where(
-      and(
-        eq(quotes.partnerId, partnerId),
-        oneOf(
-          quotes.status,
-          quoteStatusesWhere(({ binding }) => binding),
-        ),
-      ),
-    );
-  const live = await lockLiveRequests(tx, inArray(requests.id, committed));
+  const committed = sql`${requests.id} = any(array(
+    select request_id from ${quotes}
+    where ${eq(quotes.partnerId, partnerId)} and ${quoteTransition('withdraw', 'system').applies}
+    union all select id from ${bookedJobsOf(partnerId)}))`;
+  const live = await lockLiveRequests(tx, committed);
   await withdrawQuotes(
     tx,
     partnerId,
