@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which on two is half the machine.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     // Timeouts only catch hangs; a busy machine must never fail a test.
     testTimeout: 2 * MINUTE,
     hookTimeout: 2 * MINUTE,

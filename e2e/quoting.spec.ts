@@ -85,6 +85,7 @@ test('a quote on a request cancelled meanwhile is refused with the reason', asyn
   await beforeNextWrite(page, '**/requests/*/quotes', () => customer.call('cancelRequest', { id }));
   await button(page, 'Submit quote').click();
 
+  await expect(priceField(page)).toHaveCount(0);
   await expect(page.getByText('This request was cancelled.')).toBeVisible();
 });
 

@@ -50,7 +50,7 @@ export function batched<Row extends { key: string }>(
         const rows = await statement.execute({ keys });
         return keys.map((key) => rows.filter((row) => row.key === key));
       },
-      { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 16 },
+      { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 32 },
     );
   });
   return (db, key) => loaderOn(db).load(key);

@@ -45,7 +45,7 @@ export function useQuoteChoice(quotes: ReceivedQuote[]): QuoteChoice {
         setTerms({ quote, refused: quote });
       } else {
         close();
-        showToast({ tone: 'danger', message: t(`problems.${failure.code}`) });
+        showToast({ tone: 'warning', message: t(`problems.${failure.code}`) });
       }
       return true;
     },

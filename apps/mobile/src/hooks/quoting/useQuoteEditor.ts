@@ -80,8 +80,8 @@ export function useQuoteEditor(
     onFailed({ code, status }) {
       if (status !== 403 && status !== 404 && status !== 409) return false;
       if (BEHIND.includes(code)) setRefused({ code, revisions });
-      // Quoting has closed, and so will this screen. The reason must outlive it.
-      else showToast({ tone: 'danger', message: t(`problems.${code}`) });
+      // Quoting has closed, and so will this screen. A warning outlives it; a failure's toast would not.
+      else showToast({ tone: 'warning', message: t(`problems.${code}`) });
       return true;
     },
   });
