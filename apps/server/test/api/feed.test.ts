@@ -60,6 +60,17 @@ test('a reused listing follows edits, counts and the access of each reader', asy
   await expectFeedsToMatchDetail('"바뀐" 메모\\');
 });
 
+test('every request on a page reads as its own detail does', async () => {
+  const [partner, rival] = [await make.approvedPartner(), await make.approvedPartner()];
+  await make.matchedJob({ partner, request: { moveDate: day(12) } });
+  await make.quote(partner, await post({}));
+  await make.quote(rival, await post({}));
+  await Promise.all([post({}), post({ moveDate: day(12) }), post({ origin: addresses.haeundae })]);
+  const feed = await feedOf(partner);
+  expect(feed.length).toBeGreaterThan(4);
+  expect(feed).toEqual(await Promise.all(feed.map(({ id }) => partner.call('getRequest', { id }))));
+});
+
 test('the feed is in the order of its matchScore', async () => {
   await post({ origin: addresses.haeundae });
   await post({});

@@ -176,10 +176,12 @@ it('answers 503 while PostgreSQL restarts under load, then recovers with nothing
   await expect.poll(() => leaving!.socket.active).toBe(false);
 
   const quote = await make.quote(partner, await make.openRequest(customer));
+  // Each try differs, since an edit that changes nothing is not announced.
+  let edits = 0;
   await expect
     .poll(
       async () => {
-        await partner.call('updateQuote', { id: quote.id, body: { priceKrw: 260_000 } });
+        await partner.call('updateQuote', { id: quote.id, body: { note: `${edits++}` } });
         return staying!.heard;
       },
       { interval: 250 },

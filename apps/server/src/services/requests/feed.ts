@@ -28,22 +28,31 @@ interface Entry {
   ends: number;
 }
 
-/** The parts of one request's JSON. Access is decided afresh; only the listing's text is reused. */
-function encodeRequest(
+/** Encodes one page's requests, each as the parts of its JSON. Access is decided afresh for each. */
+function requestEncoder(
   partner: Bidder,
-  { row, page }: Entry,
-  listing: CachedListing,
   now: Instant,
-): Buffer[] {
-  const request = { ...listing.state, quoteCount: row.quoteCount };
-  const quote = page.ownQuotes.find(({ requestId }) => requestId === row.id) ?? null;
-  const bookedThatDay = page.bookings.some(({ moveDate }) => moveDate === request.moveDate);
-  const access = partnerAccess(partner, { request, quote, customerLeft: false }, now);
-  if (access !== 'outline' && access !== 'listing') return [];
-  const progress = progressSchema.parse(
-    partnerProgress(partner, { request, quote, bookedThatDay }, now),
-  );
-  return [listing.json[access], Buffer.from(`,${JSON.stringify(progress).slice(1)}`)];
+): (entry: Entry, listing: CachedListing) => Buffer[] {
+  const encodedProgress = new Map<string, Buffer>();
+  return ({ row, page, ends }, listing) => {
+    const request = { ...listing.state, quoteCount: row.quoteCount };
+    const quote = page.ownQuotes.find(({ requestId }) => requestId === row.id) ?? null;
+    const bookedThatDay = page.bookings.some(({ moveDate }) => moveDate === request.moveDate);
+    const access = partnerAccess(partner, { request, quote, customerLeft: false }, now);
+    if (access !== 'outline' && access !== 'listing') return [];
+
+    // Open requests that the partner has not quoted on differ in their progress only by these.
+    const key = quote?.id ?? `${row.quoteCount} ${ends} ${bookedThatDay}`;
+    let progress = encodedProgress.get(key);
+    if (!progress) {
+      const checked = progressSchema.parse(
+        partnerProgress(partner, { request, quote, bookedThatDay }, now),
+      );
+      progress = Buffer.from(`,${JSON.stringify(checked).slice(1)}`);
+      encodedProgress.set(key, progress);
+    }
+    return [listing.json[access], progress];
+  };
 }
 
 /**
@@ -92,11 +101,12 @@ export async function listFeed(
     scope,
     entries.map(({ row }) => row),
   );
+  const encode = requestEncoder(partner, now);
   return encodePage(
     toPage(
       entries,
       ({ row, ends }) => [ends, ...listingOf(row.id).sortKey],
-      (entry) => encodeRequest(partner, entry, listingOf(entry.row.id), now),
+      (entry) => encode(entry, listingOf(entry.row.id)),
     ),
   );
 }
