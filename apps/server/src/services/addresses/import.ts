@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { Readable } from 'node:stream';
+import { groupDigits } from '@moving-quotes/core';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { advisoryLock, type Database, type Db } from '../../db/database';
 import { addresses, addressImports, addressNames } from '../../db/schema';
@@ -20,12 +21,12 @@ interface Tally {
   provinces: Set<string>;
 }
 
-const grouped = (count: number): string => count.toLocaleString('en');
-
 function summary({ taken, skipped }: Tally): string {
   const total = [...skipped.values()].reduce((sum, count) => sum + count, 0);
-  const reasons = [...skipped].map(([reason, count]) => `${grouped(count)} ${reason}`).join(', ');
-  return `${grouped(taken)} rows taken, ${grouped(total)} skipped${reasons && ` (${reasons})`}`;
+  const reasons = [...skipped]
+    .map(([reason, count]) => `${groupDigits(count)} ${reason}`)
+    .join(', ');
+  return `${groupDigits(taken)} rows taken, ${groupDigits(total)} skipped${reasons && ` (${reasons})`}`;
 }
 
 async function* batchesOf(file: string, tally: Tally): AsyncGenerator<Entrance[]> {
@@ -52,7 +53,7 @@ async function stageFile(db: Db, file: string, tally: Tally, report: Report): Pr
     await stage(db, batch);
     tally.taken += batch.length;
     if ((tally.taken - before) % PROGRESS_ROWS === 0)
-      report(`  ${grouped(tally.taken)} rows so far`);
+      report(`  ${groupDigits(tally.taken)} rows so far`);
   }
   if (tally.taken === before) {
     throw new SetupError(`${file} has no row with EPSG:5179 coordinates inside Korea.`);
@@ -92,7 +93,7 @@ export async function importAddresses(
       const { addresses: count } = firstOrNotFound(
         await db.select().from(addressImports).where(eq(addressImports.province, province)),
       );
-      report(`  ${findRegion(province)?.name ?? province}: ${grouped(count)} addresses`);
+      report(`  ${findRegion(province)?.name ?? province}: ${groupDigits(count)} addresses`);
     }
     // New statistics also make running servers plan their prepared statements again.
     await db.execute(sql`analyze ${addresses}, ${addressNames}, ${addressImports}`);
